@@ -1,0 +1,2 @@
+// TODO(vision): build the model files.
+export {};
