@@ -1,0 +1,24 @@
+import { rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+import manifest from './package.json' with { type: 'json' };
+
+// Workspace packages ship TypeScript sources, so they are bundled; the rest load from node_modules.
+const externalPackages = Object.keys(manifest.dependencies).filter(
+  (name) => !name.startsWith('@everyroll/'),
+);
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts', 'src/**/threads/*.ts'],
+  outbase: 'src',
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  sourcemap: true,
+  external: [...externalPackages, '@litertjs/core'],
+});

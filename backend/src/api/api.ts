@@ -1,0 +1,84 @@
+import { SOCKET_SUBPROTOCOL } from '@everyroll/contract/live';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import type { Context } from '../context';
+import { NotFoundError } from '../services/errors';
+import { handleError } from './error-handler';
+import { createRouter } from './router';
+import { routeGroups } from './route-groups';
+
+const MAX_JSON_BODY_BYTES = 256 * 1024;
+const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
+/** An invite code may arrive inside a pasted link or message. */
+const MAX_PATH_PARAMETER_LENGTH = 2000;
+
+export async function buildApi(context: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    // URLs hold invite codes and signatures, so the onResponse hook logs the route pattern instead.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.settings.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request, reply) =>
+    handleError(new NotFoundError('There is nothing at this address.'), request, reply),
+  );
+  app.addHook('onResponse', async (request, reply) => {
+    const { statusCode, elapsedTime } = reply;
+    const route = request.routeOptions.url;
+    request.log.info(
+      { method: request.method, route, statusCode, durationMs: Math.round(elapsedTime) },
+      'Request completed',
+    );
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  // Sessions are bearer tokens and never cookies, so other origins gain nothing from CORS.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
+    maxAge: 7200,
+    strictPreflight: false,
+  });
+  await app.register(multipart);
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_FRAME_BYTES, handleProtocols: () => SOCKET_SUBPROTOCOL },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Everyroll API', version: '1.0.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  // Each group has its own scope, so that its body parsers and hooks affect no other group.
+  for (const registerRoutes of routeGroups) {
+    await app.register(async (scope) =>
+      registerRoutes(createRouter(scope, context), context, scope),
+    );
+  }
+  return app;
+}

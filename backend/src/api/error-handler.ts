@@ -1,0 +1,43 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { ZodError } from 'zod';
+
+import { NotFoundError, RateLimitError, RequestError, ValidationError } from '../services/errors';
+
+/** The schemas' own messages are whole sentences; Zod's defaults need the field's name. */
+function createValidationError(fieldName: string, message: string): ValidationError {
+  if (message.endsWith('.')) return new ValidationError(message);
+  return new ValidationError(`Check ${fieldName ? `"${fieldName}"` : 'the request'}. ${message}.`);
+}
+
+/** Returns null for an error that the client did not cause. */
+export function toRequestError(error: unknown): RequestError | null {
+  if (error instanceof RequestError) return error;
+  if (error instanceof ZodError && error.issues[0]) {
+    return createValidationError(error.issues[0].path.join('.'), error.issues[0].message);
+  }
+  const { statusCode = 500, validationContext } = error as FastifyError;
+  if (validationContext === 'params') return new NotFoundError();
+  if (hasZodFastifySchemaValidationErrors(error) && error.validation[0]) {
+    const { instancePath, message = '' } = error.validation[0];
+    return createValidationError(instancePath.slice(1), message);
+  }
+  if (statusCode === 413) return new RequestError(413, 'too_large', 'This is too large to send.');
+  if (statusCode < 500)
+    return new ValidationError('The request could not be read.', 'malformed_request');
+  return null;
+}
+
+export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const requestError = toRequestError(error);
+  if (!requestError) request.log.error({ err: error }, 'Request failed');
+  if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
+  const { status, code, message } =
+    requestError ??
+    new RequestError(500, 'internal_error', 'Something went wrong. Please try again.');
+  return reply
+    .code(status)
+    .type('application/json')
+    .header('cache-control', 'no-store')
+    .send({ code, message });
+}

@@ -1,0 +1,2 @@
+// TODO(social): register these routes.
+export function registerAlertRoutes() {}

@@ -1,0 +1,2 @@
+// TODO(pages): register these routes.
+export function registerExportRoutes() {}

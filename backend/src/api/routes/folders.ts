@@ -1,0 +1,2 @@
+// TODO(gallery): register these routes.
+export function registerFolderRoutes() {}

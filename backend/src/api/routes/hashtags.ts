@@ -1,0 +1,2 @@
+// TODO(vision): register these routes.
+export function registerHashtagRoutes() {}

@@ -1,0 +1,2 @@
+// TODO(events): register these routes.
+export function registerImageRoutes() {}

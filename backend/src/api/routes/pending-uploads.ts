@@ -1,0 +1,2 @@
+// TODO(autosend): register these routes.
+export function registerPendingUploadRoutes() {}

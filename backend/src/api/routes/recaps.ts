@@ -1,0 +1,2 @@
+// TODO(recaps): register these routes.
+export function registerRecapRoutes() {}

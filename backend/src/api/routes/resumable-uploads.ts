@@ -1,0 +1,2 @@
+// TODO(ingest): register these routes.
+export function registerResumableUploadRoutes() {}

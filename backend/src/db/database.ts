@@ -1,0 +1,93 @@
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { resolveBackendPath } from '../paths';
+import { StartupError } from '../startup-error';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+
+/** The pool or an open transaction. */
+export type Executor = PgDatabase<NodePgQueryResultHKT> & { $client: Pick<pg.Pool, 'query'> };
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 30_000;
+const MIGRATION_LOCK_ID = 1;
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An 'error' event without a listener ends the process, and a database restart emits one on the
+  // pool for each idle client and on each client that is checked out.
+  const logConnectionError = (error: Error) =>
+    logger.warn(`Database connection lost: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL (${message || code}): start it or correct DATABASE_URL.`,
+    );
+  }
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/**
+ * Runs `operation` in one transaction. Unlike Drizzle's own, the transaction exposes its
+ * connection, which lets pg-boss commit a job together with the rows that it belongs to.
+ */
+export async function runTransaction<T>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  const client = await database.$client.connect();
+  try {
+    const transaction = drizzle(client, DRIZZLE_OPTIONS);
+    return await transaction.transaction(() => operation(transaction));
+  } finally {
+    client.release();
+  }
+}
+
+/** Serializes schema changes among processes that start at the same time. */
+export async function withMigrationLock<T>(
+  database: Database,
+  operation: () => Promise<T>,
+): Promise<T> {
+  const client = await database.$client.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    return await operation();
+  } finally {
+    // Destroying the connection releases its advisory lock.
+    client.release(true);
+  }
+}
+
+export async function runMigrations(database: Database): Promise<void> {
+  await migrate(database, { migrationsFolder: resolveBackendPath('migrations') });
+}
+
+/** Returns the row of a statement that always yields one, such as INSERT … RETURNING. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected the statement to return one row, received 0');
+  return row;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.code === '23505'
+  );
+}

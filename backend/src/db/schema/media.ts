@@ -1,0 +1,81 @@
+import {
+  MEDIA_KINDS,
+  MEDIA_STATES,
+  MODERATION_STATES,
+  REVIEW_STATES,
+} from '@everyroll/contract/media';
+import { MEDIA_SOURCES } from '@everyroll/contract/rules/eligibility';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  integer,
+  pgTable,
+  real,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { defineIdColumn, defineInstantColumn } from '../columns';
+import { defineGalleryIndexes } from '../gallery-indexes';
+import { defineUserReference } from './accounts';
+import { defineEventReference, subEvents } from './events';
+
+/** A deleted item keeps its row as a tombstone for its `deviceAssetId` and `contentHash`. */
+export const media = pgTable(
+  'media',
+  {
+    id: defineIdColumn(),
+    eventId: defineEventReference(),
+    uploaderId: defineUserReference(),
+    subEventId: uuid().references(() => subEvents.id, { onDelete: 'set null' }),
+    deviceAssetId: text().notNull(),
+    /** SHA-256 of the original, in hexadecimal. */
+    contentHash: text().notNull(),
+    kind: text({ enum: MEDIA_KINDS }).notNull(),
+    source: text({ enum: MEDIA_SOURCES }).notNull(),
+    mimeType: text().notNull(),
+    bytes: bigint({ mode: 'number' }).notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    durationSec: real(),
+    thumbhash: text(),
+    hashtags: text().array().notNull().default([]),
+    /** Once true, suggestions no longer overwrite `hashtags`. */
+    hasEditedHashtags: boolean().notNull().default(false),
+    qualityScore: real(),
+    heartCount: integer().notNull().default(0),
+    moderation: text({ enum: MODERATION_STATES }).notNull().default('pending'),
+    review: text({ enum: REVIEW_STATES }),
+    isOutsideWindow: boolean().notNull().default(false),
+    failureMessage: text(),
+    capturedAt: defineInstantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    deletedAt: defineInstantColumn(),
+    /** Derived from the columns above, which must only be changed through `updateMediaState`. */
+    state: text({ enum: MEDIA_STATES })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case
+          when deleted_at is not null then 'deleted'
+          when moderation = 'blocked' or is_outside_window or failure_message is not null then 'hidden'
+          when moderation = 'pending' then 'processing'
+          else 'visible' end`,
+      ),
+  },
+  (table) => [
+    uniqueIndex().on(table.uploaderId, table.eventId, table.deviceAssetId),
+    uniqueIndex().on(table.eventId, table.contentHash),
+    ...defineGalleryIndexes(table),
+  ],
+);
+export type MediaRow = typeof media.$inferSelect;
+
+/** One row per event. It is apart from `events` so that ingest never locks the event's row. */
+export const albums = pgTable('albums', {
+  eventId: defineEventReference().primaryKey(),
+  visibleCount: integer().notNull().default(0),
+  /** Increases whenever the set of visible items changes. */
+  revision: integer().notNull().default(0),
+});

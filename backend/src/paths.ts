@@ -1,0 +1,14 @@
+import path from 'node:path';
+
+// This module is one level below the package root both as a source (src/) and when built (dist/).
+const BACKEND_DIRECTORY = path.dirname(import.meta.dirname);
+
+/** Resolves a path relative to `backend/`. */
+export function resolveBackendPath(...segments: string[]): string {
+  return path.join(BACKEND_DIRECTORY, ...segments);
+}
+
+/** Resolves the worker-thread module `src/threads/<name>.ts`, or its built counterpart. */
+export function resolveThreadPath(name: string): string {
+  return path.join(import.meta.dirname, 'threads', name + path.extname(import.meta.filename));
+}

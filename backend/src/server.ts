@@ -1,0 +1,48 @@
+import { buildApi } from './api/api';
+import type { Context } from './context';
+import { connectDatabase, runMigrations, withMigrationLock } from './db/database';
+import { connectMessageBus } from './db/message-bus';
+import { closeIntegrations, type Integrations } from './integrations/integrations';
+import { startJobQueue } from './jobs/job-queue';
+import { startWorker } from './jobs/worker';
+import { createLogger } from './logger';
+import { loadSigningKey } from './services/signed-links';
+import type { Settings } from './settings/settings';
+import { jobHandlers, sweeps } from './tasks/tasks';
+
+export interface RunningServer {
+  context: Context;
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, then starts the API, the worker or both, as PROCESS_ROLE specifies. */
+export async function startServer(
+  settings: Settings,
+  integrations: Integrations,
+): Promise<RunningServer> {
+  const logger = createLogger(settings);
+  const database = await connectDatabase(settings.DATABASE_URL, logger);
+  const jobQueue = await withMigrationLock(database, async () => {
+    await runMigrations(database);
+    return startJobQueue(
+      database,
+      logger,
+      jobHandlers.map((handler) => handler.queue),
+    );
+  });
+  const messageBus = await connectMessageBus(settings.DATABASE_URL, logger);
+  const signingKey = await loadSigningKey(database);
+  const context = { ...integrations, settings, logger, database, messageBus, jobQueue, signingKey };
+
+  const worker = settings.PROCESS_ROLE === 'api' ? null : startWorker(context, jobHandlers, sweeps);
+  const api = settings.PROCESS_ROLE === 'worker' ? null : await buildApi(context);
+  await api?.listen({ host: settings.HOST, port: settings.PORT });
+
+  async function stop() {
+    await Promise.all([api?.close(), worker?.stop()]);
+    await Promise.all([jobQueue.stop(), messageBus.close(), closeIntegrations(integrations)]);
+    await database.$client.end();
+  }
+
+  return { context, stop };
+}

@@ -1,0 +1,53 @@
+import type { LiveUpdate } from '@everyroll/contract/live';
+import { eq } from 'drizzle-orm';
+
+import type { Context } from '../context';
+import { memberships } from '../db/schema/events';
+import { getEventTopic, getUserTopic } from './live-updates';
+
+/** Delivers the updates of a user and of each event that they are in. Resolves to `unsubscribe`. */
+export async function subscribeToUserUpdates(
+  { database, messageBus }: Context,
+  userId: string,
+  listener: (update: LiveUpdate) => void,
+): Promise<() => void> {
+  // A null value marks an event that the user has left.
+  const eventSubscriptions = new Map<string, (() => void) | null>();
+
+  function setMembership(eventId: string, isMember: boolean) {
+    eventSubscriptions.get(eventId)?.();
+    eventSubscriptions.set(
+      eventId,
+      isMember ? messageBus.subscribeToTopic(getEventTopic(eventId), listener) : null,
+    );
+  }
+
+  const unsubscribeFromUser = messageBus.subscribeToTopic(
+    getUserTopic(userId),
+    (update: LiveUpdate) => {
+      if (update.type === 'membership.started') setMembership(update.eventId, true);
+      if (update.type === 'membership.ended') setMembership(update.eventId, false);
+      listener(update);
+    },
+  );
+
+  function unsubscribe() {
+    unsubscribeFromUser();
+    for (const unsubscribeFromEvent of eventSubscriptions.values()) unsubscribeFromEvent?.();
+  }
+
+  try {
+    const rows = await database
+      .select({ eventId: memberships.eventId })
+      .from(memberships)
+      .where(eq(memberships.userId, userId));
+    // An update that arrived during the query is newer than the query's result.
+    for (const { eventId } of rows) {
+      if (!eventSubscriptions.has(eventId)) setMembership(eventId, true);
+    }
+    return unsubscribe;
+  } catch (error) {
+    unsubscribe();
+    throw error;
+  }
+}

@@ -1,0 +1,57 @@
+import { eq, lte, sql } from 'drizzle-orm';
+
+import type { Context } from '../context';
+import { runTransaction, type Executor } from '../db/database';
+import { storageDeletions } from '../db/schema/system';
+
+const PURGE_BATCH_SIZE = 200;
+
+/**
+ * Schedules the objects below each of `prefixes` for deletion at `dueAt`.
+ *
+ * To delete files, call this in the transaction that deletes their rows. To write files without
+ * orphaning them on a crash, schedule their deletion first, then call `cancelStorageDeletion` in
+ * the transaction that inserts their row.
+ */
+export async function scheduleStorageDeletion(
+  executor: Executor,
+  prefixes: string[],
+  dueAt: Date,
+): Promise<void> {
+  if (prefixes.length === 0) return;
+  await executor
+    .insert(storageDeletions)
+    .select(sql`select distinct unnest(${sql.param(prefixes)}::text[]), ${dueAt}::timestamptz`)
+    .onConflictDoUpdate({ target: storageDeletions.prefix, set: { dueAt } });
+}
+
+/** Throws if the objects were already purged, so that the caller's transaction rolls back. */
+export async function cancelStorageDeletion(executor: Executor, prefix: string): Promise<void> {
+  const { rowCount } = await executor
+    .delete(storageDeletions)
+    .where(eq(storageDeletions.prefix, prefix));
+  if (rowCount === 0) throw new Error(`Storage prefix "${prefix}" was purged before its commit`);
+}
+
+async function purgeBatch({ database, storage, clock }: Context): Promise<number> {
+  return runTransaction(database, async (transaction) => {
+    const deletions = await transaction
+      .select()
+      .from(storageDeletions)
+      .where(lte(storageDeletions.dueAt, clock.getDate()))
+      .limit(PURGE_BATCH_SIZE)
+      .for('update', { skipLocked: true });
+    for (const { prefix } of deletions) {
+      await storage.deleteObjects(prefix);
+      await transaction.delete(storageDeletions).where(eq(storageDeletions.prefix, prefix));
+    }
+    return deletions.length;
+  });
+}
+
+export async function purgeDueObjects(context: Context): Promise<void> {
+  let purgedCount;
+  do {
+    purgedCount = await purgeBatch(context);
+  } while (purgedCount === PURGE_BATCH_SIZE);
+}

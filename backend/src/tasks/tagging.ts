@@ -1,0 +1,3 @@
+import type { TaskGroup } from '../jobs/job-types';
+
+export const taggingTasks: TaskGroup = { jobHandlers: [], sweeps: [] };
