@@ -1,0 +1,72 @@
+import path from 'node:path';
+
+import { execa } from 'execa';
+import getPort from 'get-port';
+
+import { createServerEnvironment, type ServerEnvironment } from './server-environment';
+import { startSmtpInbox } from './smtp-inbox';
+import { waitUntil } from './wait-until';
+
+export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+
+/** Vitest sets these variables, and build tools change their output when they see them. */
+export const UNSET_TEST_VARIABLES = { NODE_ENV: undefined, VITEST: undefined, TEST: undefined };
+
+/** Runs `npm run build`. SKIP_BUILD=1 reuses the last build. */
+export async function buildProduction(): Promise<void> {
+  if (process.env.SKIP_BUILD) return;
+  await execa('npm', ['run', 'build'], { cwd: PROJECT_DIRECTORY, env: UNSET_TEST_VARIABLES });
+}
+
+export interface ProductionServerOptions {
+  /** Another server's environment, to run a second process on the same database and storage. */
+  environment?: ServerEnvironment;
+  variables?: Record<string, string>;
+}
+
+/** Runs the built server as `npm start` does: real clock, real models, and no stand-in. */
+export async function startProductionServer(options: ProductionServerOptions = {}) {
+  const environment = options.environment ?? (await createServerEnvironment());
+  const inbox = await startSmtpInbox();
+  const port = options.variables?.PORT ?? String(await getPort({ host: '127.0.0.1' }));
+  const url = `http://127.0.0.1:${port}`;
+  const subprocess = execa(process.execPath, ['backend/dist/main.js'], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: 'inherit',
+    reject: false,
+    forceKillAfterDelay: 60_000,
+    env: {
+      ...UNSET_TEST_VARIABLES,
+      ...environment.variables,
+      HOST: '127.0.0.1',
+      PORT: port,
+      PUBLIC_URL: url,
+      SMTP_URL: inbox.url,
+      ...options.variables,
+    },
+  });
+
+  if (options.variables?.PROCESS_ROLE !== 'worker') {
+    await waitUntil(`${url}/health answers 200`, async () => {
+      if (subprocess.exitCode !== null)
+        throw new Error(`The server exited with status ${subprocess.exitCode} during start-up`);
+      const response = await fetch(`${url}/health`).catch(() => null);
+      return response?.ok;
+    });
+  }
+
+  return {
+    url,
+    environment,
+    inbox,
+    subprocess,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      subprocess.kill(signal);
+      await subprocess;
+      await inbox.stop();
+      if (!options.environment) await environment.remove();
+    },
+  };
+}
+
+export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;

@@ -1,0 +1,3 @@
+import { buildProduction } from './production-server';
+
+export const setup = buildProduction;
