@@ -1,0 +1,4 @@
+// TODO(social): the notifications Section of Settings.
+export function AlertSettings() {
+  return null;
+}

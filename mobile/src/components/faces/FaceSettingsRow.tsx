@@ -1,0 +1,4 @@
+// TODO(faces): a ListRow in Settings that leads to FaceSettings.
+export function FaceSettingsRow() {
+  return null;
+}

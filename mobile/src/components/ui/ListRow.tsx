@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/styles/colors';
+import { SIZES } from '@/styles/metrics';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconWell } from './IconWell';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the place of the icon, for an avatar or thumbnail. */
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row; pass null for none. */
+  trailing?: ReactNode;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  leading,
+  trailing,
+  isDisabled,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconWell icon={icon} tone={tone} />)}
+      <View style={styles.text}>
+        <AppText variant="rowTitle" color={tone === 'danger' ? 'dangerText' : 'text'}>
+          {title}
+        </AppText>
+        {!!description && (
+          <AppText variant="bodySmall" color="textCaption">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {content}
+      {trailing === undefined && <Icon name="chevron-right" color="textCaption" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  text: { flex: 1, gap: 2 },
+});

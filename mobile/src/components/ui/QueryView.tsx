@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, even if stale; without data, its error or loading state. */
+export function QueryView<Data>({
+  query,
+  skeleton = <Skeleton />,
+  children,
+}: QueryViewProps<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return skeleton;
+}

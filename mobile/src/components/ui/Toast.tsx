@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { hideToast, toastStore } from '@/stores/toast-store';
+import { RADII, SIZES } from '@/styles/metrics';
+
+const TOAST_DURATION_MS = 5000;
+
+/** Shows the message that `showToast` sets. Mounted once, by <App>. */
+export function Toast() {
+  const { id, message, isVisible } = useStore(toastStore);
+  return (
+    <Snackbar
+      key={id}
+      visible={isVisible}
+      onDismiss={hideToast}
+      duration={TOAST_DURATION_MS}
+      elevation={0}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of action bars.
+  wrapper: {
+    bottom: 84,
+    alignSelf: 'center',
+    maxWidth: SIZES.readableWidth,
+    pointerEvents: 'none',
+  },
+  toast: { marginHorizontal: SIZES.margin, borderRadius: RADII.banner },
+});

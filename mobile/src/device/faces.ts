@@ -1,0 +1,2 @@
+// TODO(faces): define the model runner, image decoder and cipher.
+export type FaceDevice = object;

@@ -1,0 +1,2 @@
+// TODO(social): define PushGateway and its factory.
+export type PushGatewayFactory = () => object;

@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Everyroll',
+  actions: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    delete: 'Delete',
+    done: 'Done',
+    more: 'More',
+    openSettings: 'Open Settings',
+    retry: 'Try again',
+    save: 'Save',
+    share: 'Share',
+  },
+  tabs: { events: 'Events', uploads: 'Uploads', settings: 'Settings' },
+  loading: 'Loading',
+  offline: 'You are offline. This is what was here last time.',
+  errors: {
+    networkTitle: 'No connection',
+    network: 'Everyroll cannot be reached. Check your connection and try again.',
+    unexpectedTitle: 'That did not work',
+    unexpected: 'Something went wrong. Please try again.',
+  },
+  password: { show: 'Show password', hide: 'Hide password' },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

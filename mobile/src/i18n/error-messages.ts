@@ -1,0 +1,18 @@
+import { ApiError, NetworkError } from '@/services/api/api-error';
+
+import { i18n } from './i18n';
+
+/** Translates a sentence from the server or a shared schema. The English sentence is its key. */
+export function translateSentence(sentence: string): string {
+  return i18n.t(sentence, {
+    defaultValue: sentence,
+    keySeparator: false,
+    nsSeparator: false,
+    skipInterpolation: true,
+  });
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return translateSentence(error.message);
+  return i18n.t(error instanceof NetworkError ? 'errors.network' : 'errors.unexpected');
+}

@@ -1,0 +1,4 @@
+// TODO(events): build this screen.
+export function EventsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO(lead): build this screen.
+export function SettingsScreen() {
+  return null;
+}

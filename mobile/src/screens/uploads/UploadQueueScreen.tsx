@@ -1,0 +1,4 @@
+// TODO(autosend): build this screen.
+export function UploadQueueScreen() {
+  return null;
+}

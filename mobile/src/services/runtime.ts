@@ -1,0 +1,102 @@
+import type { Session } from '@everyroll/contract/accounts';
+import { Mutex } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import type { Device } from '@/device/device';
+
+import { createApiClient } from './api/api-client';
+import type { StopReason } from './session/account-scope';
+import { startAccountServices, type AccountServices } from './session/account-services';
+import {
+  deleteStoredSession,
+  readStoredSession,
+  writeStoredSession,
+} from './session/stored-session';
+
+type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signed-out'; reason?: StopReason }
+  | { status: 'signed-in'; services: AccountServices };
+
+/**
+ * Owns the session and its services. An entry point creates one runtime per process and shares it
+ * between the user interface and background windows, so that there is only ever one upload queue.
+ */
+export function createRuntime(device: Device) {
+  const sessionStore = createStore<SessionState>(() => ({ status: 'restoring' }));
+  const mutex = new Mutex();
+
+  async function runTransition(transition: (state: SessionState) => Promise<void>) {
+    await mutex.acquire();
+    try {
+      await transition(sessionStore.getState());
+    } finally {
+      mutex.release();
+    }
+  }
+
+  async function activateSession(session: Session) {
+    const services = await startAccountServices(
+      device,
+      session,
+      () => void expireSession(session.token),
+    );
+    sessionStore.setState({ status: 'signed-in', services }, true);
+  }
+
+  async function deactivateSession(state: SessionState, reason: StopReason) {
+    if (state.status !== 'signed-in') return;
+    sessionStore.setState({ status: 'signed-out', reason }, true);
+    await state.services.stop(reason);
+    if (reason !== 'shutdown') await deleteStoredSession(device);
+  }
+
+  /** A late 401 for an earlier session must not end the current one. */
+  function expireSession(token: string): Promise<void> {
+    return runTransition(async (state) => {
+      if (state.status === 'signed-in' && state.services.token === token) {
+        await deactivateSession(state, 'session-expired');
+      }
+    });
+  }
+
+  /** Does nothing once it has succeeded. */
+  function restoreSession(): Promise<void> {
+    return runTransition(async (state) => {
+      if (state.status !== 'restoring') return;
+      const session = await readStoredSession(device);
+      if (session) await activateSession(session);
+      else sessionStore.setState({ status: 'signed-out' }, true);
+    });
+  }
+
+  function startSession(session: Session): Promise<void> {
+    return runTransition(async (state) => {
+      await deactivateSession(state, 'signed-out');
+      await writeStoredSession(device, session);
+      await activateSession(session);
+    });
+  }
+
+  function endSession(reason: StopReason): Promise<void> {
+    return runTransition((state) => deactivateSession(state, reason));
+  }
+
+  async function runBackgroundWindow(signal: AbortSignal): Promise<void> {
+    await restoreSession();
+    const state = sessionStore.getState();
+    if (state.status === 'signed-in') await state.services.runBackgroundWork(signal);
+  }
+
+  return {
+    device,
+    sessionStore,
+    publicApi: createApiClient(device),
+    restoreSession,
+    startSession,
+    endSession,
+    runBackgroundWindow,
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;
