@@ -1,0 +1,3 @@
+import type { ModelRecipe } from './recipe';
+
+export const recipes: ModelRecipe[] = [];
