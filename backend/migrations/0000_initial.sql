@@ -120,6 +120,38 @@ CREATE TABLE "rate_limit_counters" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "recap_schedules" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"album_revision" integer NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"first_changed_at" timestamp (3) with time zone,
+	"last_changed_at" timestamp (3) with time zone NOT NULL,
+	"next_run_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "recap_segments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"hash" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recap_update_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recaps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid,
+	"film" jsonb,
+	"planned_hash" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"is_announced" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "recaps_owner_unique" UNIQUE NULLS NOT DISTINCT("event_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "server_secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -144,6 +176,11 @@ ALTER TABLE "media" ADD CONSTRAINT "media_sub_event_id_sub_events_id_fk" FOREIGN
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recap_schedules" ADD CONSTRAINT "recap_schedules_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recap_segments" ADD CONSTRAINT "recap_segments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recap_update_requests" ADD CONSTRAINT "recap_update_requests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recaps" ADD CONSTRAINT "recaps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recaps" ADD CONSTRAINT "recaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sub_events_event_id_start_at_index" ON "sub_events" USING btree ("event_id","start_at");--> statement-breakpoint
@@ -152,4 +189,7 @@ CREATE UNIQUE INDEX "media_event_id_content_hash_index" ON "media" USING btree (
 CREATE INDEX "media_gallery_index" ON "media" USING btree ("event_id","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
 CREATE INDEX "person_tags_event_id_user_id_captured_at_media_id_index" ON "person_tags" USING btree ("event_id","user_id","captured_at","media_id");--> statement-breakpoint
 CREATE INDEX "person_tags_user_id_index" ON "person_tags" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "recap_schedules_next_run_at_index" ON "recap_schedules" USING btree ("next_run_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "recap_segments_event_id_hash_index" ON "recap_segments" USING btree ("event_id","hash");--> statement-breakpoint
+CREATE INDEX "recaps_user_id_index" ON "recaps" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "storage_deletions_due_at_index" ON "storage_deletions" USING btree ("due_at");
