@@ -94,6 +94,7 @@ CREATE TABLE "media" (
 	"review" text,
 	"is_outside_window" boolean DEFAULT false NOT NULL,
 	"failure_message" text,
+	"interrupted_attempt_count" integer DEFAULT 0 NOT NULL,
 	"captured_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
@@ -102,6 +103,13 @@ CREATE TABLE "media" (
           when moderation = 'blocked' or is_outside_window or failure_message is not null then 'hidden'
           when moderation = 'pending' then 'processing'
           else 'visible' end) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "storage_usage" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bytes" bigint NOT NULL,
+	CONSTRAINT "storage_usage_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "person_tags" (
@@ -173,6 +181,8 @@ ALTER TABLE "albums" ADD CONSTRAINT "albums_event_id_events_id_fk" FOREIGN KEY (
 ALTER TABLE "media" ADD CONSTRAINT "media_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_sub_event_id_sub_events_id_fk" FOREIGN KEY ("sub_event_id") REFERENCES "public"."sub_events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -186,7 +196,9 @@ CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id"
 CREATE INDEX "sub_events_event_id_start_at_index" ON "sub_events" USING btree ("event_id","start_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_uploader_id_event_id_device_asset_id_index" ON "media" USING btree ("uploader_id","event_id","device_asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_event_id_content_hash_index" ON "media" USING btree ("event_id","content_hash");--> statement-breakpoint
+CREATE INDEX "media_processing_index" ON "media" USING btree ("kind","uploader_id") WHERE state = 'processing';--> statement-breakpoint
 CREATE INDEX "media_gallery_index" ON "media" USING btree ("event_id","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
+CREATE INDEX "storage_usage_user_id_index" ON "storage_usage" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "person_tags_event_id_user_id_captured_at_media_id_index" ON "person_tags" USING btree ("event_id","user_id","captured_at","media_id");--> statement-breakpoint
 CREATE INDEX "person_tags_user_id_index" ON "person_tags" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "recap_schedules_next_run_at_index" ON "recap_schedules" USING btree ("next_run_at");--> statement-breakpoint

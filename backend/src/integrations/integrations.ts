@@ -1,5 +1,7 @@
 import type { Settings } from '../settings/settings';
 import { systemClock, type Clock } from './clock';
+import type { Imaging } from './imaging/imaging';
+import { createImagingProcess } from './imaging/imaging-process';
 import { createSmtpMailer, type Mailer } from './mailer';
 import { createModelModerator } from './moderation/model-moderator';
 import type { Moderator } from './moderation/moderator';
@@ -12,6 +14,7 @@ import type { Tagger } from './tagging/tagger';
 export interface Integrations {
   clock: Clock;
   storage: Storage;
+  imaging: Imaging;
   mailer: Mailer;
   moderator: Moderator;
   tagger: Tagger;
@@ -22,6 +25,7 @@ export function createIntegrations(settings: Settings): Integrations {
   return {
     clock: systemClock,
     storage: createDiskStorage(settings.MEDIA_DIR),
+    imaging: createImagingProcess(),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     moderator: createModelModerator(),
     tagger: createModelTagger(settings),
@@ -29,5 +33,9 @@ export function createIntegrations(settings: Settings): Integrations {
 }
 
 export async function closeIntegrations(integrations: Integrations): Promise<void> {
-  await Promise.all([integrations.moderator.close(), integrations.tagger.close()]);
+  await Promise.all([
+    integrations.imaging.close(),
+    integrations.moderator.close(),
+    integrations.tagger.close(),
+  ]);
 }

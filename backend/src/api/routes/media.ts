@@ -1,23 +1,27 @@
 import { mediaEndpoints } from '@everyroll/contract/media';
 
 import type { Context } from '../../context';
-import { getUser } from '../../services/accounts/users';
 import { deleteMedia } from '../../services/media/media-deletion';
-import { serializeMedia } from '../../services/media/media-serializer';
-import { getMediaKey } from '../../services/media/storage-keys';
+import { getCallerOriginalObject, getRenditionObject } from '../../services/media/media-objects';
+import { serializeMediaRow } from '../../services/media/media-serializer';
 import type { Router } from '../router';
 import { sendObject } from '../send-object';
 
 export function registerMediaRoutes(router: Router, context: Context) {
-  router.addRoute(mediaEndpoints.getMedia, async ({ caller }) => {
-    const uploader = await getUser(context.database, caller.item.uploaderId);
-    return serializeMedia(context, caller, caller.item, uploader.displayName);
-  });
+  router.addRoute(mediaEndpoints.getMedia, ({ caller }) =>
+    serializeMediaRow(context, caller, caller.item),
+  );
   router.addRoute(mediaEndpoints.deleteMedia, ({ caller }) => deleteMedia(context, caller));
+  router.addRoute(mediaEndpoints.getThumbnail, ({ caller, reply }) =>
+    sendObject(context.storage, reply, getRenditionObject(caller.item.id, 'thumbnail')),
+  );
   router.addRoute(mediaEndpoints.getPreview, ({ caller, reply }) =>
-    sendObject(context.storage, reply, {
-      key: getMediaKey(caller.item.id, 'preview'),
-      contentType: 'image/jpeg',
-    }),
+    sendObject(context.storage, reply, getRenditionObject(caller.item.id, 'preview')),
+  );
+  router.addRoute(mediaEndpoints.getVideo, ({ caller, reply }) =>
+    sendObject(context.storage, reply, getRenditionObject(caller.item.id, 'video')),
+  );
+  router.addRoute(mediaEndpoints.getOriginal, async ({ caller, reply }) =>
+    sendObject(context.storage, reply, await getCallerOriginalObject(context, caller)),
   );
 }

@@ -9,8 +9,10 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  index,
   integer,
   pgTable,
+  primaryKey,
   real,
   text,
   uniqueIndex,
@@ -50,6 +52,8 @@ export const media = pgTable(
     review: text({ enum: REVIEW_STATES }),
     isOutsideWindow: boolean().notNull().default(false),
     failureMessage: text(),
+    /** Processing attempts that were ended by a time limit or by the death of the decoder. */
+    interruptedAttemptCount: integer().notNull().default(0),
     capturedAt: defineInstantColumn().notNull(),
     createdAt: defineInstantColumn().notNull(),
     deletedAt: defineInstantColumn(),
@@ -67,6 +71,9 @@ export const media = pgTable(
   (table) => [
     uniqueIndex().on(table.uploaderId, table.eventId, table.deviceAssetId),
     uniqueIndex().on(table.eventId, table.contentHash),
+    index('media_processing_index')
+      .on(table.kind, table.uploaderId)
+      .where(sql`state = 'processing'`),
     ...defineGalleryIndexes(table),
   ],
 );
@@ -79,3 +86,14 @@ export const albums = pgTable('albums', {
   /** Increases whenever the set of visible items changes. */
   revision: integer().notNull().default(0),
 });
+
+/** The total size of the originals that a user has in an event. Quotas are sums of these rows. */
+export const storageUsage = pgTable(
+  'storage_usage',
+  {
+    eventId: defineEventReference(),
+    userId: defineUserReference(),
+    bytes: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
+);

@@ -3,6 +3,7 @@ import type { Media } from '@everyroll/contract/media';
 import type { Context } from '../../context';
 import type { MediaRow } from '../../db/schema/media';
 import type { Caller } from '../access';
+import { getUser } from '../accounts/users';
 import { signPath } from '../signed-links';
 
 export function serializeMedia(
@@ -44,4 +45,14 @@ export function serializeMedia(
     originalUrl: signPath(context, caller, storagePath),
     videoUrl: item.kind === 'video' ? signPath(context, caller, `${basePath}/video`) : null,
   };
+}
+
+/** Serializes a single item, looking up the name of its uploader. */
+export async function serializeMediaRow(
+  context: Context,
+  caller: Caller,
+  item: MediaRow,
+): Promise<Media> {
+  const uploader = await getUser(context.database, item.uploaderId);
+  return serializeMedia(context, caller, item, uploader.displayName);
 }

@@ -1,0 +1,22 @@
+import { findMediaFormat, type MediaFormat } from '@everyroll/contract/rules/media-formats';
+import { fileTypeFromBuffer } from 'file-type';
+
+/** The number of leading bytes from which `detectMediaFormat` can tell every supported format. */
+export const FORMAT_SAMPLE_BYTES = 4100;
+
+const MIME_TYPE_ALIASES: Record<string, string> = {
+  'image/apng': 'image/png',
+  'image/heic-sequence': 'image/heic',
+  'image/heif-sequence': 'image/heif',
+  'video/x-m4v': 'video/mp4',
+  'video/3gpp': 'video/mp4',
+  'video/3gpp2': 'video/mp4',
+  // Browsers label an H.264 recording as WebM, but write it with the Matroska document type.
+  'video/matroska': 'video/webm',
+};
+
+export async function detectMediaFormat(sample: Uint8Array): Promise<MediaFormat | undefined> {
+  // The detector rejects when a header points past the end of `sample`.
+  const fileType = await fileTypeFromBuffer(sample).catch(() => undefined);
+  return fileType && findMediaFormat(MIME_TYPE_ALIASES[fileType.mime] ?? fileType.mime);
+}

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+
+import type { MediaFormat } from '@everyroll/contract/rules/media-formats';
+
+import {
+  detectMediaFormat,
+  FORMAT_SAMPLE_BYTES,
+} from '../../integrations/formats/format-detection';
+import type { Storage } from '../../integrations/storage/storage';
+import { assertWithinSizeLimit } from './upload-checks';
+import { EmptyFileError, UnsupportedMediaError } from './upload-errors';
+
+export interface StoredOriginal {
+  format: MediaFormat;
+  contentHash: string;
+  bytes: number;
+}
+
+async function readSample(chunks: AsyncIterator<Uint8Array>): Promise<Buffer> {
+  let sample = Buffer.alloc(0);
+  while (sample.length < FORMAT_SAMPLE_BYTES) {
+    const result = await chunks.next();
+    if (result.done) break;
+    sample = Buffer.concat([sample, result.value]);
+  }
+  return sample;
+}
+
+/** Streams `body` to `key` while hashing it. Stops at the first byte that breaks a rule. */
+export async function storeOriginal(
+  storage: Storage,
+  key: string,
+  body: AsyncIterable<Uint8Array>,
+): Promise<StoredOriginal> {
+  const chunks = body[Symbol.asyncIterator]();
+  const hash = createHash('sha256');
+  let bytes = 0;
+
+  async function* readContent(sample: Uint8Array, { kind }: MediaFormat) {
+    let result: IteratorResult<Uint8Array> = { value: sample };
+    while (!result.done) {
+      bytes += result.value.length;
+      assertWithinSizeLimit(kind, bytes);
+      hash.update(result.value);
+      yield result.value;
+      result = await chunks.next();
+    }
+  }
+
+  try {
+    const sample = await readSample(chunks);
+    if (sample.length === 0) throw new EmptyFileError();
+    const format = await detectMediaFormat(sample);
+    if (!format) throw new UnsupportedMediaError();
+    await storage.writeObject(key, readContent(sample, format));
+    return { format, contentHash: hash.digest('hex'), bytes };
+  } finally {
+    await chunks.return?.();
+  }
+}
