@@ -8,13 +8,25 @@ import {
   idSchema,
   instantSchema,
 } from './fields';
+import { imageModerationSchema } from './images';
 import { MAX_TITLE_LENGTH } from './limits';
+import { mediaSchema } from './media';
 import { membershipSchema } from './memberships';
-import { EVENT_STATUSES, findWindowError } from './rules/event-window';
+import { EVENT_STATUSES } from './rules/event-window';
+import { timeRangeSchema, validateWindow, windowSchema } from './time-ranges';
 
 export const RECAP_STATUSES = ['none', 'pending', 'ready', 'failed'] as const;
 
-const eventSchema = z.object({
+/** An item that illustrates an event or a sub-event. */
+export const featuredItemSchema = mediaSchema.pick({
+  id: true,
+  thumbhash: true,
+  thumbUrl: true,
+  previewUrl: true,
+});
+export type FeaturedItem = z.infer<typeof featuredItemSchema>;
+
+export const eventSchema = z.object({
   id: idSchema,
   title: z.string(),
   startAt: instantSchema,
@@ -26,7 +38,12 @@ const eventSchema = z.object({
   inviteCode: z.string(),
   inviteUrl: z.string(),
   allowsNameOnlyGuests: z.boolean(),
+  /** The cover that a host chose, once it has passed moderation. */
   coverUrl: z.string().nullable(),
+  /** Always null for guests. */
+  coverModeration: imageModerationSchema,
+  /** An album photo to show while `coverUrl` is null. */
+  featuredPhoto: featuredItemSchema.nullable(),
   status: z.enum(EVENT_STATUSES),
   recapStatus: z.enum(RECAP_STATUSES),
   mediaCount: z.int(),
@@ -37,6 +54,8 @@ const eventSchema = z.object({
 export type Event = z.infer<typeof eventSchema>;
 
 function isTimeZone(timeZone: string): boolean {
+  // Newer engines also accept offsets such as +02:00, which Hermes rejects.
+  if (!/^[a-z]/i.test(timeZone)) return false;
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     return true;
@@ -45,21 +64,25 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-const newEventSchema = z
-  .object({
-    title: createLineSchema(MAX_TITLE_LENGTH, 'Give your event a title.'),
-    startAt: instantSchema,
-    endAt: instantSchema,
-    timeZone: z
-      .string()
-      .refine(isTimeZone, 'Choose a time zone such as Europe/Paris.')
-      .default('UTC'),
+const timeZoneSchema = z.string().refine(isTimeZone, 'Choose a time zone such as Europe/Paris.');
+
+const eventFieldsSchema = timeRangeSchema.extend({
+  title: createLineSchema(MAX_TITLE_LENGTH, 'Give your event a title.'),
+  timeZone: timeZoneSchema,
+  isPublic: z.boolean(),
+  allowsNameOnlyGuests: z.boolean(),
+});
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export const eventFormSchema = eventFieldsSchema.superRefine(validateWindow);
+
+const newEventSchema = eventFieldsSchema
+  .extend({
+    timeZone: timeZoneSchema.default('UTC'),
     isPublic: z.boolean().default(false),
+    allowsNameOnlyGuests: z.boolean().default(true),
   })
-  .superRefine((event, context) => {
-    const message = findWindowError(event);
-    if (message) context.addIssue({ code: 'custom', path: ['endAt'], message });
-  });
+  .superRefine(validateWindow);
 
 export const eventEndpoints = {
   createEvent: {
@@ -85,5 +108,30 @@ export const eventEndpoints = {
     access: 'member',
     params: idParamsSchema,
     response: eventSchema,
+  },
+  updateEvent: {
+    method: 'PATCH',
+    path: '/events/:id',
+    summary: "Change any of an event's fields",
+    access: 'cohost',
+    params: idParamsSchema,
+    body: eventFieldsSchema.partial(),
+    response: eventSchema,
+  },
+  previewWindowChange: {
+    method: 'GET',
+    path: '/events/:id/window-preview',
+    summary: 'Count the visible items that another window would hide',
+    access: 'cohost',
+    params: idParamsSchema,
+    query: windowSchema,
+    response: z.object({ hiddenCount: z.int() }),
+  },
+  deleteEvent: {
+    method: 'DELETE',
+    path: '/events/:id',
+    summary: 'Delete an event with its album and chat',
+    access: 'host',
+    params: idParamsSchema,
   },
 } as const satisfies EndpointGroup;

@@ -1,9 +1,18 @@
-// TODO(events): register these screens as <RootStack.Screen> elements.
+import { EventHomeScreen } from '@/screens/event-home/EventHomeScreen';
+import type { EventTab } from '@/screens/event-home/EventTabBar';
+
+import { RootStack } from './root-stack';
+
 export type EventRoutes = {
-  EventHome: { eventId: string; tab?: 'gallery' | 'subEvents' | 'chat' | 'recap' };
-  EventForm: { eventId?: string };
-  Join: { code?: string };
+  EventHome: { eventId: string; tab?: EventTab };
+  EventForm: { eventId?: string } | undefined;
+  Join: { code?: string } | undefined;
   Members: { eventId: string };
+  SubEventForm: { eventId: string; subEventId?: string };
 };
 
-export const eventScreens = <></>;
+export const eventScreens = (
+  <>
+    <RootStack.Screen name="EventHome" component={EventHomeScreen} />
+  </>
+);

@@ -18,6 +18,8 @@ export const events = pgTable('events', {
   publicSlug: text().unique('events_public_slug_unique'),
   inviteCode: text().notNull().unique('events_invite_code_unique'),
   allowsNameOnlyGuests: boolean().notNull().default(true),
+  /** The image that passed moderation; see services/images. */
+  coverImageId: uuid(),
   /** The state of the group recap. */
   recapStatus: text({ enum: RECAP_STATUSES }).notNull().default('none'),
   createdAt: defineInstantColumn().notNull(),
@@ -52,6 +54,13 @@ export const memberships = pgTable(
 );
 export type MembershipRow = typeof memberships.$inferSelect;
 
+/** Accounts that a host removed, which cannot join again. */
+export const removedMembers = pgTable(
+  'removed_members',
+  { eventId: defineEventReference(), userId: defineUserReference() },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] })],
+);
+
 export const subEvents = pgTable(
   'sub_events',
   {
@@ -63,3 +72,4 @@ export const subEvents = pgTable(
   },
   (table) => [index().on(table.eventId, table.startAt)],
 );
+export type SubEventRow = typeof subEvents.$inferSelect;

@@ -1,8 +1,5 @@
-import { randomBytes, randomInt } from 'node:crypto';
-
-import type { ParsedRequest } from '@everyroll/contract/endpoint';
-import type { Event, eventEndpoints } from '@everyroll/contract/events';
-import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@everyroll/contract/rules/invite-code';
+import type { Event, EventFields } from '@everyroll/contract/events';
+import { HOUR_MS } from '@everyroll/contract/limits';
 
 import type { Context } from '../../context';
 import { runTransaction } from '../../db/database';
@@ -10,44 +7,37 @@ import { events, memberships } from '../../db/schema/events';
 import { albums } from '../../db/schema/media';
 import type { Caller } from '../access';
 import { publishToUser } from '../live-updates';
+import { consumeRateLimit, type RateLimit } from '../rate-limits';
+import { generateInviteCode, generatePublicSlug } from './access-codes';
 import { getEvent } from './event-queries';
+import { toConsentColumns, toDateRange } from './time-ranges';
 
-type NewEvent = ParsedRequest<typeof eventEndpoints.createEvent>['body'];
-
-function generateInviteCode(): string {
-  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
-}
+const CREATION_LIMIT: RateLimit = { name: 'event-creation', maxCount: 200, windowMs: HOUR_MS };
 
 export async function createEvent(
   context: Context,
   caller: Caller,
-  input: NewEvent,
+  { isPublic, ...fields }: EventFields,
 ): Promise<Event> {
+  await consumeRateLimit(context, CREATION_LIMIT, caller.userId);
   const eventId = crypto.randomUUID();
   const now = context.clock.getDate();
-  const startAt = new Date(input.startAt);
-  const endAt = new Date(input.endAt);
   await runTransaction(context.database, async (transaction) => {
     await transaction.insert(events).values({
+      ...fields,
+      ...toDateRange(fields),
       id: eventId,
-      title: input.title,
-      timeZone: input.timeZone,
-      startAt,
-      endAt,
       hostId: caller.userId,
-      publicSlug: input.isPublic ? randomBytes(16).toString('base64url') : null,
+      publicSlug: isPublic ? generatePublicSlug() : null,
       inviteCode: generateInviteCode(),
       createdAt: now,
     });
     await transaction.insert(albums).values({ eventId });
     await transaction.insert(memberships).values({
+      ...toConsentColumns(fields),
       eventId,
       userId: caller.userId,
       role: 'host',
-      consentStartAt: startAt,
-      consentEndAt: endAt,
       joinedAt: now,
     });
     await publishToUser(transaction, caller.userId, { type: 'membership.started', eventId });

@@ -1,41 +1,68 @@
+import { buildPath } from '@everyroll/contract/endpoint';
 import type { Event } from '@everyroll/contract/events';
+import { imageEndpoints } from '@everyroll/contract/images';
 import { getEventStatus } from '@everyroll/contract/rules/event-window';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { hasRole } from '@everyroll/contract/rules/roles';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { events, memberships } from '../../db/schema/events';
-import { albums } from '../../db/schema/media';
+import { events, memberships, type EventRow } from '../../db/schema/events';
+import { imageSubmissions } from '../../db/schema/images';
+import { albums, media } from '../../db/schema/media';
 import type { Caller } from '../access';
 import { NotFoundError } from '../errors';
+import { signPath } from '../signed-links';
+import { selectFeaturedItems, serializeFeaturedItem } from './featured-items';
 import { serializeMembership } from './memberships';
+
+export function getInviteUrl(context: Context, event: Pick<EventRow, 'inviteCode'>): string {
+  return `${context.settings.PUBLIC_URL}/j/${event.inviteCode}`;
+}
+
+function getCoverUrl(context: Context, caller: Caller, event: EventRow): string | null {
+  if (!event.coverImageId) return null;
+  const params = { id: event.id, imageId: event.coverImageId };
+  return signPath(context, caller, buildPath(imageEndpoints.getCover.path, params));
+}
 
 export async function listEvents(
   context: Context,
   caller: Caller,
   condition?: SQL,
 ): Promise<Event[]> {
+  const featured = selectFeaturedItems(
+    context.database,
+    caller,
+    and(eq(media.eventId, events.id), eq(media.kind, 'photo'), isNull(events.coverImageId)),
+    1,
+  );
   const rows = await context.database
     .select({
       event: events,
       membership: memberships,
+      coverModeration: imageSubmissions.moderation,
+      photo: { id: featured.id, thumbhash: featured.thumbhash },
       mediaCount: albums.visibleCount,
       memberCount: sql<number>`(select count(*)::int from ${memberships} member where member.event_id = ${events.id})`,
     })
     .from(memberships)
     .innerJoin(events, eq(events.id, memberships.eventId))
     .innerJoin(albums, eq(albums.eventId, events.id))
+    .leftJoin(imageSubmissions, eq(imageSubmissions.eventId, events.id))
+    .leftJoinLateral(featured, sql`true`)
     .where(and(eq(memberships.userId, caller.userId), condition))
-    .orderBy(desc(events.startAt));
-  return rows.map(({ event, membership, mediaCount, memberCount }) => ({
+    .orderBy(desc(events.startAt), events.id);
+  return rows.map(({ event, membership, coverModeration, photo, ...counts }) => ({
     ...event,
+    ...counts,
     startAt: event.startAt.toISOString(),
     endAt: event.endAt.toISOString(),
     isPublic: event.publicSlug !== null,
-    inviteUrl: `${context.settings.PUBLIC_URL}/j/${event.inviteCode}`,
-    coverUrl: null,
+    inviteUrl: getInviteUrl(context, event),
+    coverUrl: getCoverUrl(context, caller, event),
+    coverModeration: hasRole(membership.role, 'cohost') ? coverModeration : null,
+    featuredPhoto: photo?.id ? serializeFeaturedItem(context, caller, photo) : null,
     status: getEventStatus(event, context.clock.getDate()),
-    mediaCount,
-    memberCount,
     membership: serializeMembership(membership),
   }));
 }

@@ -1,0 +1,27 @@
+import { findWindowError } from '@everyroll/contract/rules/event-window';
+import type { TimeRange } from '@everyroll/contract/rules/time-range';
+import { gte, lt, sql, type SQL } from 'drizzle-orm';
+
+import { media } from '../../db/schema/media';
+import { ValidationError } from '../errors';
+
+export function toDateRange(range: TimeRange): TimeRange<Date> {
+  return { startAt: new Date(range.startAt), endAt: new Date(range.endAt) };
+}
+
+export function toConsentColumns(range: TimeRange) {
+  return { consentStartAt: new Date(range.startAt), consentEndAt: new Date(range.endAt) };
+}
+
+/** Applies a partial edit to `range`. Throws ValidationError if the result is not a valid range. */
+export function mergeRangeChanges(range: TimeRange, changes: Partial<TimeRange>): TimeRange<Date> {
+  const { startAt = range.startAt, endAt = range.endAt } = changes;
+  const errorMessage = findWindowError({ startAt, endAt });
+  if (errorMessage) throw new ValidationError(errorMessage);
+  return toDateRange({ startAt, endAt });
+}
+
+/** The SQL form of `containsInstant` for an item's capture time. */
+export function isCapturedIn({ startAt, endAt }: TimeRange<Date>): SQL {
+  return sql`(${gte(media.capturedAt, startAt)} and ${lt(media.capturedAt, endAt)})`;
+}

@@ -1,0 +1,36 @@
+import type { Event } from '@everyroll/contract/events';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useFormatters } from '@/hooks/use-formatters';
+
+import { EventStatusBadge } from './EventStatusBadge';
+
+const MAX_LARGE_TITLE_LENGTH = 32;
+
+interface EventHeadlineProps {
+  event: Pick<Event, 'title' | 'startAt' | 'endAt' | 'timeZone'>;
+}
+
+/** Status, title and times, for use over a cover. */
+export function EventHeadline({ event }: EventHeadlineProps) {
+  const { formatRange } = useFormatters(event.timeZone);
+  return (
+    <View style={styles.headline}>
+      <EventStatusBadge window={event} />
+      <AppText
+        role="heading"
+        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'pageTitle'}
+        color="onMedia"
+        numberOfLines={4}
+      >
+        {event.title}
+      </AppText>
+      <AppText variant="bodySmall" color="onMedia">
+        {formatRange(event)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { gap: 6 } });

@@ -1,0 +1,80 @@
+import type { Event } from '@everyroll/contract/events';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { ConsentGate } from '@/components/auto-send/ConsentGate';
+import { PendingUploadsNote } from '@/components/auto-send/PendingUploadsNote';
+import { EventLoader } from '@/components/events/EventLoader';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { ChatTab } from '@/screens/chat/ChatTab';
+import { GalleryTab } from '@/screens/gallery/GalleryTab';
+import { RecapTab } from '@/screens/recap/RecapTab';
+import { createStylesHook } from '@/styles/theme';
+
+import { CollapsibleCover } from './CollapsibleCover';
+import { EventActions } from './EventActions';
+import { EVENT_TABS, EventTabBar, type EventTab } from './EventTabBar';
+import { useCoverCollapse } from './use-cover-collapse';
+
+interface EventHomeProps {
+  event: Event;
+  tab: EventTab;
+  onSelectTab: (tab: EventTab) => void;
+}
+
+function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const cover = useCoverCollapse(tab === 'chat');
+  const tabProps = { event, onScrollOffsetChange: cover.handleScrollOffsetChange };
+
+  function showCover() {
+    if (tab === 'chat') onSelectTab('gallery');
+    cover.expandCover();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.canvas}>
+      {isFocused && <StatusBar style="light" />}
+      <GestureDetector gesture={cover.dragGesture}>
+        <View collapsable={false}>
+          <CollapsibleCover event={event} isCollapsed={cover.isCollapsed} onExpand={showCover}>
+            <EventActions event={event} isCompact={cover.isCollapsed} />
+          </CollapsibleCover>
+          <EventTabBar selectedTab={tab} unreadMessageCount={0} onSelect={onSelectTab} />
+        </View>
+      </GestureDetector>
+      <SafeAreaView edges={['left', 'right']} style={styles.canvas}>
+        {!cover.isCollapsed && <PendingUploadsNote event={event} />}
+        {tab === 'gallery' && <GalleryTab {...tabProps} />}
+        {tab === 'chat' && <ChatTab {...tabProps} />}
+        {tab === 'recap' && <RecapTab {...tabProps} />}
+      </SafeAreaView>
+      <ConsentGate event={event} />
+    </KeyboardAvoidingView>
+  );
+}
+
+export function EventHomeScreen({ route, navigation }: ScreenProps<'EventHome'>) {
+  // In the browser, the parameter comes from the URL and can hold any text.
+  const selectedTab = EVENT_TABS.find((tab) => tab === route.params.tab) ?? 'gallery';
+  return (
+    <EventLoader eventId={route.params.eventId}>
+      {(event) => (
+        <EventHome
+          key={event.id}
+          event={event}
+          tab={selectedTab}
+          onSelectTab={(tab) => navigation.setParams({ tab })}
+        />
+      )}
+    </EventLoader>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  canvas: { flex: 1, backgroundColor: colors.canvas },
+}));

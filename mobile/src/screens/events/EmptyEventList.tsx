@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CoverArt } from '@/components/events/CoverArt';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { RADII } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
+
+interface EmptyEventListProps {
+  onCreate: () => void;
+  onScan: () => void;
+}
+
+export function EmptyEventList({ onCreate, onScan }: EmptyEventListProps) {
+  const { t } = useTranslation('events');
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.art}>
+        <CoverArt seed="" />
+      </View>
+      <View style={styles.group}>
+        <AppText role="heading" variant="pageTitle">
+          {t('list.emptyTitle')}
+        </AppText>
+        <AppText color="textSecondary">{t('list.emptyMessage')}</AppText>
+      </View>
+      <View style={styles.group}>
+        <Button variant="inverse" icon="plus" label={t('list.create')} onPress={onCreate} />
+        <Button variant="secondary" icon="qrcode-scan" label={t('list.scan')} onPress={onScan} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  art: {
+    flexGrow: 1,
+    maxHeight: 420,
+    borderRadius: RADII.hero,
+    overflow: 'hidden',
+    backgroundColor: colors.placeholder,
+  },
+  group: { gap: 10 },
+}));

@@ -1,0 +1,64 @@
+import type { Event } from '@everyroll/contract/events';
+import type { EventStatus } from '@everyroll/contract/rules/event-window';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EventCover } from '@/components/events/EventCover';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatters } from '@/hooks/use-formatters';
+import { RADII } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
+
+const THUMBNAIL_SIZE = 110;
+const STATUS_COLORS = {
+  upcoming: 'accentText',
+  live: 'successText',
+  ended: 'textCaption',
+} as const;
+
+interface EventRowProps {
+  event: Event;
+  status: EventStatus;
+  onPress: () => void;
+}
+
+export function EventRow({ event, status, onPress }: EventRowProps) {
+  const { t } = useTranslation('events');
+  const styles = useStyles();
+  const { formatDateTime } = useFormatters(event.timeZone);
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.thumbnail}>
+        <EventCover event={event} isThumbnail />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="kicker" color={STATUS_COLORS[status]}>
+          {t(`status.${status}`)}
+        </AppText>
+        <AppText variant="cardTitle" numberOfLines={2}>
+          {event.title}
+        </AppText>
+        <AppText variant="bodySmall" color="textSecondary">
+          {formatDateTime(event.startAt)}
+        </AppText>
+        <AppText variant="caption" color="textCaption">
+          {t('itemCount', { count: event.mediaCount })} ·{' '}
+          {t('memberCount', { count: event.memberCount })}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 8 },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADII.banner,
+    overflow: 'hidden',
+    backgroundColor: colors.placeholder,
+  },
+  text: { flex: 1, gap: 3 },
+}));
