@@ -1,9 +1,12 @@
+import { resolveThreadPath } from '../../paths';
+import { createInferenceProcess } from '../inference/inference-process';
 import type { Moderator } from './moderator';
+import { getVerdict } from './verdict';
 
-// TODO(vision): run the moderation model.
 export function createModelModerator(): Moderator {
-  return {
-    classifyImage: () => Promise.reject(new Error('The moderation model is not available')),
-    close: () => Promise.resolve(),
-  };
+  // No idle timeout: a restart would delay the first photo after every pause.
+  const { runInference, close } = createInferenceProcess<Uint8Array, number[]>({
+    modulePath: resolveThreadPath('moderation'),
+  });
+  return { classifyImage: async (pixels) => getVerdict(await runInference(pixels)), close };
 }
