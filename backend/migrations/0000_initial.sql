@@ -72,6 +72,41 @@ CREATE TABLE "sub_events" (
 	"end_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "folder_items" (
+	"folder_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "folder_items_media_id_folder_id_pk" PRIMARY KEY("media_id","folder_id")
+);
+--> statement-breakpoint
+CREATE TABLE "folders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hearts" (
+	"media_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "hearts_media_id_user_id_pk" PRIMARY KEY("media_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media_deletions" (
+	"media_id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"deleted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media_hashtags" (
+	"media_id" uuid NOT NULL,
+	"search_key" text NOT NULL,
+	"hashtag" text NOT NULL,
+	"event_id" uuid NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_hashtags_media_id_search_key_pk" PRIMARY KEY("media_id","search_key")
+);
+--> statement-breakpoint
 CREATE TABLE "image_submissions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid,
@@ -196,6 +231,14 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "removed_members" ADD CONSTRAINT "removed_members_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removed_members" ADD CONSTRAINT "removed_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sub_events" ADD CONSTRAINT "sub_events_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folder_items" ADD CONSTRAINT "folder_items_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folder_items" ADD CONSTRAINT "folder_items_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "folders" ADD CONSTRAINT "folders_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hearts" ADD CONSTRAINT "hearts_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hearts" ADD CONSTRAINT "hearts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_deletions" ADD CONSTRAINT "media_deletions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_hashtags" ADD CONSTRAINT "media_hashtags_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "image_submissions" ADD CONSTRAINT "image_submissions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "image_submissions" ADD CONSTRAINT "image_submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "albums" ADD CONSTRAINT "albums_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -215,10 +258,21 @@ ALTER TABLE "recaps" ADD CONSTRAINT "recaps_user_id_users_id_fk" FOREIGN KEY ("u
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sub_events_event_id_start_at_index" ON "sub_events" USING btree ("event_id","start_at");--> statement-breakpoint
+CREATE INDEX "folder_items_folder_id_captured_at_media_id_index" ON "folder_items" USING btree ("folder_id","captured_at","media_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "folders_name_index" ON "folders" USING btree ("event_id","owner_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "folders_owner_id_index" ON "folders" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "hearts_user_id_index" ON "hearts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "media_deletions_event_id_deleted_at_index" ON "media_deletions" USING btree ("event_id","deleted_at");--> statement-breakpoint
+CREATE INDEX "media_hashtags_event_id_search_key_captured_at_media_id_index" ON "media_hashtags" USING btree ("event_id","search_key","captured_at","media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_uploader_id_event_id_device_asset_id_index" ON "media" USING btree ("uploader_id","event_id","device_asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_event_id_content_hash_index" ON "media" USING btree ("event_id","content_hash");--> statement-breakpoint
 CREATE INDEX "media_processing_index" ON "media" USING btree ("kind","uploader_id") WHERE state = 'processing';--> statement-breakpoint
 CREATE INDEX "media_gallery_index" ON "media" USING btree ("event_id","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
+CREATE INDEX "media_uploader_index" ON "media" USING btree ("event_id","uploader_id","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
+CREATE INDEX "media_sub_event_index" ON "media" USING btree ("event_id","sub_event_id","captured_at","id") WHERE state = 'visible' and sub_event_id is not null;--> statement-breakpoint
+CREATE INDEX "media_kind_index" ON "media" USING btree ("event_id","kind","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
+CREATE INDEX "media_loved_index" ON "media" USING btree ("event_id","heart_count","captured_at","id") WHERE state = 'visible' and heart_count > 0;--> statement-breakpoint
+CREATE INDEX "media_own_index" ON "media" USING btree ("uploader_id","captured_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "storage_usage_user_id_index" ON "storage_usage" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "person_tags_event_id_user_id_captured_at_media_id_index" ON "person_tags" USING btree ("event_id","user_id","captured_at","media_id");--> statement-breakpoint
 CREATE INDEX "person_tags_user_id_index" ON "person_tags" USING btree ("user_id");--> statement-breakpoint

@@ -1,0 +1,55 @@
+import type { DeletionList } from '@everyroll/contract/gallery';
+import { subMinutes } from 'date-fns';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import type { Transaction } from '../../db/database';
+import { memberships } from '../../db/schema/events';
+import { folderItems, hearts, mediaDeletions, mediaHashtags } from '../../db/schema/gallery';
+import { media } from '../../db/schema/media';
+import type { Caller } from '../access';
+
+const MAX_LISTED_DELETION_COUNT = 1000;
+/** A deletion is timestamped before it commits, so consecutive lists overlap by this much. */
+const OVERLAP_MINUTES = 5;
+
+/** Logs items that have just become tombstones, and drops their hearts, hashtags and folders. */
+export async function recordMediaDeletions(transaction: Transaction, mediaIds: string[]) {
+  if (mediaIds.length === 0) return;
+  // One array parameter, because an account can own more items than a statement has parameters.
+  const anyMediaId = sql`any(${sql.param(mediaIds)}::uuid[])`;
+  for (const table of [hearts, mediaHashtags, folderItems]) {
+    await transaction.delete(table).where(eq(table.mediaId, anyMediaId));
+  }
+  const tombstones = transaction
+    .select({ mediaId: media.id, eventId: media.eventId, deletedAt: media.deletedAt })
+    .from(media)
+    .where(eq(media.id, anyMediaId));
+  await transaction.insert(mediaDeletions).select(tombstones).onConflictDoNothing();
+}
+
+export async function listDeletions(
+  { database, clock }: Context,
+  caller: Caller,
+  since: string | undefined,
+): Promise<DeletionList> {
+  const nextSince = subMinutes(clock.getDate(), OVERLAP_MINUTES).toISOString();
+  const joinedEvents = await database
+    .select({ id: memberships.eventId })
+    .from(memberships)
+    .where(eq(memberships.userId, caller.userId));
+  const eventIds = joinedEvents.map(({ id }) => id);
+  const deletions = await database
+    .select({ mediaId: mediaDeletions.mediaId })
+    .from(mediaDeletions)
+    .where(
+      and(
+        inArray(mediaDeletions.eventId, eventIds),
+        since ? gte(mediaDeletions.deletedAt, new Date(since)) : undefined,
+      ),
+    )
+    .limit(MAX_LISTED_DELETION_COUNT + 1);
+  const isTruncated = deletions.length > MAX_LISTED_DELETION_COUNT;
+  const mediaIds = isTruncated ? [] : deletions.map(({ mediaId }) => mediaId);
+  return { mediaIds, isTruncated, eventIds, nextSince };
+}
