@@ -164,6 +164,11 @@ CREATE TABLE "storage_usage" (
 	CONSTRAINT "storage_usage_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "face_erasures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"erasure_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "person_tags" (
 	"media_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -172,6 +177,12 @@ CREATE TABLE "person_tags" (
 	"event_id" uuid NOT NULL,
 	"captured_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "person_tags_media_id_user_id_pk" PRIMARY KEY("media_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tag_rejections" (
+	"media_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "tag_rejections_media_id_user_id_pk" PRIMARY KEY("media_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -247,9 +258,12 @@ ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "media" ADD CONSTRAINT "media_sub_event_id_sub_events_id_fk" FOREIGN KEY ("sub_event_id") REFERENCES "public"."sub_events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "face_erasures" ADD CONSTRAINT "face_erasures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tag_rejections" ADD CONSTRAINT "tag_rejections_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tag_rejections" ADD CONSTRAINT "tag_rejections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recap_schedules" ADD CONSTRAINT "recap_schedules_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recap_segments" ADD CONSTRAINT "recap_segments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recap_update_requests" ADD CONSTRAINT "recap_update_requests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +290,7 @@ CREATE INDEX "media_own_index" ON "media" USING btree ("uploader_id","captured_a
 CREATE INDEX "storage_usage_user_id_index" ON "storage_usage" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "person_tags_event_id_user_id_captured_at_media_id_index" ON "person_tags" USING btree ("event_id","user_id","captured_at","media_id");--> statement-breakpoint
 CREATE INDEX "person_tags_user_id_index" ON "person_tags" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tag_rejections_user_id_index" ON "tag_rejections" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "recap_schedules_next_run_at_index" ON "recap_schedules" USING btree ("next_run_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "recap_segments_event_id_hash_index" ON "recap_segments" USING btree ("event_id","hash");--> statement-breakpoint
 CREATE INDEX "recaps_user_id_index" ON "recaps" USING btree ("user_id");--> statement-breakpoint

@@ -1,17 +1,21 @@
-import { index, pgTable, primaryKey, real, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, real, uuid } from 'drizzle-orm/pg-core';
 
 import { defineInstantColumn } from '../columns';
 import { defineUserReference } from './accounts';
 import { defineEventReference } from './events';
 import { media } from './media';
 
+function defineMediaReference() {
+  return uuid()
+    .notNull()
+    .references(() => media.id, { onDelete: 'cascade' });
+}
+
 /** A user can only tag themselves, so `userId` is also the tag's creator. */
 export const personTags = pgTable(
   'person_tags',
   {
-    mediaId: uuid()
-      .notNull()
-      .references(() => media.id, { onDelete: 'cascade' }),
+    mediaId: defineMediaReference(),
     userId: defineUserReference(),
     confidence: real().notNull(),
     createdAt: defineInstantColumn().notNull(),
@@ -25,3 +29,16 @@ export const personTags = pgTable(
     index().on(table.userId),
   ],
 );
+
+/** "Not me": matching may never tag this user on this item, also after a new enrolment. */
+export const tagRejections = pgTable(
+  'tag_rejections',
+  { mediaId: defineMediaReference(), userId: defineUserReference() },
+  (table) => [primaryKey({ columns: [table.mediaId, table.userId] }), index().on(table.userId)],
+);
+
+/** A user without a row has never erased their face data. */
+export const faceErasures = pgTable('face_erasures', {
+  userId: defineUserReference().primaryKey(),
+  erasureCount: integer().notNull(),
+});
