@@ -74,6 +74,10 @@ export const media = pgTable(
     index('media_processing_index')
       .on(table.kind, table.uploaderId)
       .where(sql`state = 'processing'`),
+    // The items whose score has yet to be computed or erased.
+    index('media_outdated_score_index')
+      .on(table.state)
+      .where(sql`(state = 'visible') = (quality_score is null)`),
     ...defineGalleryIndexes(table),
   ],
 );
