@@ -4,6 +4,7 @@ import { userSchema } from './accounts';
 import type { EndpointGroup } from './endpoint';
 import { createListSchema, idParamsSchema, idSchema, instantSchema } from './fields';
 import { ROLES } from './rules/roles';
+import { windowSchema } from './time-ranges';
 
 const preferencesSchema = z.object({
   autoSend: z.boolean(),
@@ -30,8 +31,10 @@ export type Membership = z.infer<typeof membershipSchema>;
 const memberSchema = userSchema.extend({ role: z.enum(ROLES), joinedAt: instantSchema });
 export type Member = z.infer<typeof memberSchema>;
 
-/** The window as the member saw it, so that a concurrent edit cannot widen their consent. */
-const consentedRangeSchema = z.object({ startAt: instantSchema, endAt: instantSchema });
+const memberParamsSchema = idParamsSchema.extend({ userId: idSchema.toLowerCase() });
+
+/** The error code of a join that the event refuses because the account has no e-mail address. */
+export const EMAIL_REQUIRED_CODE = 'email_required';
 
 export const membershipEndpoints = {
   joinEvent: {
@@ -43,7 +46,8 @@ export const membershipEndpoints = {
     body: z.object({
       autoSend: z.boolean().default(false),
       wifiOnly: z.boolean().default(false),
-      consentedRange: consentedRangeSchema.optional(),
+      /** The window as previewed, so that a concurrent edit cannot widen the consent. */
+      consentedRange: windowSchema.optional(),
     }),
     response: membershipSchema,
   },
@@ -62,7 +66,7 @@ export const membershipEndpoints = {
     summary: 'Set the range of capture times that the caller agrees to auto-send',
     access: 'member',
     params: idParamsSchema,
-    body: consentedRangeSchema,
+    body: windowSchema,
     response: membershipSchema,
   },
   listMembers: {
@@ -72,5 +76,27 @@ export const membershipEndpoints = {
     access: 'member',
     params: idParamsSchema,
     response: createListSchema(memberSchema),
+  },
+  leaveEvent: {
+    method: 'DELETE',
+    path: '/events/:id/membership',
+    summary: "Leave an event. The host's role passes to a co-host, else to the earliest member",
+    access: 'member',
+    params: idParamsSchema,
+  },
+  updateMemberRole: {
+    method: 'PATCH',
+    path: '/events/:id/members/:userId',
+    summary: 'Make a member a co-host or a guest',
+    access: 'cohost',
+    params: memberParamsSchema,
+    body: z.object({ role: z.enum(ROLES).exclude(['host']) }),
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/events/:id/members/:userId',
+    summary: 'Remove a member, who then cannot join again',
+    access: 'cohost',
+    params: memberParamsSchema,
   },
 } as const satisfies EndpointGroup;

@@ -1,3 +1,7 @@
 import type { TaskGroup } from '../jobs/job-types';
+import { imageModerationQueue, moderateImage } from '../services/images/image-moderation';
 
-export const imageTasks: TaskGroup = { jobHandlers: [], sweeps: [] };
+export const imageTasks: TaskGroup = {
+  jobHandlers: [{ queue: imageModerationQueue, concurrency: 2, handleJob: moderateImage }],
+  sweeps: [],
+};

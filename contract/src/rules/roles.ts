@@ -14,3 +14,8 @@ export function canDeleteMedia(
   if (item.uploaderId === caller.userId) return true;
   return caller.role !== null && hasRole(caller.role, 'cohost');
 }
+
+/** Whether a member may remove another or change their role. Nobody can do that to the host. */
+export function canManageMember(callerRole: Role, memberRole: Role): boolean {
+  return hasRole(callerRole, 'cohost') && memberRole !== 'host';
+}

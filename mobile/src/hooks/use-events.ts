@@ -5,10 +5,12 @@ import { queryKeys } from '@/services/api/query-keys';
 import {
   createEventListQuery,
   createEventQuery,
+  createInvitePreviewQuery,
   createMembersQuery,
+  createSubEventsQuery,
 } from '@/services/events/event-queries';
 
-import { useServices } from './use-runtime';
+import { useRuntime, useServices } from './use-runtime';
 
 export function useEventList() {
   return useQuery(createEventListQuery(useServices().api));
@@ -26,4 +28,13 @@ export function useEvent(eventId: string) {
 
 export function useMembers(eventId: string) {
   return useQuery(createMembersQuery(useServices().api, eventId));
+}
+
+export function useSubEvents(eventId: string) {
+  return useQuery(createSubEventsQuery(useServices().api, eventId));
+}
+
+/** Needs no session. */
+export function useInvitePreview(code: string) {
+  return useQuery(createInvitePreviewQuery(useRuntime().publicApi, code));
 }

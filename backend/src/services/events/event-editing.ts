@@ -10,6 +10,7 @@ import { media } from '../../db/schema/media';
 import type { MemberCaller } from '../access';
 import { publishResourceChange } from '../live-updates';
 import { isVisible, updateMediaState } from '../media/media-state';
+import { requestRecapUpdate } from '../recaps/recap-schedule';
 import { generatePublicSlug } from './access-codes';
 import { isMembershipOf } from './conditions';
 import { withEventLock } from './event-lock';
@@ -52,6 +53,7 @@ export async function updateEvent(
       .set({ ...changes, ...window, publicSlug: resolvePublicSlug(event, isPublic) })
       .where(eq(events.id, event.id));
     if (!isEqual(window, toDateRange(event))) await applyWindow(transaction, caller, window);
+    await requestRecapUpdate(transaction, event.id);
     if (changes.timeZone) await publishResourceChange(transaction, event.id, 'filters');
     await publishResourceChange(transaction, event.id, 'details');
   });

@@ -1,17 +1,18 @@
 import type { ParsedRequest } from '@everyroll/contract/endpoint';
-import type { Member, Membership, membershipEndpoints } from '@everyroll/contract/memberships';
-import { and, eq } from 'drizzle-orm';
+import type { Membership, membershipEndpoints } from '@everyroll/contract/memberships';
+import type { TimeRange } from '@everyroll/contract/rules/time-range';
+import { isEqual, omit } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import { runTransaction } from '../../db/database';
-import { users } from '../../db/schema/accounts';
-import { events, memberships, type MembershipRow } from '../../db/schema/events';
-import { authorizeMember, type Caller, type MemberCaller } from '../access';
-import { serializeUser } from '../accounts/user-serializer';
+import { memberships, type MembershipRow } from '../../db/schema/events';
+import type { MemberCaller } from '../access';
 import { NotFoundError } from '../errors';
-import { publishResourceChange, publishToUser } from '../live-updates';
+import { publishToUser } from '../live-updates';
+import { isMembershipOf } from './conditions';
+import { toConsentColumns } from './time-ranges';
 
-type JoinOptions = ParsedRequest<typeof membershipEndpoints.joinEvent>['body'];
+type PreferenceChanges = ParsedRequest<typeof membershipEndpoints.updateMembership>['body'];
 
 export function serializeMembership(membership: MembershipRow): Membership {
   return {
@@ -23,66 +24,47 @@ export function serializeMembership(membership: MembershipRow): Membership {
   };
 }
 
-export async function joinEvent(
-  context: Context,
-  caller: Caller,
-  inviteCode: string,
-  options: JoinOptions,
-): Promise<Membership> {
-  return runTransaction(context.database, async (transaction) => {
-    const [event] = await transaction
-      .select()
-      .from(events)
-      .where(eq(events.inviteCode, inviteCode));
-    if (!event) throw new NotFoundError('This invite is not valid. Ask the host for a new one.');
-    const consentedRange = options.consentedRange ?? event;
-    await transaction
-      .insert(memberships)
-      .values({
-        eventId: event.id,
-        userId: caller.userId,
-        role: 'guest',
-        autoSend: options.autoSend,
-        wifiOnly: options.wifiOnly,
-        consentStartAt: new Date(consentedRange.startAt),
-        consentEndAt: new Date(consentedRange.endAt),
-        joinedAt: context.clock.getDate(),
-      })
-      .onConflictDoNothing();
-    await publishToUser(transaction, caller.userId, {
-      type: 'membership.started',
-      eventId: event.id,
-    });
-    await publishResourceChange(transaction, event.id, 'members');
-    const { membership } = await authorizeMember(transaction, caller, event.id);
-    return serializeMembership(membership);
-  });
-}
-
-export async function updateMembership(
+function updateMembership(
   context: Context,
   caller: MemberCaller,
   changes: Partial<MembershipRow>,
 ): Promise<Membership> {
-  const [membership] = await context.database
-    .update(memberships)
-    .set({ ...changes, userId: caller.userId })
-    .where(and(eq(memberships.eventId, caller.event.id), eq(memberships.userId, caller.userId)))
-    .returning();
-  if (!membership) throw new NotFoundError();
-  return serializeMembership(membership);
+  const { eventId, userId } = caller.membership;
+  return runTransaction(context.database, async (transaction) => {
+    const [membership] = await transaction
+      .update(memberships)
+      // `userId` keeps the statement valid when `changes` is empty.
+      .set({ ...changes, userId })
+      .where(isMembershipOf(eventId, userId))
+      .returning();
+    if (!membership) throw new NotFoundError();
+    // A phone scans when its event changes, so announcing `lastScanAt` would cause a loop.
+    if (!isEqual(omit(membership, ['lastScanAt']), omit(caller.membership, ['lastScanAt']))) {
+      await publishToUser(transaction, userId, {
+        type: 'resource.changed',
+        eventId,
+        resource: 'details',
+      });
+    }
+    return serializeMembership(membership);
+  });
 }
 
-export async function listMembers(context: Context, caller: MemberCaller): Promise<Member[]> {
-  const rows = await context.database
-    .select({ user: users, role: memberships.role, joinedAt: memberships.joinedAt })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.eventId, caller.event.id))
-    .orderBy(memberships.joinedAt);
-  return rows.map(({ user, role, joinedAt }) => ({
-    ...serializeUser(context, caller, user),
-    role,
-    joinedAt: joinedAt.toISOString(),
-  }));
+export function updatePreferences(
+  context: Context,
+  caller: MemberCaller,
+  { lastScanAt, ...changes }: PreferenceChanges,
+): Promise<Membership> {
+  return updateMembership(context, caller, {
+    ...changes,
+    lastScanAt: typeof lastScanAt === 'string' ? new Date(lastScanAt) : lastScanAt,
+  });
+}
+
+export function updateConsent(
+  context: Context,
+  caller: MemberCaller,
+  range: TimeRange,
+): Promise<Membership> {
+  return updateMembership(context, caller, toConsentColumns(range));
 }

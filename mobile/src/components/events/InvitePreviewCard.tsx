@@ -1,0 +1,32 @@
+import type { InvitePreview } from '@everyroll/contract/invites';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+
+import { CoverCard } from './CoverCard';
+
+interface InvitePreviewCardProps {
+  preview: InvitePreview;
+  minHeight?: number;
+}
+
+export function InvitePreviewCard({ preview, minHeight = 280 }: InvitePreviewCardProps) {
+  const { t } = useTranslation('events');
+  return (
+    <CoverCard event={preview} minHeight={minHeight}>
+      <Avatar user={{ displayName: preview.hostName, avatarUrl: null }} size={40} />
+      <View style={styles.text}>
+        <AppText variant="label" color="onMedia">
+          {t('join.hostedBy', { name: preview.hostName })}
+        </AppText>
+        <AppText variant="bodySmall" color="onMediaSecondary">
+          {t('memberCount', { count: preview.memberCount })}
+        </AppText>
+      </View>
+    </CoverCard>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
