@@ -72,6 +72,16 @@ CREATE TABLE "sub_events" (
 	"end_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media_fingerprints" (
+	"media_id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"captured_at" timestamp (3) with time zone NOT NULL,
+	"perceptual_hash" bit(64) NOT NULL,
+	"base_score" double precision NOT NULL,
+	"is_marked_down" boolean DEFAULT false NOT NULL,
+	"better_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "folder_items" (
 	"folder_id" uuid NOT NULL,
 	"media_id" uuid NOT NULL,
@@ -242,6 +252,8 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "removed_members" ADD CONSTRAINT "removed_members_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "removed_members" ADD CONSTRAINT "removed_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sub_events" ADD CONSTRAINT "sub_events_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_fingerprints" ADD CONSTRAINT "media_fingerprints_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_fingerprints" ADD CONSTRAINT "media_fingerprints_better_id_media_fingerprints_media_id_fk" FOREIGN KEY ("better_id") REFERENCES "public"."media_fingerprints"("media_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folder_items" ADD CONSTRAINT "folder_items_folder_id_folders_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."folders"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folder_items" ADD CONSTRAINT "folder_items_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -272,6 +284,9 @@ ALTER TABLE "recaps" ADD CONSTRAINT "recaps_user_id_users_id_fk" FOREIGN KEY ("u
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sub_events_event_id_start_at_index" ON "sub_events" USING btree ("event_id","start_at");--> statement-breakpoint
+CREATE INDEX "media_fingerprints_event_id_captured_at_index" ON "media_fingerprints" USING btree ("event_id","captured_at");--> statement-breakpoint
+CREATE INDEX "media_fingerprints_better_id_index" ON "media_fingerprints" USING btree ("better_id");--> statement-breakpoint
+CREATE INDEX "media_fingerprints_outdated_rank_index" ON "media_fingerprints" USING btree ("media_id") WHERE "media_fingerprints"."is_marked_down" and "media_fingerprints"."better_id" is null;--> statement-breakpoint
 CREATE INDEX "folder_items_folder_id_captured_at_media_id_index" ON "folder_items" USING btree ("folder_id","captured_at","media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "folders_name_index" ON "folders" USING btree ("event_id","owner_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "folders_owner_id_index" ON "folders" USING btree ("owner_id");--> statement-breakpoint

@@ -1,10 +1,17 @@
+import { resolveThreadPath } from '../../paths';
 import type { Settings } from '../../settings/settings';
-import type { Tagger } from './tagger';
+import { createInferenceProcess } from '../inference/inference-process';
+import type { ImageLabels, Tagger } from './tagger';
 
-// TODO(vision): run the detector and the classifier.
-export function createModelTagger(_settings: Settings): Tagger {
-  return {
-    labelImage: () => Promise.reject(new Error('The tagging models are not available')),
-    close: () => Promise.resolve(),
-  };
+const IDLE_TIMEOUT_MS = 10_000;
+
+export function createModelTagger({
+  SCENE_CLASSIFIER_DIR,
+}: Pick<Settings, 'SCENE_CLASSIFIER_DIR'>): Tagger {
+  const { runInference, close } = createInferenceProcess<Uint8Array, ImageLabels>({
+    modulePath: resolveThreadPath('tagging'),
+    moduleArguments: SCENE_CLASSIFIER_DIR ? [SCENE_CLASSIFIER_DIR] : [],
+    idleTimeoutMs: IDLE_TIMEOUT_MS,
+  });
+  return { labelImage: runInference, close };
 }

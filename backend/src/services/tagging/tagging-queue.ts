@@ -1,8 +1,12 @@
-import { UNLIMITED_RETRIES, type Queue } from '../../jobs/job-types';
+import type { Queue } from '../../jobs/job-types';
+import type { MediaJobPayload } from '../media/processing-queues';
 
-/** Suggests hashtags for an item whose preview is stored, and gives it a quality score. */
-export const taggingQueue: Queue<{ mediaId: string }> = {
+/**
+ * Suggests hashtags for a visible item, and gives it a quality score. Jobs need no retries, because
+ * `reconcileScores` enqueues every visible item that still has no score.
+ */
+export const taggingQueue: Queue<MediaJobPayload> = {
   name: 'tag-media',
-  retryLimit: UNLIMITED_RETRIES,
-  retryDelaySeconds: 5,
+  retryLimit: 0,
+  retryDelaySeconds: 0,
 };

@@ -1,0 +1,123 @@
+// Both tables are allow-lists. They name no clothing, body part, age or gender, so no mistake of a
+// model can describe a guest.
+
+import type { ObjectClass } from '@everyroll/models/objects/specification';
+import { range } from 'es-toolkit';
+
+/** Each hashtag, with the detector's classes that suggest it. */
+export const OBJECT_HASHTAGS: Record<string, ObjectClass[]> = {
+  bike: ['bicycle', 'motorcycle'],
+  bird: ['bird'],
+  boat: ['boat'],
+  bus: ['bus'],
+  cake: ['cake'],
+  car: ['car'],
+  cat: ['cat'],
+  dessert: ['cake', 'donut'],
+  dog: ['dog'],
+  drinks: ['wine glass', 'cup', 'bottle'],
+  food: ['pizza', 'sandwich', 'hot dog', 'broccoli', 'carrot', 'bowl'],
+  fruit: ['apple', 'banana', 'orange'],
+  horse: ['horse'],
+  pizza: ['pizza'],
+  plane: ['airplane'],
+  snow: ['skis', 'snowboard'],
+  sports: ['baseball bat', 'baseball glove', 'tennis racket', 'skateboard'],
+  surfing: ['surfboard'],
+  table: ['dining table'],
+  train: ['train'],
+};
+
+function listIndices(firstIndex: number, lastIndex: number): number[] {
+  return range(firstIndex, lastIndex + 1);
+}
+
+/** Each hashtag, with the zero-based indices of the ImageNet classes that suggest it. */
+export const SCENE_HASHTAGS: Record<string, Record<string, number | number[]>> = {
+  balloons: { balloon: 417 },
+  beach: { sandbar: 977, seashore: 978 },
+  beer: { beerBottle: 440, beerGlass: 441 },
+  bike: { tandem: 444, moped: 665, scooter: 670, mountainBike: 671 },
+  bird: {
+    landBirds: listIndices(7, 24),
+    fowlAndParrots: listIndices(80, 100),
+    waterBirds: listIndices(127, 146),
+  },
+  boat: {
+    canoe: 472,
+    catamaran: 484,
+    gondola: 576,
+    lifeboat: 625,
+    liner: 628,
+    schooner: 780,
+    speedboat: 814,
+    trimaran: 871,
+    yawl: 914,
+  },
+  bridge: { steelArchBridge: 821, suspensionBridge: 839, viaduct: 888 },
+  camping: { tent: 672, camper: 757, yurt: 915 },
+  candles: { candle: 470 },
+  car: {
+    stationWagon: 436,
+    cab: 468,
+    carMirror: 475,
+    carWheel: 479,
+    convertible: 511,
+    grille: 581,
+    jeep: 609,
+    limousine: 627,
+    minivan: 656,
+    racer: 751,
+    sportsCar: 817,
+  },
+  castle: { castle: 483, palace: 698 },
+  cat: { domesticCats: listIndices(281, 285) },
+  church: { altar: 406, bellCote: 442, church: 497, monastery: 663 },
+  coffee: { coffeeMug: 504, coffeepot: 505, espresso: 967 },
+  dessert: { trifle: 927, iceCream: 928, iceLolly: 929, chocolateSauce: 960 },
+  dog: { breeds: listIndices(151, 268) },
+  drinks: {
+    beerBottle: 440,
+    beerGlass: 441,
+    cocktailShaker: 503,
+    goblet: 572,
+    wineBottle: 907,
+    redWine: 966,
+    eggnog: 969,
+  },
+  flowers: { rapeseed: 984, daisy: 985, ladysSlipper: 986 },
+  food: {
+    bakery: 415,
+    rotisserie: 766,
+    dishes: listIndices(923, 935),
+    carbonara: 959,
+    bakedDishes: listIndices(962, 965),
+  },
+  fruit: { fruits: listIndices(948, 957) },
+  graduation: { mortarboard: 667 },
+  halloween: { jackOLantern: 607 },
+  lake: { boathouse: 449, lakeside: 975 },
+  mountains: { alp: 970, valley: 979 },
+  music: {
+    accordion: 401,
+    acousticGuitar: 402,
+    banjo: 420,
+    cello: 486,
+    cornet: 513,
+    drum: 541,
+    electricGuitar: 546,
+    grandPiano: 579,
+    harp: 594,
+    saxophone: 776,
+    trombone: 875,
+    violin: 889,
+  },
+  pizza: { pizza: 963 },
+  restaurant: { restaurant: 762 },
+  sea: { breakwater: 460, promontory: 976, sandbar: 977, seashore: 978 },
+  snow: { dogsled: 537, ski: 795, snowmobile: 802, snowplow: 803 },
+  sports: { basketball: 430, rugbyBall: 768, soccerBall: 805, volleyball: 890, ballplayer: 981 },
+  stage: { stage: 819, theaterCurtain: 854 },
+  wedding: { groom: 982 },
+  wine: { wineBottle: 907, redWine: 966 },
+};

@@ -1,0 +1,11 @@
+import sharp from 'sharp';
+
+import { serveInference } from '../integrations/inference/inference-server';
+import { loadTaggingModels } from '../integrations/tagging/tagging-models';
+
+// Tagging is background work: it stays on one core and keeps no decoded picture.
+sharp.concurrency(1);
+sharp.cache(false);
+
+const classifierDirectory = process.argv[2];
+serveInference(await loadTaggingModels(classifierDirectory));
