@@ -53,7 +53,7 @@ export const eventSchema = z.object({
 });
 export type Event = z.infer<typeof eventSchema>;
 
-function isTimeZone(timeZone: string): boolean {
+export function isTimeZone(timeZone: string): boolean {
   // Newer engines also accept offsets such as +02:00, which Hermes rejects.
   if (!/^[a-z]/i.test(timeZone)) return false;
   try {

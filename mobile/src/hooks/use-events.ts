@@ -1,7 +1,6 @@
-import type { Event } from '@everyroll/contract/events';
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '@/services/api/query-keys';
+import { findListedEvent } from '@/services/events/event-cache';
 import {
   createEventListQuery,
   createEventQuery,
@@ -20,8 +19,7 @@ export function useEvent(eventId: string) {
   const { api, queryClient } = useServices();
   return useQuery({
     ...createEventQuery(api, eventId),
-    initialData: () =>
-      queryClient.getQueryData<Event[]>(queryKeys.eventList)?.find(({ id }) => id === eventId),
+    initialData: () => findListedEvent(queryClient, eventId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -1,5 +1,9 @@
+import { EventFormScreen } from '@/screens/event-form/EventFormScreen';
 import { EventHomeScreen } from '@/screens/event-home/EventHomeScreen';
 import type { EventTab } from '@/screens/event-home/EventTabBar';
+import { JoinScreen } from '@/screens/join/JoinScreen';
+import { MembersScreen } from '@/screens/members/MembersScreen';
+import { SubEventFormScreen } from '@/screens/sub-events/SubEventFormScreen';
 
 import { RootStack } from './root-stack';
 
@@ -14,5 +18,9 @@ export type EventRoutes = {
 export const eventScreens = (
   <>
     <RootStack.Screen name="EventHome" component={EventHomeScreen} />
+    <RootStack.Screen name="EventForm" component={EventFormScreen} />
+    <RootStack.Screen name="Join" component={JoinScreen} />
+    <RootStack.Screen name="Members" component={MembersScreen} />
+    <RootStack.Screen name="SubEventForm" component={SubEventFormScreen} />
   </>
 );

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { BackHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useEvent } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { hasErrorStatus } from '@/services/api/api-error';
+
+import { LoadingScreen } from './LoadingScreen';
 
 function UnavailableEvent() {
   const { t } = useTranslation('events');
@@ -45,12 +45,7 @@ interface EventLoaderProps {
 
 /** Shows a screen once its event is loaded. A 404 takes precedence over cached data. */
 export function EventLoader({ eventId, children }: EventLoaderProps) {
-  const { data: event, error, refetch } = useEvent(eventId);
-  if (hasErrorStatus(error, 404)) return <UnavailableEvent />;
-  if (event) return children(event);
-  return (
-    <Screen header={<BackHeader />}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Skeleton />}
-    </Screen>
-  );
+  const query = useEvent(eventId);
+  if (hasErrorStatus(query.error, 404)) return <UnavailableEvent />;
+  return query.data ? children(query.data) : <LoadingScreen query={query} />;
 }

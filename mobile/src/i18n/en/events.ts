@@ -108,6 +108,7 @@ export const events = {
     label: 'Time zone',
     button: 'Time zone: {{name}}',
     search: 'Search by city or country',
+    unsupported: 'This device does not know that time zone. Choose a city nearby.',
     noResults: 'No time zone matches. Try the nearest big city.',
   },
   invite: {
@@ -129,6 +130,7 @@ export const events = {
   join: {
     title: 'Join an event',
     subtitle: 'Scan the host’s QR code, or enter their code or link.',
+    subtitleWithoutCamera: 'Enter the code or link that the host gave you.',
     scanHint: 'Point at the QR code',
     unknownQrCode: 'That is not an Everyroll invite',
     cameraDenied: 'Everyroll needs the camera to scan. You can also paste the code below.',
@@ -137,7 +139,8 @@ export const events = {
     codeLabel: 'Invite code or link',
     codePlaceholder: 'ABCD-2345',
     continue: 'Continue',
-    kicker: 'You’re invited',
+    invitedTitle: 'You’re invited',
+    publicAlbum: 'Anyone with its link can look. After joining, you can keep your own items out.',
     hostedBy: 'Hosted by {{name}}',
     privacy: 'Nothing is sent yet. After joining, you choose what you share.',
     join: 'Join',

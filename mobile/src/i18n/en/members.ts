@@ -1,1 +1,28 @@
-export const members = {};
+export const members = {
+  title: 'Members',
+  summary_one: '{{count, number}} person in {{title}}',
+  summary_other: '{{count, number}} people in {{title}}',
+  search: 'Search members',
+  noResults: 'Nobody here has that name.',
+  roles: { host: 'Host', cohost: 'Co-host', guest: 'Guest' },
+  ownName: '{{name}} (you)',
+  blockedRole: '{{role}} · Blocked',
+  promote: 'Make co-host',
+  promoteDescription: 'Can edit the event, manage members and remove any item.',
+  promoted: '{{name}} is now a co-host',
+  demote: 'Make guest',
+  demoteDescription: 'Keeps the album and chat, without host rights.',
+  demoted: '{{name}} is now a guest',
+  block: 'Block',
+  blockDescription: 'Hides their photos and messages from you. They are not told.',
+  unblock: 'Unblock',
+  unblockDescription: 'Shows their photos and messages to you again.',
+  remove: 'Remove from event',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'They lose access to the album and chat at once, and their account cannot join again. What they shared stays.',
+  removeConfirm: 'Remove',
+  renewTitle: '{{name}} was removed. Renew the invite too?',
+  renewMessage:
+    'They could use the current invite with another account. Renewing ends the current link, code and QR, printed ones too.',
+};

@@ -12,6 +12,8 @@ import { useMembers } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { SIZES } from '@/styles/metrics';
 
+import { PublicAlbumChip } from './PublicAlbumChip';
+
 const AVATAR_COUNT = 3;
 
 export function CoverDetails({ event }: { event: Event }) {
@@ -57,6 +59,7 @@ export function CoverDetails({ event }: { event: Event }) {
       </View>
       <View style={[styles.row, styles.wrapping]}>
         <AutoSendChip event={event} />
+        {event.isPublic && <PublicAlbumChip event={event} />}
       </View>
     </View>
   );

@@ -1,46 +1,41 @@
 import type { Event } from '@everyroll/contract/events';
-import { hasRole } from '@everyroll/contract/rules/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InviteSheet } from '@/components/events/InviteSheet';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useRootNavigation } from '@/navigation/root-stack';
 
-export function EventActions({ event }: { event: Event; isCompact: boolean }) {
+import { EventMenu } from './EventMenu';
+
+/** The toolbar's Invite and More buttons, with their sheets. */
+export function EventActions({ event, isCompact }: { event: Event; isCompact: boolean }) {
   const { t } = useTranslation(['events', 'common']);
-  const navigation = useRootNavigation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const params = { eventId: event.id };
+  const [openSheet, setOpenSheet] = useState<'invite' | 'menu' | null>(null);
+  const inboxCount = 0;
+  const closeSheet = () => setOpenSheet(null);
+  const inviteProps = {
+    variant: 'primary',
+    icon: 'account-plus-outline',
+    label: t('home.invite'),
+    onPress: () => setOpenSheet('invite'),
+  } as const;
   return (
     <>
+      {isCompact ? <IconButton {...inviteProps} /> : <Button isCompact {...inviteProps} />}
       <IconButton
         variant="glass"
         icon="dots-horizontal"
         label={t('common:actions.more')}
-        onPress={() => setIsMenuVisible(true)}
+        badgeCount={inboxCount}
+        onPress={() => setOpenSheet('menu')}
       />
-      <MenuSheet
-        isVisible={isMenuVisible}
-        onDismiss={() => setIsMenuVisible(false)}
-        title={event.title}
-        items={[
-          hasRole(event.membership.role, 'cohost') && {
-            icon: 'inbox-outline',
-            title: t('menu.inbox'),
-            onPress: () => navigation.navigate('Inbox', params),
-          },
-          {
-            icon: 'folder-outline',
-            title: t('menu.folders'),
-            onPress: () => navigation.navigate('Folders', params),
-          },
-          {
-            icon: 'account-box-outline',
-            title: t('menu.ownItems'),
-            onPress: () => navigation.navigate('OwnMedia', params),
-          },
-        ]}
+      <InviteSheet event={event} isVisible={openSheet === 'invite'} onDismiss={closeSheet} />
+      <EventMenu
+        event={event}
+        inboxCount={inboxCount}
+        isVisible={openSheet === 'menu'}
+        onDismiss={closeSheet}
       />
     </>
   );

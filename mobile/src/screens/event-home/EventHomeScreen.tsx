@@ -6,16 +6,17 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ConsentGate } from '@/components/auto-send/ConsentGate';
-import { PendingUploadsNote } from '@/components/auto-send/PendingUploadsNote';
 import { EventLoader } from '@/components/events/EventLoader';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { ChatTab } from '@/screens/chat/ChatTab';
 import { GalleryTab } from '@/screens/gallery/GalleryTab';
 import { RecapTab } from '@/screens/recap/RecapTab';
+import { SubEventsTab } from '@/screens/sub-events/SubEventsTab';
 import { createStylesHook } from '@/styles/theme';
 
 import { CollapsibleCover } from './CollapsibleCover';
 import { EventActions } from './EventActions';
+import { EventNotices } from './EventNotices';
 import { EVENT_TABS, EventTabBar, type EventTab } from './EventTabBar';
 import { useCoverCollapse } from './use-cover-collapse';
 
@@ -48,8 +49,11 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
         </View>
       </GestureDetector>
       <SafeAreaView edges={['left', 'right']} style={styles.canvas}>
-        {!cover.isCollapsed && <PendingUploadsNote event={event} />}
+        {!cover.isCollapsed && <EventNotices event={event} />}
         {tab === 'gallery' && <GalleryTab {...tabProps} />}
+        {tab === 'subEvents' && (
+          <SubEventsTab {...tabProps} onShowGallery={() => onSelectTab('gallery')} />
+        )}
         {tab === 'chat' && <ChatTab {...tabProps} />}
         {tab === 'recap' && <RecapTab {...tabProps} />}
       </SafeAreaView>

@@ -1,0 +1,17 @@
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { BackHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+
+interface LoadingScreenProps {
+  query: { error: Error | null; refetch: () => Promise<unknown> };
+}
+
+/** Takes the place of a whole screen while its query has no data. */
+export function LoadingScreen({ query: { error, refetch } }: LoadingScreenProps) {
+  return (
+    <Screen header={<BackHeader />}>
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Skeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Event } from '@everyroll/contract/events';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+
+import { PublicAlbumSheet } from './PublicAlbumSheet';
+
+export function PublicAlbumChip({ event }: { event: Event }) {
+  const { t } = useTranslation('events');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <Chip icon="web" label={t('publicAlbum.chip')} onPress={() => setIsSheetVisible(true)} />
+      <PublicAlbumSheet
+        event={event}
+        isVisible={isSheetVisible}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Event } from '@everyroll/contract/events';
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/hooks/use-runtime';
+import { queryKeys } from '@/services/api/query-keys';
+
+/** The slug changes whenever the album goes public, so each time the notice is unread again. */
+export function usePublicNotice({ id: eventId, publicSlug }: Event) {
+  const { storage } = useServices();
+  const storageKey = `public-notice:${eventId}`;
+  const readSlugQuery = useQuery({
+    queryKey: [...queryKeys.getEventKey(eventId), 'publicNotice'],
+    queryFn: () => storage.getItem(storageKey),
+  });
+  const { mutate: markAsRead } = useMutation({
+    mutationFn: () => storage.setItem(storageKey, publicSlug ?? ''),
+    onSuccess: () => readSlugQuery.refetch(),
+  });
+  const isUnread =
+    publicSlug !== null && readSlugQuery.isSuccess && readSlugQuery.data !== publicSlug;
+  return { isUnread, markAsRead };
+}

@@ -1,0 +1,75 @@
+import { eventEndpoints } from '@everyroll/contract/events';
+import type { InvitePreview } from '@everyroll/contract/invites';
+import { EMAIL_REQUIRED_CODE, membershipEndpoints } from '@everyroll/contract/memberships';
+import { useMutation } from '@tanstack/react-query';
+import { clamp, pick } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { InvitePreviewCard } from '@/components/events/InvitePreviewCard';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { useEventList } from '@/hooks/use-events';
+import { useServices } from '@/hooks/use-runtime';
+import { useRootNavigation } from '@/navigation/root-stack';
+import { ApiError } from '@/services/api/api-error';
+import { cacheEvent } from '@/services/events/event-cache';
+
+export function InviteDetails({ preview }: { preview: InvitePreview }) {
+  const { t } = useTranslation('events');
+  const { api, queryClient, device } = useServices();
+  const navigation = useRootNavigation();
+  const { height } = useWindowDimensions();
+  const joinedEvent = useEventList().data?.find((event) => event.inviteCode === preview.inviteCode);
+  const openEvent = ({ id }: { id: string }) => navigation.replace('EventHome', { eventId: id });
+
+  const join = useMutation({
+    meta: { showsOwnError: true },
+    async mutationFn() {
+      const { eventId } = await api.callEndpoint(membershipEndpoints.joinEvent, {
+        params: { code: preview.inviteCode },
+        // The consent sheet on Event home decides about auto-send.
+        body: { autoSend: false, consentedRange: pick(preview, ['startAt', 'endAt']) },
+      });
+      return api.callEndpoint(eventEndpoints.getEvent, { params: { id: eventId } });
+    },
+    onSuccess(event) {
+      cacheEvent(queryClient, event);
+      device.haptics?.playFeedback('success');
+    },
+  });
+  const isEmailRequired = join.error instanceof ApiError && join.error.code === EMAIL_REQUIRED_CODE;
+
+  return (
+    <>
+      <PageTitle title={t('join.invitedTitle')} />
+      <InvitePreviewCard preview={preview} minHeight={clamp(height * 0.44, 240, 460)} />
+      <ErrorBanner error={join.error} />
+      {isEmailRequired && (
+        <Button
+          variant="inverse"
+          label={t('join.addEmail')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Settings' })}
+        />
+      )}
+      {joinedEvent && join.isIdle ? (
+        <Button label={t('list.open')} onPress={() => openEvent(joinedEvent)} />
+      ) : (
+        <Button
+          label={t('join.join')}
+          isLoading={join.isPending}
+          onPress={() => join.mutate(undefined, { onSuccess: openEvent })}
+        />
+      )}
+      <AppText variant="bodySmall" color="textSecondary" isCentered>
+        {t(joinedEvent && join.isIdle ? 'join.alreadyMember' : 'join.privacy')}
+      </AppText>
+      {preview.isPublic && (
+        <Banner icon="web" title={t('publicAlbum.title')} message={t('join.publicAlbum')} />
+      )}
+    </>
+  );
+}
