@@ -12,7 +12,7 @@ const MIN_SCORE = 0.4;
 const MIN_LOGIT = Math.log(MIN_SCORE / (1 - MIN_SCORE));
 const MAX_INTERSECTION_OVER_UNION = 0.5;
 
-/** In fractions of the picture's long edge. */
+/** In fractions of the picture's width and height. */
 export interface Box {
   left: number;
   top: number;

@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 
-/** Decodes a preview to a square of packed 8-bit RGB. `contain` pads it with black. */
-export function decodeSquare(preview: Uint8Array, size: number, fit: 'contain' | 'cover') {
+/** Decodes the whole of a preview, stretched to a square, to packed 8-bit RGB. */
+export function decodeSquare(preview: Uint8Array, size: number): Promise<Buffer> {
   // Converting Display P3 to sRGB costs more than the decode, for a slight change of saturation.
   return sharp(preview, { ignoreIcc: true })
-    .resize(size, size, { fit })
+    .resize(size, size, { fit: 'fill' })
     .removeAlpha()
     .raw()
     .toBuffer();

@@ -29,7 +29,7 @@ function normalizePixels(pixels: Uint8Array): Float32Array {
 export async function loadObjectDetector() {
   const runModel = await loadOnnxModel(OBJECT_DETECTOR_MODEL);
   return async function detectObjects(preview: Uint8Array): Promise<Detection[]> {
-    const pixels = await decodeSquare(preview, OBJECT_DETECTOR_INPUT_SIZE, 'contain');
+    const pixels = await decodeSquare(preview, OBJECT_DETECTOR_INPUT_SIZE);
     return decodeDetections(await runModel(normalizePixels(pixels)));
   };
 }

@@ -10,7 +10,7 @@ const OUTPUT_SCALE = 1 / 256;
 export async function loadSceneClassifier(directory: string) {
   const model = await loadModel(getClassifierPath(directory));
   return async function classifyScene(preview: Uint8Array): Promise<number[]> {
-    const pixels = new Uint8Array(await decodeSquare(preview, INPUT_SIZE, 'cover'));
+    const pixels = new Uint8Array(await decodeSquare(preview, INPUT_SIZE));
     const [output = []] = await model.run([pixels]);
     // The model puts a background class before ImageNet's.
     return Array.from(output, (value) => value * OUTPUT_SCALE).slice(1);

@@ -1,4 +1,5 @@
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { subMinutes } from 'date-fns';
+import { and, eq, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { runTransaction, type Database, type Transaction } from '../../db/database';
@@ -6,9 +7,11 @@ import { mediaFingerprints as fingerprints } from '../../db/schema/fingerprints'
 import { media } from '../../db/schema/media';
 import { isVisible } from '../media/media-state';
 import { lockEventScores, lockItems, rankItem } from './bursts';
+import { MAX_DEFERRAL_MINUTES } from './tagging-job';
 import { taggingQueue } from './tagging-queue';
 
 const BATCH_SIZE = 200;
+const OVERDUE_MINUTES = MAX_DEFERRAL_MINUTES + 5;
 
 // Each condition is the predicate of a partial index, so a sweep reads only the rows it changes.
 const hasOutdatedScore = sql`(${isVisible}) = (${media.qualityScore} is null)`;
@@ -19,12 +22,12 @@ interface ItemReference {
   eventId: string;
 }
 
-function listOutdatedItems(database: Database, visibility: SQL): Promise<ItemReference[]> {
+function listOutdatedItems(database: Database, condition?: SQL): Promise<ItemReference[]> {
   return (
     database
       .select({ mediaId: media.id, eventId: media.eventId })
       .from(media)
-      .where(and(hasOutdatedScore, visibility))
+      .where(and(hasOutdatedScore, condition))
       // Ordering by the indexed column keeps the planner from preferring a scan that stops early.
       .orderBy(media.state)
       .limit(BATCH_SIZE)
@@ -63,11 +66,16 @@ async function updateRank(transaction: Transaction, mediaId: string) {
   if (fingerprint) await rankItem(transaction, fingerprint);
 }
 
-/** Covers items that became visible after processing: by a review, or by a wider event window. */
-async function enqueueUnscoredItems({ database, jobQueue }: Context) {
-  // While jobs are waiting, the unscored items are mostly theirs.
-  if ((await jobQueue.boss.getQueueSize(taggingQueue.name)) > 0) return;
-  for (const { mediaId } of await listOutdatedItems(database, isVisible)) {
+/** Covers failed jobs, and items that a review or a wider event window made visible. */
+async function enqueueUnscoredItems({ database, jobQueue, clock }: Context) {
+  // While jobs are waiting, a recent unscored item most likely has one of them.
+  const hasWaitingJobs = (await jobQueue.boss.getQueueSize(taggingQueue.name)) > 0;
+  const isOverdue = lt(media.createdAt, subMinutes(clock.getDate(), OVERDUE_MINUTES));
+  const items = await listOutdatedItems(
+    database,
+    and(isVisible, hasWaitingJobs ? isOverdue : undefined),
+  );
+  for (const { mediaId } of items) {
     await jobQueue.enqueueJob(database, taggingQueue, { mediaId }, { deduplicationKey: mediaId });
   }
 }

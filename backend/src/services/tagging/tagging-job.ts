@@ -12,7 +12,7 @@ import { needsAnalysis, saveAnalysis } from './analysis-storage';
 
 const BACKLOG_POLL_INTERVAL_MS = 500;
 /** Counted from the upload. A server that is never idle still tags and scores its items. */
-const MAX_DEFERRAL_MINUTES = 10;
+export const MAX_DEFERRAL_MINUTES = 10;
 
 async function waitForPhotoBacklog(context: Context, deadline: Date, signal: AbortSignal) {
   while (context.clock.getDate() < deadline && (await hasPendingPhotos(context.database))) {
