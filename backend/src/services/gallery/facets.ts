@@ -3,7 +3,7 @@ import { and, count, desc, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { users } from '../../db/schema/accounts';
-import { subEvents } from '../../db/schema/events';
+import { memberships, subEvents } from '../../db/schema/events';
 import { mediaHashtags } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
 import { personTags } from '../../db/schema/person-tags';
@@ -25,6 +25,10 @@ const FACET_QUERIES: Record<Facet, FacetQuery> = {
       .from(personTags)
       .innerJoin(media, eq(media.id, personTags.mediaId))
       .innerJoin(users, eq(users.id, personTags.userId))
+      .innerJoin(
+        memberships,
+        and(eq(memberships.eventId, personTags.eventId), eq(memberships.userId, users.id)),
+      )
       .where(and(eq(personTags.eventId, caller.event.id), isInMemberAlbum(caller)))
       .groupBy(users.id)
       .orderBy(sql`lower(${users.displayName})`),

@@ -3,10 +3,9 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../db/database';
 import { users } from '../../db/schema/accounts';
-import { subEvents } from '../../db/schema/events';
+import { memberships, subEvents } from '../../db/schema/events';
 import { mediaHashtags } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
-import { personTags } from '../../db/schema/person-tags';
 import { isVisible } from '../media/media-state';
 import { createHashtagSource, createPersonSource, type MediaSource } from './media-sources';
 import { splitSearchWords } from './search-text';
@@ -39,7 +38,7 @@ export async function loadVocabulary(
   executor: Executor,
   eventId: string,
 ): Promise<VocabularyEntry[]> {
-  const taggedIds = selectDistinctValues(personTags.userId, eq(personTags.eventId, eventId));
+  const memberIds = sql`array(select user_id from ${memberships} where event_id = ${eventId})`;
   const uploaderIds = selectDistinctValues(
     media.uploaderId,
     and(eq(media.eventId, eventId), isVisible),
@@ -50,7 +49,7 @@ export async function loadVocabulary(
   );
   const { rows } = await executor.execute<{ type: EntryType; value: string; name: string }>(sql`
     select 'person' as type, id::text as value, display_name as name
-    from ${users} where id = any(${taggedIds})
+    from ${users} where id = any(${memberIds})
     union all
     select 'uploader', id::text, display_name from ${users} where id = any(${uploaderIds})
     union all

@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FolderNameSheet } from '@/components/gallery/FolderNameSheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { BackHeader } from '@/components/ui/ScreenHeader';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useServices } from '@/hooks/use-runtime';
+import type { ScreenProps } from '@/navigation/root-stack';
+import { createFoldersQuery } from '@/services/gallery/gallery-queries';
+import { SIZES } from '@/styles/metrics';
+
+import { FolderCard } from './FolderCard';
+
+const CARD_PADDING = 7;
+
+export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
+  const { eventId } = route.params;
+  const { t } = useTranslation('gallery');
+  const query = useQuery(createFoldersQuery(useServices().api, eventId));
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const [isCreating, setIsCreating] = useState(false);
+  const cardWidth = useWindowDimensions().width >= SIZES.readableWidth ? '33.33%' : '50%';
+  const createProps = { label: t('folders.create'), onPress: () => setIsCreating(true) };
+
+  return (
+    <Screen
+      pullToRefresh={pullToRefresh}
+      header={
+        <BackHeader>
+          {!!query.data?.length && <IconButton variant="primary" icon="plus" {...createProps} />}
+        </BackHeader>
+      }
+    >
+      <PageTitle title={t('folders.title')} subtitle={t('folders.subtitle')} />
+      <OfflineBanner />
+      <QueryView query={query}>
+        {(folders) =>
+          folders.length > 0 ? (
+            <View style={styles.grid}>
+              {folders.map((folder) => (
+                <View key={folder.id} style={[styles.card, { width: cardWidth }]}>
+                  <FolderCard folder={folder} />
+                </View>
+              ))}
+            </View>
+          ) : (
+            <EmptyState
+              icon="folder-multiple-outline"
+              title={t('folders.emptyTitle')}
+              message={t('folders.emptyMessage')}
+            >
+              <Button {...createProps} />
+            </EmptyState>
+          )
+        }
+      </QueryView>
+      <FolderNameSheet
+        eventId={eventId}
+        isVisible={isCreating}
+        onDismiss={() => setIsCreating(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -CARD_PADDING, flexDirection: 'row', flexWrap: 'wrap', rowGap: 24 },
+  card: { paddingHorizontal: CARD_PADDING },
+});

@@ -1,0 +1,44 @@
+import type { GalleryItem } from '@everyroll/contract/gallery';
+import type { Media } from '@everyroll/contract/media';
+import { useFocusEffect } from '@react-navigation/native';
+import { unionBy, xorBy } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+const getId = (item: Media) => item.id;
+
+/** Holds whole items, because the feed drops those that are far from the screen. */
+export function useSelection() {
+  // Null outside selection mode.
+  const [selectedItems, setItems] = useState<Media[] | null>(null);
+  const isActive = selectedItems !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setItems(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive]),
+  );
+
+  const actions = useMemo(
+    () => ({
+      setItems: (items: Media[]) => setItems(items),
+      addItem: (item: GalleryItem) => setItems((items) => unionBy(items ?? [], [item], getId)),
+      toggleItem: (item: GalleryItem) => setItems((items) => xorBy(items ?? [], [item], getId)),
+      startSelection: () => setItems([]),
+      endSelection: () => setItems(null),
+    }),
+    [],
+  );
+
+  return useMemo(() => {
+    const items = selectedItems ?? [];
+    return { ...actions, isActive, items, ids: new Set(items.map(getId)) };
+  }, [actions, isActive, selectedItems]);
+}
+
+export type Selection = ReturnType<typeof useSelection>;
