@@ -174,6 +174,16 @@ CREATE TABLE "storage_usage" (
 	CONSTRAINT "storage_usage_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "pending_upload_reports" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"installation_id" uuid NOT NULL,
+	"item_count" integer NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pending_upload_reports_event_id_session_id_pk" PRIMARY KEY("event_id","session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "face_erasures" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"erasure_count" integer NOT NULL
@@ -270,6 +280,8 @@ ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "media" ADD CONSTRAINT "media_sub_event_id_sub_events_id_fk" FOREIGN KEY ("sub_event_id") REFERENCES "public"."sub_events"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "storage_usage" ADD CONSTRAINT "storage_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_upload_reports" ADD CONSTRAINT "pending_upload_reports_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_upload_reports" ADD CONSTRAINT "pending_upload_reports_membership_fk" FOREIGN KEY ("event_id","user_id") REFERENCES "public"."memberships"("event_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "face_erasures" ADD CONSTRAINT "face_erasures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "person_tags" ADD CONSTRAINT "person_tags_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -304,6 +316,7 @@ CREATE INDEX "media_kind_index" ON "media" USING btree ("event_id","kind","captu
 CREATE INDEX "media_loved_index" ON "media" USING btree ("event_id","heart_count","captured_at","id") WHERE state = 'visible' and heart_count > 0;--> statement-breakpoint
 CREATE INDEX "media_own_index" ON "media" USING btree ("uploader_id","captured_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "storage_usage_user_id_index" ON "storage_usage" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "pending_upload_reports_session_id_index" ON "pending_upload_reports" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "person_tags_event_id_user_id_captured_at_media_id_index" ON "person_tags" USING btree ("event_id","user_id","captured_at","media_id");--> statement-breakpoint
 CREATE INDEX "person_tags_user_id_index" ON "person_tags" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tag_rejections_user_id_index" ON "tag_rejections" USING btree ("user_id");--> statement-breakpoint

@@ -1,0 +1,83 @@
+import { galleryEndpoints } from '@everyroll/contract/gallery';
+import { HOUR_MS, MAX_PAGE_SIZE } from '@everyroll/contract/limits';
+import { attemptAsync, groupBy } from 'es-toolkit';
+
+import type { AutoSendContext } from '../context';
+import { getItemStatus } from '../queue/item-status';
+import { getDeviceAssetId, getItemKey, type UploadItem } from '../storage/upload-item';
+import { createCoalescedTask, createDeferredCall } from '../tasks';
+import type { FileUploader } from '../transfer/file-uploader';
+
+const RECONCILIATION_DELAY_MS = 1000;
+
+/**
+ * A transfer that is stopped after its last byte can still be stored. This finds such items, so that
+ * the receipt never says of a sent item that it stayed, and it discards private items' partial uploads.
+ */
+export function startTransferReconciler(context: AutoSendContext, uploader: FileUploader) {
+  const { api, device, installationId, ledger, stopSignal: signal } = context;
+
+  async function fetchMediaIds(eventId: string): Promise<Map<string, string>> {
+    const mediaIds = new Map<string, string>();
+    let cursor: string | undefined;
+    do {
+      const query = { eventId, cursor, limit: MAX_PAGE_SIZE };
+      const page = await api.callEndpoint(galleryEndpoints.listOwnMedia, { query, signal });
+      for (const { deviceAssetId, id } of page.items) mediaIds.set(deviceAssetId, id);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor !== undefined);
+    return mediaIds;
+  }
+
+  async function reconcileItem(key: string, mediaId: string | undefined) {
+    const item = ledger.getItem(key);
+    if (!item || !isInterrupted(item)) return;
+    if (mediaId) {
+      await ledger.updateItem(key, {
+        state: 'done',
+        outcome: 'processing',
+        mediaId,
+        failure: null,
+      });
+    } else if (item.state === 'private' && item.resumableUpload) {
+      await uploader.cancelUpload({ id: item.eventId, uploadId: item.resumableUpload.id }, signal);
+      await ledger.updateItem(key, { resumableUpload: null });
+    } else if (device.clock.getTime() - (item.requestStartedAt ?? 0) > HOUR_MS) {
+      await ledger.updateItem(key, { requestStartedAt: null });
+    }
+  }
+
+  function isInterrupted(item: UploadItem): boolean {
+    if (item.state === 'done' || item.requestStartedAt === null) return false;
+    return getItemStatus(item, context.getConditions()) !== 'ready';
+  }
+
+  const task = createCoalescedTask('Reconciling transfers', signal, async () => {
+    const itemsByEventId = groupBy(
+      ledger.listItems().filter(isInterrupted),
+      (item) => item.eventId,
+    );
+    for (const [eventId, items] of Object.entries(itemsByEventId)) {
+      // After a failed request the items stay interrupted, and the next refresh checks them.
+      const [, mediaIds] = await attemptAsync(() => fetchMediaIds(eventId));
+      if (!mediaIds) continue;
+      for (const item of items) {
+        await reconcileItem(getItemKey(item), mediaIds.get(getDeviceAssetId(installationId, item)));
+      }
+    }
+  });
+  const scheduleRun = createDeferredCall(signal, () => void task.requestRun());
+
+  const subscriptions = [
+    context.subscribeToLiveUpdates(({ type }) => {
+      if (type === 'media.changed') scheduleRun(RECONCILIATION_DELAY_MS);
+    }),
+    ledger.subscribe((key) => {
+      if (ledger.getItem(key)?.state === 'private') scheduleRun(RECONCILIATION_DELAY_MS);
+    }),
+  ];
+  return {
+    reconcileTransfers: task.requestRun,
+    stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+  };
+}

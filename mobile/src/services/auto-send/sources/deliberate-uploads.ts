@@ -1,0 +1,95 @@
+import type { Event } from '@everyroll/contract/events';
+import { containsInstant } from '@everyroll/contract/rules/time-range';
+
+import { PermissionDeniedError, type MediaFile } from '@/device/files';
+
+import type { AutoSendContext } from '../context';
+import { createUploadItem, getItemKey } from '../storage/upload-item';
+import type { DatedFile } from './batch-plan';
+import type { LibrarySaves } from './library-saves';
+
+/** Picked files and camera shots, which are sent whatever the auto-send settings are. */
+export function createDeliberateUploads(context: AutoSendContext, librarySaves: LibrarySaves) {
+  const { device, ledger } = context;
+
+  async function retainMediaFile({ uri, bytes, kind, width, height }: MediaFile) {
+    return { kind, width, height, file: await device.files.retainFile({ uri, bytes }) };
+  }
+
+  async function addPickedFile(eventId: string, pickedFile: DatedFile) {
+    const { id: assetId, capturedAt } = pickedFile;
+    const key = getItemKey({ eventId, assetId });
+    if (ledger.getItem(key)?.state === 'done') return;
+
+    const fields = await retainMediaFile(pickedFile);
+    const previousItem = ledger.getItem(key);
+    if (previousItem?.state === 'done') return device.files.deleteFile(fields.file);
+    await ledger.putItem(
+      createUploadItem({
+        ...fields,
+        eventId,
+        assetId,
+        capturedAt,
+        source: 'manual',
+        resumableUpload:
+          previousItem?.capturedAt === capturedAt && previousItem.source === 'manual'
+            ? previousItem.resumableUpload
+            : null,
+      }),
+    );
+    if (previousItem?.file && previousItem.file.uri !== fields.file.uri) {
+      await device.files.deleteFile(previousItem.file);
+    }
+  }
+
+  /** Queues the files that lie in the window. Resolves to those that could not be stored. */
+  async function addPickedFiles(
+    event: Event,
+    files: DatedFile[],
+    onProgress?: (fraction: number) => void,
+  ): Promise<DatedFile[]> {
+    await context.rememberEvent(event);
+    const failedFiles: DatedFile[] = [];
+    for (const [index, file] of files.entries()) {
+      if (context.stopSignal.aborted) break;
+      if (containsInstant(event, file.capturedAt)) {
+        await addPickedFile(event.id, file).catch(() => failedFiles.push(file));
+      }
+      onProgress?.((index + 1) / files.length);
+    }
+    return failedFiles;
+  }
+
+  /** Copies a camera shot to the library. Resolves to false if that is not permitted. */
+  async function saveShotToLibrary(key: string): Promise<boolean> {
+    const { library } = device;
+    const file = ledger.getItem(key)?.file;
+    if (!library || !file) return false;
+    try {
+      await librarySaves.runLibrarySave(() => library.saveFile(file));
+    } catch (error) {
+      if (error instanceof PermissionDeniedError) return false;
+      throw error;
+    }
+    await ledger.updateItem(key, { isOnlyCopy: false });
+    return true;
+  }
+
+  async function addCameraShot(event: Event, shot: MediaFile, capturedAt: number) {
+    await context.rememberEvent(event);
+    const item = createUploadItem({
+      ...(await retainMediaFile(shot)),
+      eventId: event.id,
+      assetId: `camera-${device.crypto.createUuid()}`,
+      capturedAt,
+      source: 'camera',
+      isOnlyCopy: true,
+      // The screen said that this shot stays on the phone, so a wider window must not send it.
+      state: containsInstant(event, capturedAt) ? 'queued' : 'private',
+    });
+    await ledger.putItem(item);
+    return { isInLibrary: await saveShotToLibrary(getItemKey(item)) };
+  }
+
+  return { addPickedFiles, addCameraShot, saveShotToLibrary };
+}

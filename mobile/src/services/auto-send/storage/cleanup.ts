@@ -1,0 +1,49 @@
+import { DAY_MS } from '@everyroll/contract/limits';
+import { getUploadDeadline } from '@everyroll/contract/rules/event-window';
+import { omit } from 'es-toolkit';
+
+import type { AutoSendContext } from '../context';
+import { runDetached } from '../tasks';
+import { getItemKey, type UploadItem } from './upload-item';
+
+const RECEIPT_RETENTION_MS = 60 * DAY_MS;
+
+/** Drops the records of events whose uploads closed long ago, unless a shot exists nowhere else. */
+export async function removeExpiredEvents(context: AutoSendContext): Promise<void> {
+  const { device, ledger, consentStore, eventStore } = context;
+  const expiredIds = new Set(
+    Object.values(eventStore.getState())
+      .filter((event) => getUploadDeadline(event) + RECEIPT_RETENTION_MS < device.clock.getTime())
+      .map(({ id }) => id),
+  );
+  for (const item of ledger.listItems()) {
+    if (item.isOnlyCopy && item.state !== 'done') expiredIds.delete(item.eventId);
+  }
+  if (expiredIds.size === 0) return;
+
+  // Consent goes first, so that it never outlives the record of what was kept private.
+  await consentStore.updateState((state) => ({
+    ...state,
+    events: omit(state.events, [...expiredIds]),
+  }));
+  for (const item of ledger.listItems().filter(({ eventId }) => expiredIds.has(eventId))) {
+    if (item.file) await device.files.deleteFile(item.file);
+    await ledger.removeItem(getItemKey(item));
+  }
+  await eventStore.updateState((events) => omit(events, [...expiredIds]));
+}
+
+/** Deletes the app's copy of a file once the server has processed it. */
+export function startFileCleanup({ device, ledger }: AutoSendContext) {
+  async function releaseFile(item: UploadItem | undefined) {
+    if (!item?.file || item.state !== 'done' || item.outcome === 'processing') return;
+    if (item.isOnlyCopy && item.outcome !== 'deleted') return;
+    await device.files.deleteFile(item.file);
+    await ledger.updateItem(getItemKey(item), { file: null, isOnlyCopy: false });
+  }
+
+  runDetached('Deleting sent files', Promise.all(ledger.listItems().map(releaseFile)));
+  return ledger.subscribe((key) =>
+    runDetached('Deleting a sent file', releaseFile(ledger.getItem(key))),
+  );
+}
