@@ -1,0 +1,31 @@
+import { getSingleRow } from '@everyroll/backend/db/database';
+import { users } from '@everyroll/backend/db/schema/accounts';
+import { createSession } from '@everyroll/backend/services/accounts/sessions';
+import { purgeDueObjects } from '@everyroll/backend/services/storage-deletions';
+import { DAY_MS } from '@everyroll/contract/limits';
+
+import { createTestClient } from '../api-client';
+import type { TestServer } from '../test-server';
+
+/** Inserts an account without e-mail or password, which costs no password hash. */
+export async function insertNameOnlyUser({ context, url, clock }: TestServer) {
+  const user = await context.database
+    .insert(users)
+    .values({ displayName: 'Nana', createdAt: clock.getDate() })
+    .returning()
+    .then(getSingleRow);
+  const { token } = await createSession(context, context.database, user);
+  return { ...createTestClient(url, token), id: user.id };
+}
+
+/** Lists the keys below `prefix` that remain after a day's purges. */
+export async function listRetainedKeys(
+  { context, clock }: TestServer,
+  prefix: string,
+): Promise<string[]> {
+  clock.advanceTime(DAY_MS);
+  await purgeDueObjects(context);
+  const keys = [];
+  for await (const key of context.storage.listKeys(prefix)) keys.push(key);
+  return keys;
+}
