@@ -16,7 +16,7 @@ import type { CoverChange } from './CoverField';
 /** The mutation resolves to the saved event, or to null if the host declines to hide items. */
 export function useEventSave(eventId: string | undefined, initialFields: EventFields) {
   const { t } = useTranslation('events');
-  const { api, queryClient } = useServices();
+  const { api, queryClient, autoSend } = useServices();
 
   async function confirmWindow(id: string, window: Pick<EventFields, 'startAt' | 'endAt'>) {
     const { hiddenCount } = await api.callEndpoint(eventEndpoints.previewWindowChange, {
@@ -45,6 +45,7 @@ export function useEventSave(eventId: string | undefined, initialFields: EventFi
       params,
       body: { ...changes, ...window },
     });
+    await autoSend.acceptWindow(event);
     return event;
   }
 

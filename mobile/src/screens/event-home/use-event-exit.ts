@@ -16,12 +16,13 @@ type ExitAction = keyof typeof ENDPOINTS;
 /** Leaving and deleting both ask first, and return to the Events list. */
 export function useEventExit(event: Event) {
   const { t } = useTranslation('events');
-  const { api, queryClient } = useServices();
+  const { api, queryClient, autoSend } = useServices();
   const navigation = useRootNavigation();
   const exit = useMutation({
     mutationFn: (action: ExitAction) =>
       api.callEndpoint(ENDPOINTS[action], { params: { id: event.id } }),
     onSuccess(_response, action) {
+      autoSend.forgetEvent(event.id);
       removeListedEvent(queryClient, event.id);
       navigation.popTo('Tabs', { screen: 'Events' });
       showToast(t(`${action}.done`, { title: event.title }));
