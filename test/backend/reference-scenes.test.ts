@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { hasSharedData, resolveSharedPath } from '../support/shared-data';
 import {
-  evaluateTagger,
+  evaluateHashtags,
   MIN_COVERAGE,
   MIN_PRECISION,
   renderScenes,
@@ -40,7 +40,7 @@ describe.skipIf(!hasSharedData)('on the reference scenes', () => {
   });
 
   test('the detector alone meets the precision goal', async () => {
-    const { precision } = await evaluateTagger(startTagger(), scenes);
+    const { precision } = await evaluateHashtags(scenes, startTagger().labelImage);
 
     expect(precision).toBeGreaterThanOrEqual(MIN_PRECISION);
   });
@@ -48,7 +48,7 @@ describe.skipIf(!hasSharedData)('on the reference scenes', () => {
   test('the detector and the classifier meet the precision and coverage goals', async () => {
     const tagger = startTagger(resolveSharedPath('models'));
 
-    const { precision, coverage } = await evaluateTagger(tagger, scenes);
+    const { precision, coverage } = await evaluateHashtags(scenes, tagger.labelImage);
 
     expect(precision).toBeGreaterThanOrEqual(MIN_PRECISION);
     expect(coverage).toBeGreaterThanOrEqual(MIN_COVERAGE);

@@ -6,11 +6,12 @@ import { readObjectDetectorSource } from '@everyroll/models/objects/recipe';
 import { OBJECT_DETECTOR_MODEL } from '@everyroll/models/objects/specification';
 import { convertGraphModel } from '@everyroll/models/onnx/converter';
 import * as tensorflow from '@tensorflow/tfjs';
+import '@tensorflow/tfjs-backend-wasm';
 import { load as loadNsfwjs } from 'nsfwjs';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-tensorflow.enableProdMode();
+await tensorflow.setBackend('wasm');
 
 /** The model is unsure about these shapes, so its output is sensitive to a conversion error. */
 const SHAPES_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="224" height="224">

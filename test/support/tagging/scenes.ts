@@ -1,6 +1,5 @@
 import type { RenderedPhoto } from '@everyroll/backend/integrations/imaging/imaging';
 import { createImagingProcess } from '@everyroll/backend/integrations/imaging/imaging-process';
-import type { Tagger } from '@everyroll/backend/integrations/tagging/tagger';
 import { intersection } from 'es-toolkit';
 
 import { resolveSharedPath } from '../shared-data';
@@ -29,10 +28,13 @@ export async function renderScenes(): Promise<Scene[]> {
 }
 
 /** Precision is the fraction of hashtags that are right; coverage, of scenes with a right one. */
-export async function evaluateTagger(tagger: Tagger, scenes: Scene[]) {
+export async function evaluateHashtags(
+  scenes: Scene[],
+  labelImage: (image: Uint8Array) => Promise<{ hashtags: string[] }>,
+) {
   const counts = { hashtagCount: 0, correctCount: 0, coveredSceneCount: 0 };
   for (const { preview, correctHashtags } of scenes) {
-    const { hashtags } = await tagger.labelImage(preview);
+    const { hashtags } = await labelImage(preview);
     const correctCount = intersection(hashtags, correctHashtags).length;
     counts.hashtagCount += hashtags.length;
     counts.correctCount += correctCount;

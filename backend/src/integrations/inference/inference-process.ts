@@ -25,7 +25,7 @@ export function createInferenceProcess<Input extends object, Output>(
   const { idleTimeoutMs, requestTimeoutMs = DEFAULT_REQUEST_TIMEOUT_MS } = options;
   const runExclusively = pLimit(1);
   let subprocess: ReturnType<typeof startSubprocess> | undefined;
-  let idleTimer: NodeJS.Timeout | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startSubprocess() {
     return execaNode(options.modulePath, options.moduleArguments ?? [], {

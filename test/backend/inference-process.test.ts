@@ -1,0 +1,68 @@
+import path from 'node:path';
+
+import { createInferenceProcess } from '@everyroll/backend/integrations/inference/inference-process';
+import { expect, onTestFinished, test } from 'vitest';
+
+const ENGINE_PATH = path.join(import.meta.dirname, '../support/tagging/scripted-engine.ts');
+
+function createEngine(options = {}) {
+  const engine = createInferenceProcess({ modulePath: ENGINE_PATH, ...options });
+  onTestFinished(() => engine.close());
+  return engine;
+}
+
+function isRunning(processId: number): boolean {
+  try {
+    return process.kill(processId, 0);
+  } catch {
+    return false;
+  }
+}
+
+test('each of several concurrent requests gets its own reply', async () => {
+  const { runInference } = createEngine();
+
+  const replies = await Promise.all(
+    [1, 2, 3].map((value) => runInference({ behavior: 'reply', value })),
+  );
+
+  expect(replies.map(({ value }) => value)).toEqual([1, 2, 3]);
+});
+
+test.each(['throw', 'crash'])(
+  'only the request that makes the engine %s fails',
+  async (behavior) => {
+    const { runInference } = createEngine();
+
+    const results = await Promise.allSettled([
+      runInference({ behavior }),
+      runInference({ behavior: 'reply' }),
+    ]);
+
+    expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  },
+);
+
+test('a process that is killed between requests is replaced', async () => {
+  const { runInference } = createEngine();
+  const { processId } = await runInference({ behavior: 'reply' });
+
+  process.kill(processId, 'SIGKILL');
+  await expect.poll(() => isRunning(processId)).toBe(false);
+
+  expect((await runInference({ behavior: 'reply' })).processId).not.toBe(processId);
+});
+
+test('a request without a reply times out', async () => {
+  const { runInference } = createEngine({ requestTimeoutMs: 500 });
+
+  await expect(runInference({ behavior: 'hang' })).rejects.toThrow('timed out');
+});
+
+test('an idle process exits', async () => {
+  const { runInference } = createEngine({ idleTimeoutMs: 10 });
+
+  const { processId } = await runInference({ behavior: 'reply' });
+
+  await expect.poll(() => isRunning(processId)).toBe(false);
+});

@@ -1,0 +1,13 @@
+import { serveInference } from '@everyroll/backend/integrations/inference/inference-server';
+
+export interface EngineRequest {
+  behavior: 'reply' | 'throw' | 'crash' | 'hang';
+  value?: number;
+}
+
+serveInference(async ({ behavior, value }: EngineRequest) => {
+  if (behavior === 'throw') throw new Error('Requested failure');
+  if (behavior === 'crash') process.kill(process.pid, 'SIGKILL');
+  if (behavior === 'hang') await new Promise(() => {});
+  return { processId: process.pid, value };
+});
