@@ -236,8 +236,8 @@ CREATE TABLE "recaps" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid,
 	"film" jsonb,
-	"planned_hash" text NOT NULL,
-	"progress" real DEFAULT 0 NOT NULL,
+	"previous_film" jsonb,
+	"planned_segment_hashes" text[] NOT NULL,
 	"failure_count" integer DEFAULT 0 NOT NULL,
 	"is_announced" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "recaps_owner_unique" UNIQUE NULLS NOT DISTINCT("event_id","user_id")

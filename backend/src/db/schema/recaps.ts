@@ -4,7 +4,6 @@ import {
   integer,
   jsonb,
   pgTable,
-  real,
   text,
   unique,
   uniqueIndex,
@@ -18,12 +17,10 @@ import { defineEventReference } from './events';
 /** One immutable version of a recap. Its file is joined from the listed segments on demand. */
 export interface Film {
   id: string;
-  /** Equal for films with equal content. */
-  hash: string;
   mediaIds: string[];
   posterMediaId: string;
-  sceneHashes: string[];
-  soundtrackHash: string;
+  /** The soundtrack, then the scenes in order. */
+  segmentHashes: string[];
   durationSec: number;
   createdAt: string;
 }
@@ -36,9 +33,10 @@ export const recaps = pgTable(
     /** Null for the group recap. */
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     film: jsonb().$type<Film>(),
-    /** The hash of the film being built, to which `progress` and `failureCount` apply. */
-    plannedHash: text().notNull(),
-    progress: real().notNull().default(0),
+    /** Stays available so that a rebuild does not interrupt someone who is watching it. */
+    previousFilm: jsonb().$type<Film>(),
+    /** The segments of the film that the recap should have, to which `failureCount` applies. */
+    plannedSegmentHashes: text().array().notNull(),
     failureCount: integer().notNull().default(0),
     isAnnounced: boolean().notNull().default(false),
   },

@@ -19,8 +19,8 @@ async function renderBackdrop(preview: Buffer, format: FilmFormat): Promise<Buff
   const blurredImage = await sharp(preview)
     .resize(BLUR_SIZE)
     .blur(7)
-    .modulate({ saturation: 1.5 })
-    .linear([0.42, 0.42, 0.42], [8, 10, 18])
+    .modulate({ saturation: 1.7 })
+    .linear([0.36, 0.36, 0.38], [4, 8, 20])
     .png(UNCOMPRESSED)
     .toBuffer();
   return renderPhoto(blurredImage, format);

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import type { Executor, Transaction } from '../../db/database';
@@ -17,13 +18,14 @@ export async function publishRecapChange(
   await (userId ? publishToUser(executor, userId, update) : publishToEvent(executor, update));
 }
 
-/** Call this in the transaction that replaces or removes `recap.film`. */
-export async function releaseFilm(
+/** Call this in the transaction that removes `films` from `recap`, or deletes it. */
+export async function releaseFilms(
   context: Context,
   transaction: Transaction,
   recap: RecapRow,
+  films = [recap.film, recap.previousFilm],
 ): Promise<void> {
-  const prefixes = recap.film ? [getFilmLocation(recap.eventId, recap.film.id).prefix] : [];
+  const prefixes = compact(films).map((film) => getFilmLocation(recap.eventId, film.id).prefix);
   await scheduleStorageDeletion(transaction, prefixes, context.clock.getDate());
   await publishRecapChange(transaction, recap);
 }
@@ -39,7 +41,7 @@ export async function deletePersonalRecaps(
     .where(eq(recaps.userId, userId))
     .returning();
   for (const recap of deletedRecaps) {
-    await releaseFilm(context, transaction, recap);
+    await releaseFilms(context, transaction, recap);
     await requestRecapUpdate(transaction, recap.eventId);
   }
 }

@@ -1,0 +1,167 @@
+import { buffer } from 'node:stream/consumers';
+
+import { media } from '@everyroll/backend/db/schema/media';
+import { buildRecaps } from '@everyroll/backend/services/recaps/recap-builder';
+import { getMediaKey } from '@everyroll/backend/services/media/storage-keys';
+import { eventEndpoints, type Event } from '@everyroll/contract/events';
+import { recapEndpoints } from '@everyroll/contract/recaps';
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+
+import { getTestTime, type TestUser } from '../../support/fixtures';
+import { listMarkers } from '../../support/recaps/film-inspection';
+import {
+  downloadFilm,
+  getRecaps,
+  requestFilm,
+  SMALL_FILM_VARIABLES,
+  uploadMarkedPhoto,
+  waitUntilReady,
+} from '../../support/recaps/recap-fixtures';
+import { advanceClock, createMarkedEvent, listRecapFiles } from '../../support/recaps/recap-server';
+import { startSuiteServer } from '../../support/suite-server';
+import { waitUntil } from '../../support/wait-until';
+
+const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+
+async function getRecapStatus(user: TestUser, { id }: Event) {
+  return (await user.callEndpoint(eventEndpoints.getEvent, { params: { id } })).recapStatus;
+}
+
+async function getGroupRecap(user: TestUser, event: Event) {
+  await server.runSweeps();
+  return (await getRecaps(user, event)).group;
+}
+
+/** Runs a step beside the server's own worker, as a second worker would. */
+function runBuildStep(event: Event) {
+  return buildRecaps(server.context, event.id, new AbortController().signal);
+}
+
+test('a live event says when its recap is due', async () => {
+  const { guest, event } = await createMarkedEvent(server, []);
+
+  expect(await getRecaps(guest, event)).toMatchObject({
+    dueAt: getTestTime('20:00'),
+    group: { status: 'none', reason: 'not_ended' },
+  });
+});
+
+test('an ended event without media has no recap', async () => {
+  const { guest, event } = await createMarkedEvent(server, []);
+  await advanceClock(server, '20:00');
+
+  expect(await getGroupRecap(guest, event)).toEqual({ status: 'none', reason: 'no_media' });
+  expect(await getRecapStatus(guest, event)).toBe('none');
+});
+
+test('segments are encoded ahead, and the film is published two hours after the end', async () => {
+  const { guest, event } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '18:00');
+  await advanceClock(server, '19:00');
+  await expect.poll(() => getGroupRecap(guest, event)).toEqual({ status: 'pending', progress: 1 });
+  expect(await getRecapStatus(guest, event)).toBe('pending');
+  const segmentFiles = await listRecapFiles(server, event, 'segments');
+
+  await advanceClock(server, '20:00');
+  await waitUntilReady(guest, event);
+
+  expect(await getRecapStatus(guest, event)).toBe('ready');
+  expect(await listRecapFiles(server, event, 'segments')).toEqual(segmentFiles);
+});
+
+test('moving the end moves the recap', async () => {
+  const { host, event } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+  await waitUntilReady(host, event);
+
+  await host.callEndpoint(eventEndpoints.updateEvent, {
+    params: { id: event.id },
+    body: { endAt: getTestTime('21:00') },
+  });
+  await server.runSweeps();
+  await expect.poll(() => getRecapStatus(host, event)).toBe('none');
+  await advanceClock(server, '23:00');
+
+  const { createdAt } = await waitUntilReady(host, event);
+  expect(Date.parse(createdAt)).toBeGreaterThanOrEqual(Date.parse(getTestTime('23:00')));
+});
+
+test('a late upload rebuilds the film, and the last one keeps playing', async () => {
+  const { guest, event } = await createMarkedEvent(server, ['green']);
+  await advanceClock(server, '20:00');
+  const firstRecap = await waitUntilReady(guest, event);
+
+  await uploadMarkedPhoto(guest, event, 'red');
+  expect(await getGroupRecap(guest, event)).toEqual(firstRecap);
+  await advanceClock(server, '20:10');
+  await expect.poll(() => getGroupRecap(guest, event)).not.toEqual(firstRecap);
+
+  const secondRecap = await waitUntilReady(guest, event);
+  expect(await listMarkers(await downloadFilm(guest, secondRecap))).toEqual(['red', 'green']);
+  expect(await listMarkers(await downloadFilm(guest, firstRecap))).toEqual(['green']);
+});
+
+test('an item that never gets a score does not block the film', async () => {
+  const { guest, event, items } = await createMarkedEvent(server, ['red']);
+  await server.context.database
+    .update(media)
+    .set({ qualityScore: null })
+    .where(eq(media.eventId, event.id));
+  await advanceClock(server, '20:00');
+  await advanceClock(server, '20:01');
+
+  expect((await waitUntilReady(guest, event)).mediaIds).toEqual(items.map((item) => item.id));
+});
+
+test('concurrent workers store each segment once', async () => {
+  const { guest, event } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+
+  await Promise.all([runBuildStep(event), runBuildStep(event)]);
+  await waitUntilReady(guest, event);
+
+  // The soundtrack, the title plate, the photo and the end plate.
+  expect(await listRecapFiles(server, event, 'segments')).toHaveLength(4);
+});
+
+test('a film that nobody watches is purged, and joined again with the same bytes', async () => {
+  const { guest, event } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+  const recap = await waitUntilReady(guest, event);
+  const film = await downloadFilm(guest, recap);
+
+  server.clock.setTime('2030-06-17T00:00:00Z');
+  await server.runSweeps();
+  await expect.poll(() => listRecapFiles(server, event, 'films')).toEqual([]);
+  const response = await requestFilm(guest, recap, { headers: { range: 'bytes=100-' } });
+
+  expect(response.status).toBe(206);
+  expect(film.subarray(100).equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+});
+
+test('only a host can retry a failed film', async () => {
+  const { host, guest, event } = await createMarkedEvent(server, []);
+  const { storage } = server.context;
+  const previewKey = getMediaKey((await uploadMarkedPhoto(guest, event, 'red')).id, 'preview');
+  const preview = await buffer(await storage.readObject(previewKey));
+  await storage.deleteObjects(previewKey);
+  await advanceClock(server, '20:00');
+  await waitUntil('the recap has failed', async () => {
+    server.clock.advanceTime(500);
+    await server.runSweeps();
+    return (await getRecapStatus(guest, event)) === 'failed';
+  });
+  expect(await getGroupRecap(guest, event)).toEqual({ status: 'failed' });
+  await storage.writeObject(previewKey, preview);
+  const request = { params: { id: event.id } };
+
+  await expect(guest.callEndpoint(recapEndpoints.retryRecaps, request)).rejects.toMatchObject({
+    status: 403,
+  });
+  await host.callEndpoint(recapEndpoints.retryRecaps, request);
+
+  expect(await listMarkers(await downloadFilm(guest, await waitUntilReady(guest, event)))).toEqual([
+    'red',
+  ]);
+});

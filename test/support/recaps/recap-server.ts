@@ -1,0 +1,31 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createEventWithGuest, getTestTime } from '../fixtures';
+import type { TestServer } from '../test-server';
+import type { Marker } from './film-inspection';
+import { uploadMarkedPhotos } from './recap-fixtures';
+
+/** Sets the clock to `HH:mm` on the test day, and processes the deadlines that are then due. */
+export async function advanceClock(server: TestServer, timeOfDay: string): Promise<void> {
+  server.clock.setTime(getTestTime(timeOfDay));
+  await server.runSweeps();
+}
+
+/** Creates an event that ends at 18:00, with the guest's marked photos. */
+export async function createMarkedEvent(server: TestServer, markers: Marker[]) {
+  const { host, guest, event } = await createEventWithGuest(server);
+  return { host, guest, event, items: await uploadMarkedPhotos(guest, event, markers) };
+}
+
+export async function listRecapFiles(
+  { environment }: Pick<TestServer, 'environment'>,
+  event: { id: string },
+  collection: 'segments' | 'films',
+): Promise<string[]> {
+  const prefix = path.join('events', event.id, `recap-${collection}`);
+  const filePaths = await readdir(environment.variables.MEDIA_DIR, { recursive: true });
+  return filePaths
+    .filter((filePath) => filePath.startsWith(prefix) && filePath.includes('.mp4'))
+    .sort();
+}
