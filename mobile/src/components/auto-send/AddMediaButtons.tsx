@@ -1,6 +1,58 @@
 import type { Event } from '@everyroll/contract/events';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-// TODO(autosend): a row with the camera and add buttons; the Gallery tab floats it over the grid.
-export function AddMediaButtons(_props: { event: Event }) {
-  return null;
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useAreUploadsOpen } from '@/hooks/use-auto-send';
+import { useFileDrops } from '@/hooks/use-file-drops';
+import { useDevice } from '@/hooks/use-runtime';
+import { useRootNavigation } from '@/navigation/root-stack';
+import { droppedFilesStore } from '@/stores/dropped-files-store';
+import { RADII, SIZES, SOFT_SHADOW } from '@/styles/metrics';
+
+export function AddMediaButtons({ event }: { event: Event }) {
+  const { t } = useTranslation('autoSend');
+  const navigation = useRootNavigation();
+  const { camera } = useDevice();
+  const areUploadsOpen = useAreUploadsOpen(event);
+  const [isReadingDrop, setIsReadingDrop] = useState(false);
+  const openAddMedia = () => navigation.navigate('AddMedia', { eventId: event.id });
+
+  useFileDrops({ timeZone: event.timeZone, onProgress: () => setIsReadingDrop(true) }, (drop) => {
+    setIsReadingDrop(false);
+    droppedFilesStore.setState({ drop });
+    openAddMedia();
+  });
+
+  if (!areUploadsOpen) return null;
+  return (
+    <View style={styles.row}>
+      <Button
+        variant={camera ? 'inverse' : 'primary'}
+        icon="plus"
+        label={t('addMedia')}
+        isLoading={isReadingDrop}
+        onPress={openAddMedia}
+        style={styles.raised}
+      />
+      {camera && (
+        <View style={styles.raised}>
+          <IconButton
+            variant="primary"
+            icon="camera-outline"
+            size={SIZES.button}
+            label={t('openCamera')}
+            onPress={() => navigation.navigate('Camera', { eventId: event.id })}
+          />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  raised: { borderRadius: RADII.pill, boxShadow: SOFT_SHADOW },
+});

@@ -52,7 +52,7 @@ export const autoSend = {
     unavailable: 'Only what you pick is sent',
   },
   sheet: {
-    enabledMessage: 'This phone shares what its camera takes {{range}}.',
+    enabledMessage: 'This phone shares what its camera takes in these hours: {{range}}.',
     noRangeMessage:
       'The event has moved. This phone shares nothing until you accept its new hours.',
     pausedMessage: 'Paused. Nothing is sent on its own until you resume.',
@@ -74,6 +74,7 @@ export const autoSend = {
     title: 'The event has new hours',
     message: 'It now runs {{range}}. Nothing from the added time is sent unless you agree.',
     accept: 'Share the added time',
+    decline: 'No thanks',
   },
   review: {
     notice_one: '{{count, number}} item to review',
@@ -83,8 +84,6 @@ export const autoSend = {
     subtitle: 'You took these during {{title}}. Tap any that should stay on this phone.',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',
-    photo: 'Photo from {{time}}',
-    video: 'Video from {{time}}',
     send_one: 'Send {{count, number}} item',
     send_other: 'Send {{count, number}} items',
     keepAll: 'Keep all private',

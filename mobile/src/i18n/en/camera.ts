@@ -5,10 +5,10 @@ export const camera = {
   modeGroup: 'Camera mode',
   mode: { photo: 'Photo', video: 'Video' },
   shutter: { photo: 'Take photo', video: 'Start recording', recording: 'Stop recording' },
-  lastShot: 'See your shots in Uploads',
+  lastShot: 'Open your last shot',
   destination: {
     live: 'Goes to {{title}}',
-    wifi: 'Goes to {{title}} once you are on Wi-Fi',
+    wifi: 'Goes to {{title}} over Wi-Fi',
     upcoming: 'The event has not started. Shots stay on this phone.',
     ended: 'The event has ended. Shots stay on this phone.',
   },
@@ -18,11 +18,12 @@ export const camera = {
   permission: {
     title: 'Camera access is off',
     message: 'Allow the camera to shoot straight into the album, or add photos you already took.',
-    allow: 'Allow camera',
+    action: 'Allow camera',
   },
   failure: {
     title: 'The camera did not start',
     message: 'Another app may be using it. You can still add photos you already took.',
+    action: 'Try again',
   },
   addInstead: 'Add photos instead',
 };

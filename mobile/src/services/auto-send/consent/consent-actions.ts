@@ -45,6 +45,11 @@ export function createConsentActions(context: AutoSendContext) {
     );
   }
 
+  function declineWindow(shownEvent: Event) {
+    const { id, startAt, endAt } = toKnownEvent(shownEvent);
+    return updateConsent(id, (consent) => ({ ...consent, declinedWindow: { startAt, endAt } }));
+  }
+
   function pauseSending(eventId: string | null) {
     return consentStore.updateState((state) =>
       applyPauseTime(state, eventId, getPauseTime(state, eventId) ?? getTime()),
@@ -87,9 +92,14 @@ export function createConsentActions(context: AutoSendContext) {
   return {
     answerConsent,
     acceptWindow,
+    declineWindow,
     pauseSending,
     resumeSending,
     submitReview,
+    needsReview: (eventId: string) =>
+      listQueueEntries(context).some(
+        ({ item, group }) => item.eventId === eventId && group === 'review',
+      ),
     disableAutoSend: (eventId: string) =>
       updateConsent(eventId, (consent) => ({ ...consent, isEnabled: false, pausedAt: null })),
     setEventWifiOnly: (eventId: string, isWifiOnly: boolean) =>

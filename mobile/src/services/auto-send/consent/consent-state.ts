@@ -2,6 +2,7 @@ import { intersectRanges, type TimeRange } from '@everyroll/contract/rules/time-
 import { z } from 'zod';
 
 import type { KnownEvent, KnownEvents } from '../storage/known-events';
+import { subtractRange } from './range-sets';
 
 /** In ascending order of what the app can read. */
 export const LIBRARY_ACCESS_LEVELS = ['none', 'limited', 'full'] as const;
@@ -17,6 +18,8 @@ const eventConsentSchema = z.object({
   pausedAt: z.number().nullable(),
   /** The capture times that the member agreed to. Only their own action changes it. */
   range: rangeSchema,
+  /** A window whose added time the member does not want to be asked about again. */
+  declinedWindow: rangeSchema.nullable(),
   /** Increases with each answer, which voids the approvals of earlier reviews. */
   grantNumber: z.number(),
   /** Time that had passed when consent came to cover it. Each of its items needs approval. */
@@ -68,6 +71,14 @@ export function getEffectivePreferences(state: ConsentState, event: KnownEvent) 
 export function getAutoSendRange(state: ConsentState, event: KnownEvent): TimeRange<number> | null {
   const consent = findEventConsent(state, event);
   return consent?.isEnabled ? intersectRanges(consent.range, event) : null;
+}
+
+/** True if `window` has time that the member has neither agreed to share nor declined. */
+export function hasUnansweredTime(consent: EventConsent, window: TimeRange<number>): boolean {
+  const declinedRange = consent.declinedWindow ?? consent.range;
+  return subtractRange(window, consent.range).some(
+    (addedRange) => subtractRange(addedRange, declinedRange).length > 0,
+  );
 }
 
 export interface EventOverlap {

@@ -14,12 +14,13 @@ import { mergeRanges, subtractRange } from './range-sets';
 type Range = TimeRange<number>;
 
 export const OVERLAP_CHOICES = ['both', 'this', 'other'] as const;
+export type OverlapChoice = (typeof OVERLAP_CHOICES)[number];
 
 export interface ConsentAnswer {
   isEnabled: boolean;
   isWifiOnly: boolean;
   /** Which albums get the hours that this event shares with others. The default is `both`. */
-  overlapChoice?: (typeof OVERLAP_CHOICES)[number];
+  overlapChoice?: OverlapChoice;
 }
 
 /** Does nothing to an event for which the member has not answered. */
@@ -105,6 +106,7 @@ export function applyAnswer(
     isWifiOnly,
     pausedAt: null,
     range: { startAt: event.startAt, endAt: event.endAt },
+    declinedWindow: null,
     grantNumber: (previousConsent?.grantNumber ?? 0) + 1,
     reviewRanges: [{ startAt: 0, endAt: now }],
     privateRanges: previousConsent?.privateRanges ?? [],

@@ -87,7 +87,7 @@ function findAutoSendHold(
   return getEffectivePreferences(state, event).paused ? 'paused' : null;
 }
 
-function findNetworkHold(connection: Connection, isWifiOnly: boolean): ItemStatus | null {
+export function findNetworkHold(connection: Connection, isWifiOnly: boolean): ItemStatus | null {
   const { network } = connection;
   if (network.type === 'none') return 'offline';
   if (!network.isInternetReachable) return 'no-internet';

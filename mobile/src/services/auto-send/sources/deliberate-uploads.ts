@@ -16,13 +16,16 @@ export function createDeliberateUploads(context: AutoSendContext, librarySaves: 
     return { kind, width, height, file: await device.files.retainFile({ uri, bytes }) };
   }
 
+  function isAlreadySent(eventId: string, assetId: string): boolean {
+    return ledger.getItem(getItemKey({ eventId, assetId }))?.state === 'done';
+  }
+
   async function addPickedFile(eventId: string, pickedFile: DatedFile) {
     const { id: assetId, capturedAt } = pickedFile;
-    const key = getItemKey({ eventId, assetId });
-    if (ledger.getItem(key)?.state === 'done') return;
+    if (isAlreadySent(eventId, assetId)) return;
 
     const fields = await retainMediaFile(pickedFile);
-    const previousItem = ledger.getItem(key);
+    const previousItem = ledger.getItem(getItemKey({ eventId, assetId }));
     if (previousItem?.state === 'done') return device.files.deleteFile(fields.file);
     await ledger.putItem(
       createUploadItem({
@@ -88,8 +91,10 @@ export function createDeliberateUploads(context: AutoSendContext, librarySaves: 
       state: containsInstant(event, capturedAt) ? 'queued' : 'private',
     });
     await ledger.putItem(item);
-    return { isInLibrary: await saveShotToLibrary(getItemKey(item)) };
+    if (item.file?.uri !== shot.uri) await device.files.deleteFile(shot);
+    // The ledger holds the shot by now, so a failed save loses nothing and can be repeated.
+    return { isInLibrary: await saveShotToLibrary(getItemKey(item)).catch(() => false) };
   }
 
-  return { addPickedFiles, addCameraShot, saveShotToLibrary };
+  return { isAlreadySent, addPickedFiles, addCameraShot, saveShotToLibrary };
 }

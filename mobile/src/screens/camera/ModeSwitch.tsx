@@ -1,0 +1,48 @@
+import { MEDIA_KINDS, type MediaKind } from '@everyroll/contract/media';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SIZES } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
+
+interface ModeSwitchProps {
+  value: MediaKind;
+  isDisabled: boolean;
+  onChange: (mode: MediaKind) => void;
+}
+
+export function ModeSwitch({ value, isDisabled, onChange }: ModeSwitchProps) {
+  const { t } = useTranslation('camera');
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('modeGroup')} style={styles.modes}>
+      {MEDIA_KINDS.map((mode) => (
+        <Touchable
+          key={mode}
+          role="radio"
+          aria-checked={mode === value}
+          disabled={isDisabled}
+          onPress={() => onChange(mode)}
+          style={[styles.mode, mode === value && styles.selectedMode]}
+        >
+          <AppText variant="kicker" color="onMedia" maxFontSizeMultiplier={1.5}>
+            {t(`mode.${mode}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  modes: { flexDirection: 'row', justifyContent: 'center', gap: 4 },
+  mode: {
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 20,
+    borderRadius: RADII.pill,
+    justifyContent: 'center',
+  },
+  selectedMode: { backgroundColor: colors.glassLight },
+}));
