@@ -11,6 +11,7 @@ import { splitSearchWords } from './search-text';
 import { createEntrySource, loadVocabulary, type VocabularyEntry } from './search-vocabulary';
 
 const MAX_WORD_COUNT = 12;
+const BLANK_TEXT_PATTERN = /^[\s#@]*$/;
 const STOP_WORDS = new Set(
   'a and at by from in of on photo photos picture pictures the with'.split(' '),
 );
@@ -71,8 +72,9 @@ export async function resolveSearch(
   event: EventRow,
   text: string,
 ): Promise<MediaClause[]> {
+  if (BLANK_TEXT_PATTERN.test(text)) return [];
   const words = splitSearchWords(text);
-  if (words.length === 0) return [];
+  if (words.length === 0) return [[]];
   if (words.length > MAX_WORD_COUNT) {
     throw new ValidationError(`Search for ${MAX_WORD_COUNT} words or fewer.`);
   }
