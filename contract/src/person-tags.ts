@@ -64,6 +64,18 @@ export const personTagEndpoints = {
     summary: "Switch face consent off, and erase the caller's tags and personal recaps",
     access: 'user',
   },
+  listMediaIds: {
+    method: 'GET',
+    path: '/events/:id/media-ids',
+    summary: "List the ids of an event's visible items, newest first, for on-device matching",
+    access: 'member',
+    params: idParamsSchema,
+    query: z.object({ knownRevision: z.coerce.number<number>().int().optional() }),
+    response: z.object({
+      revision: z.int(),
+      mediaIds: z.array(z.string()).nullable().describe('Null if `knownRevision` is current'),
+    }),
+  },
   listTags: {
     method: 'GET',
     path: '/media/:id/tags',

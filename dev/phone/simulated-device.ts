@@ -5,6 +5,7 @@ import { omit } from 'es-toolkit';
 import type { Device } from '@/device/device';
 import { PermissionDeniedError, type FileStore, type MediaSaver } from '@/device/files';
 
+import { createStandInFaceDevice } from '../faces/face-device';
 import { createStandInClock } from '../stand-ins/clock';
 import { addAssets, createStandInLibrary } from '../stand-ins/library';
 import { createStandInNetwork, guardTransports, runWhileOnline } from '../stand-ins/network';
@@ -83,6 +84,7 @@ export function createSimulatedDevice(parts: PhoneParts, { isBrowser }: PhoneSet
     library: createStandInLibrary(store, permissions, async (file) =>
       importBlob(browser.files, await browser.files.readBlob(file)),
     ),
+    faces: createStandInFaceDevice(browser.files),
     camera: createStandInCamera(store, permissions, browser.files),
     notifier,
   };

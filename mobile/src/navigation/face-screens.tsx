@@ -1,4 +1,13 @@
-// TODO(faces): register these screens as <RootStack.Screen> elements.
-export type FaceRoutes = { FaceSettings: undefined };
+import { FaceEnrollmentScreen } from '@/screens/faces/FaceEnrollmentScreen';
+import { FaceSettingsScreen } from '@/screens/faces/FaceSettingsScreen';
 
-export const faceScreens = <></>;
+import { RootStack } from './root-stack';
+
+export type FaceRoutes = { FaceSettings: undefined; FaceEnrollment: undefined };
+
+export const faceScreens = (
+  <>
+    <RootStack.Screen name="FaceSettings" component={FaceSettingsScreen} />
+    <RootStack.Screen name="FaceEnrollment" component={FaceEnrollmentScreen} />
+  </>
+);

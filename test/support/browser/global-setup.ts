@@ -10,6 +10,7 @@ import serveStatic from 'serve-static';
 import { glob } from 'tinyglobby';
 import type { TestProject } from 'vitest/node';
 
+import { copyFaceAssets } from '../../../dev/server/face-assets';
 import { PROJECT_DIRECTORY, UNSET_TEST_VARIABLES } from '../production-server';
 import { findChromium } from './chromium';
 
@@ -60,6 +61,7 @@ async function exportDevApp() {
 
 export async function setup(project: TestProject) {
   await findChromium();
+  await copyFaceAssets();
   await exportDevApp();
   const serveFile = serveStatic(OUTPUT_DIRECTORY, { maxAge: '1h' });
   const server = createServer((request, response) =>

@@ -6,6 +6,7 @@ import {
   getFaceConsent,
   updateFaceConsent,
 } from '../../services/faces/face-consent';
+import { listMediaIds } from '../../services/faces/media-ids';
 import { addOwnTag, listTags, removeOwnTag } from '../../services/faces/person-tags';
 import type { Router } from '../router';
 
@@ -18,6 +19,9 @@ export function registerPersonTagRoutes(router: Router, context: Context) {
   );
   router.addRoute(personTagEndpoints.eraseFaceData, ({ caller }) =>
     eraseFaceData(context, caller.userId),
+  );
+  router.addRoute(personTagEndpoints.listMediaIds, ({ caller, query }) =>
+    listMediaIds(context, caller, query.knownRevision),
   );
   router.addRoute(personTagEndpoints.listTags, async ({ caller }) => ({
     items: await listTags(context, caller),

@@ -9,6 +9,7 @@ import { faceErasures, personTags } from '../../db/schema/person-tags';
 import { UnauthorizedError } from '../errors';
 import { publishResourceChange, publishToEvent, publishToUser } from '../live-updates';
 import { isVisible } from '../media/media-state';
+import { deletePersonalRecaps } from '../recaps/recap-deletion';
 
 /** Serializes a user's tag and consent changes, so that no tag commits after an erasure. */
 export async function lockFaceOwner(transaction: Transaction, userId: string): Promise<UserRow> {
@@ -74,6 +75,7 @@ export async function eraseFaceData(context: Context, userId: string): Promise<v
       .delete(personTags)
       .where(eq(personTags.userId, userId))
       .returning({ eventId: personTags.eventId });
+    await deletePersonalRecaps(context, transaction, userId);
     for (const eventId of new Set(deletedTags.map((tag) => tag.eventId))) {
       await publishToEvent(transaction, { type: 'album.reset', eventId });
       await publishResourceChange(transaction, eventId, 'filters');

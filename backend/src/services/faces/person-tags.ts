@@ -10,13 +10,15 @@ import { personTags, tagRejections } from '../../db/schema/person-tags';
 import type { MediaCaller } from '../access';
 import { ForbiddenError, RequestError } from '../errors';
 import { publishResourceChange, publishToEvent } from '../live-updates';
+import { requestRecapUpdate } from '../recaps/recap-schedule';
 import { getErasureCount, lockFaceOwner } from './face-consent';
 
 function matchCallerRow(table: typeof personTags | typeof tagRejections, caller: MediaCaller) {
   return and(eq(table.mediaId, caller.item.id), eq(table.userId, caller.userId));
 }
 
-async function publishTagChange(transaction: Transaction, { id, eventId }: MediaRow) {
+async function recordTagChange(transaction: Transaction, { id, eventId }: MediaRow) {
+  await requestRecapUpdate(transaction, eventId);
   await publishToEvent(transaction, { type: 'media.changed', eventId, mediaId: id });
   await publishResourceChange(transaction, eventId, 'filters');
 }
@@ -82,7 +84,7 @@ export async function addOwnTag(
         createdAt: context.clock.getDate(),
       })
       .onConflictDoUpdate({ target: [personTags.mediaId, personTags.userId], set: { confidence } });
-    await publishTagChange(transaction, item);
+    await recordTagChange(transaction, item);
     return { ...tag, displayName: user.displayName, createdBy: userId };
   });
 }
@@ -99,6 +101,6 @@ export async function removeOwnTag(context: Context, caller: MediaCaller): Promi
       .delete(personTags)
       .where(matchCallerRow(personTags, caller))
       .returning();
-    if (deletedTags.length > 0) await publishTagChange(transaction, item);
+    if (deletedTags.length > 0) await recordTagChange(transaction, item);
   });
 }

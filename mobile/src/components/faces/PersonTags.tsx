@@ -1,6 +1,49 @@
 import type { Media } from '@everyroll/contract/media';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-// TODO(faces): the viewer's person tags on the black stage, with That's me and Not me.
-export function PersonTags(_props: { item: Media }) {
-  return null;
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { useFaceStatus, usePersonTags } from '@/hooks/use-faces';
+import { useServices } from '@/hooks/use-runtime';
+
+/** Names the people tagged on an item, on the viewer's black stage. */
+export function PersonTags({ item }: { item: Media }) {
+  const { t } = useTranslation('faces');
+  const { userId } = useServices();
+  const { isEnabled } = useFaceStatus();
+  const { tags, ownTagMutation } = usePersonTags(item);
+  if (!tags || (tags.length === 0 && !isEnabled)) return null;
+
+  const isTagged = tags.some((tag) => tag.userId === userId);
+  const otherNames = tags.filter((tag) => tag.userId !== userId).map((tag) => tag.displayName);
+  const names = isTagged ? [t('tags.you'), ...otherNames] : otherNames;
+  return (
+    <View style={styles.row}>
+      {names.length > 0 && (
+        <>
+          <Icon name="account-outline" size={18} color="onMediaSecondary" />
+          <AppText variant="label" color="onMedia" numberOfLines={3} style={styles.names}>
+            {names.join(' · ')}
+          </AppText>
+        </>
+      )}
+      {(isTagged || isEnabled) && (
+        <Button
+          isCompact
+          variant="glass"
+          icon={isTagged ? undefined : 'account-plus-outline'}
+          label={t(isTagged ? 'tags.reject' : 'tags.confirm')}
+          isLoading={ownTagMutation.isPending}
+          onPress={() => ownTagMutation.mutate(!isTagged)}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
+  names: { flexShrink: 1, marginRight: 6 },
+});

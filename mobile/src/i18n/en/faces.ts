@@ -1,1 +1,121 @@
-export const faces = {};
+export const faces = {
+  title: 'Find me',
+  row: {
+    on: 'On. Your face data stays on your phone',
+    off: 'Off',
+    notEnrolled: 'See every photo that you are in',
+  },
+  lock: {
+    prompt: 'Unlock your face settings',
+    title: 'Only you can open this',
+    message: 'Unlock with your face, fingerprint or passcode to see your Find me settings.',
+    unlock: 'Unlock',
+  },
+  consent: {
+    title: 'Find the photos you are in',
+    subtitle:
+      'Take three selfies, and your phone looks for you in every album, whoever took the photo.',
+    phoneTitle: 'Your face stays on this phone',
+    phoneMessage:
+      'Each selfie becomes a set of measurements and is then deleted. The measurements are encrypted here and never sent anywhere.',
+    tagsTitle: 'Members see your name',
+    tagsMessage:
+      'When your phone finds you, it tags you on that photo. Members of the event can see and search those tags.',
+    controlTitle: 'You can undo it all',
+    controlMessage:
+      'Switch Find me off, or erase your face data and tags, at any time in Settings.',
+    agree: 'Agree and continue',
+    decline: 'Not now',
+  },
+  selfie: {
+    counter: 'Selfie {{number, number}} of {{total, number}}',
+    poses: {
+      front: 'Look at the camera',
+      left: 'Turn a little to the left',
+      right: 'Turn a little to the right',
+      smile: 'One more with a smile?',
+      glasses: 'Glasses on or off?',
+      complete: 'That is all of them',
+    },
+    requiredHint: 'Keep your face inside the circle, in good light.',
+    optionalHint: 'That is enough to find you. Up to five selfies find you more often.',
+    take: 'Take selfie',
+    takeAnother: 'Take another',
+    finish: 'Find my photos',
+    done: 'Find me is on. Your selfies have been deleted.',
+    problems: {
+      noFace: 'No face in that one. Hold the phone at eye level and try again.',
+      severalFaces: 'Someone else is in the picture. Try again with just you.',
+      tooSmall: 'You are a bit far away. Bring the phone closer.',
+      tooDark: 'It is too dark. Turn towards a light and try again.',
+      blurred: 'That came out blurry. Hold still and try again.',
+      differentPerson:
+        'That does not look like your other selfies. Face the camera more, or start over.',
+    },
+    restart: 'Start over',
+  },
+  camera: {
+    deniedTitle: 'Allow the camera',
+    deniedMessage: 'Find me needs the camera for your selfies. They never leave this phone.',
+    allow: 'Allow camera',
+    failedTitle: 'The camera did not start',
+    failedMessage: 'Close other apps that use the camera, then try again.',
+  },
+  settings: {
+    subtitle: 'Face recognition that never leaves your phone',
+    setUpTitle: 'See every photo that you are in',
+    setUpMessage:
+      'It takes three selfies. Your phone does the looking, and keeps your face to itself.',
+    setUp: 'Set up Find me',
+    needsApp:
+      'Set up Find me in the Everyroll app on your phone. Here you can tag yourself by hand.',
+    foundTitle_zero: 'No photos of you yet',
+    foundTitle_one: '{{count, number}} photo of you',
+    foundTitle_other: '{{count, number}} photos of you',
+    onKicker: 'Switched on',
+    onMessage: 'New photos are checked as they arrive. Choose “Photos of you” in any gallery.',
+    offKicker: 'Switched off',
+    offMessage: 'Nothing new is checked. The tags that you have stay until you erase them.',
+    matchingSection: 'Matching',
+    switchTitle: 'Tag me in photos',
+    switchDescription: 'Switching off keeps your tags',
+    retake: 'Retake selfies',
+    enrolledOn: 'Taken on {{date}}',
+    privacySection: 'Privacy',
+  },
+  erase: {
+    action: 'Erase face data',
+    description: 'With your tags and personal recaps',
+    title: 'Erase your face data?',
+    message:
+      'This deletes your face measurements from your phone, your name from every photo, and your personal recaps. The photos stay in their albums.',
+    confirm: 'Erase',
+    done: 'Your face data and tags have been erased.',
+  },
+  pending: {
+    eraseTitle: 'Erased from this device',
+    erase: 'Your tags and personal recaps will be removed as soon as Everyroll can be reached.',
+    disableTitle: 'Switched off on this device',
+    disable: 'Your other devices will follow as soon as Everyroll can be reached.',
+  },
+  progress: {
+    matching: 'Looking for you',
+    wifi: 'Waiting for Wi-Fi',
+    offline: 'Waiting for a connection',
+    interrupted: 'Paused for a moment',
+    checked: '{{checkedCount, number}} of {{totalCount, number}} checked on this phone',
+    label: 'Photos checked',
+    summary: 'Find me: {{status}}',
+    remaining_one: '{{count, number}} to go',
+    remaining_other: '{{count, number}} to go',
+    show: 'Show',
+    showLabel: 'Show what was found so far',
+  },
+  invitation: { title: 'Find the photos you are in', dismiss: 'Hide this suggestion' },
+  tags: {
+    you: 'You',
+    confirm: 'That’s me',
+    reject: 'Not me',
+    removed: 'Removed. You will not be tagged here again.',
+  },
+};

@@ -49,12 +49,13 @@ export async function startAccountServices(
     subscribeToLiveUpdates: liveUpdates.subscribe,
   };
 
+  const autoSend = await startAutoSendService(scope);
   const features = {
-    autoSend: await startAutoSendService(scope),
+    autoSend,
     gallery: await startGalleryService(scope),
     chat: await startChatService(scope),
     alerts: await startAlertService(scope),
-    faces: await startFaceService(scope),
+    faces: await startFaceService(scope, autoSend),
   };
   const services: AccountService[] = Object.values(features);
 

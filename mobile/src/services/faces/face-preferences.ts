@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import {
+  createVersionedStorage,
+  openPersistedStore,
+} from '@/services/auto-send/storage/versioned-storage';
+import type { AccountScope } from '@/services/session/account-scope';
+
+const preferencesSchema = z.object({
+  /** The server's face consent as last seen, or the user's later choice on this device. */
+  isEnabled: z.boolean(),
+  /** A change that has taken effect on this device, but has yet to reach the server. */
+  pendingChange: z.enum(['disable', 'erase']).nullable(),
+  isInvitationDismissed: z.boolean(),
+});
+type Preferences = z.infer<typeof preferencesSchema>;
+
+export async function openFacePreferences({ storage }: AccountScope) {
+  const versionedStorage = createVersionedStorage(storage);
+  const store = await openPersistedStore(versionedStorage, 'face-preferences', preferencesSchema, {
+    isEnabled: false,
+    pendingChange: null,
+    isInvitationDismissed: false,
+  });
+  return {
+    store,
+    /** Takes effect synchronously, and resolves once it is stored. */
+    applyChanges: (changes: Partial<Preferences>) =>
+      store.updateState((state) => ({ ...state, ...changes })),
+    close: () => versionedStorage.close(),
+  };
+}
+
+export type FacePreferences = Awaited<ReturnType<typeof openFacePreferences>>;
