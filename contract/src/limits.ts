@@ -13,4 +13,6 @@ export const MAX_PAGE_SIZE = 200;
 export const MAX_PHOTO_PIXELS = 210_000_000;
 export const MAX_PHOTO_BYTES = 256 * 1024 ** 2;
 export const MAX_VIDEO_BYTES = 4 * 1024 ** 3;
+export const MAX_VIDEO_PIXELS = 8192 * 4320;
+export const MAX_VIDEO_HOURS = 6;
 export const MIN_TAG_CONFIDENCE = 0.8;

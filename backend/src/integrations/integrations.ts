@@ -1,11 +1,15 @@
 import type { Settings } from '../settings/settings';
+import { StartupError } from '../startup-error';
 import { systemClock, type Clock } from './clock';
+import { assertProgramsInstalled } from './external-programs';
 import type { Imaging } from './imaging/imaging';
 import { createImagingProcess } from './imaging/imaging-process';
 import { createSmtpMailer, type Mailer } from './mailer';
+import { createMetadataRemover, type MetadataRemover } from './metadata/metadata-remover';
 import { createModelModerator } from './moderation/model-moderator';
 import type { Moderator } from './moderation/moderator';
 import { createDiskStorage } from './storage/disk-storage';
+import { createS3Storage } from './storage/s3-storage';
 import type { Storage } from './storage/storage';
 import { createModelTagger } from './tagging/model-tagger';
 import type { Tagger } from './tagging/tagger';
@@ -15,17 +19,33 @@ export interface Integrations {
   clock: Clock;
   storage: Storage;
   imaging: Imaging;
+  metadataRemover: MetadataRemover;
   mailer: Mailer;
   moderator: Moderator;
   tagger: Tagger;
 }
 
+function createStorage(settings: Settings): Storage {
+  const {
+    S3_URL: bucketUrl,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = settings;
+  if (!bucketUrl) return createDiskStorage(settings.MEDIA_DIR);
+  if (!accessKeyId || !secretAccessKey) {
+    throw new StartupError('S3_URL is set: also set S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  }
+  return createS3Storage({ bucketUrl, accessKeyId, secretAccessKey, region: settings.S3_REGION });
+}
+
 /** Each integration acquires its threads and connections on first use. */
 export function createIntegrations(settings: Settings): Integrations {
+  assertProgramsInstalled();
   return {
     clock: systemClock,
-    storage: createDiskStorage(settings.MEDIA_DIR),
+    storage: createStorage(settings),
     imaging: createImagingProcess(),
+    metadataRemover: createMetadataRemover(),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     moderator: createModelModerator(),
     tagger: createModelTagger(settings),
@@ -35,6 +55,7 @@ export function createIntegrations(settings: Settings): Integrations {
 export async function closeIntegrations(integrations: Integrations): Promise<void> {
   await Promise.all([
     integrations.imaging.close(),
+    integrations.metadataRemover.close(),
     integrations.moderator.close(),
     integrations.tagger.close(),
   ]);

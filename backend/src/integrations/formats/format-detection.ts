@@ -4,6 +4,11 @@ import { fileTypeFromBuffer } from 'file-type';
 /** The number of leading bytes from which `detectMediaFormat` can tell every supported format. */
 export const FORMAT_SAMPLE_BYTES = 4100;
 
+export const DNG_MIME_TYPE = 'image/x-adobe-dng';
+export const HEIF_MIME_TYPES = ['image/heic', 'image/heif', 'image/avif'];
+
+const TIFF_SIGNATURES = ['II*\0', 'MM\0*'];
+
 const MIME_TYPE_ALIASES: Record<string, string> = {
   'image/apng': 'image/png',
   'image/heic-sequence': 'image/heic',
@@ -16,6 +21,9 @@ const MIME_TYPE_ALIASES: Record<string, string> = {
 };
 
 export async function detectMediaFormat(sample: Uint8Array): Promise<MediaFormat | undefined> {
+  // The tag that makes a TIFF file a DNG can be anywhere in it, so the decoder checks for that.
+  const signature = String.fromCharCode(...sample.subarray(0, 4));
+  if (TIFF_SIGNATURES.includes(signature)) return findMediaFormat(DNG_MIME_TYPE);
   // The detector rejects when a header points past the end of `sample`.
   const fileType = await fileTypeFromBuffer(sample).catch(() => undefined);
   return fileType && findMediaFormat(MIME_TYPE_ALIASES[fileType.mime] ?? fileType.mime);

@@ -16,6 +16,7 @@ export interface RenderedImage {
 }
 
 export interface RenderedPhoto {
+  /** An upright JPEG whose only metadata is its ICC profile. */
   preview: Uint8Array;
   thumbnail: Uint8Array;
   /** Base64. */
@@ -23,9 +24,23 @@ export interface RenderedPhoto {
   moderationPixels: Uint8Array;
 }
 
-/** Decodes every supported photo format. Other content is rejected with UndecodableMediaError. */
-export interface Imaging {
+/** Each takes any supported photo format, and rejects other content with UndecodableMediaError. */
+export interface ImagingOperations {
+  /** Checks the file's structure without decoding it, and resolves to the size as displayed. */
+  inspectPhoto: (filePath: string) => Promise<Size>;
   renderPhoto: (filePath: string) => Promise<RenderedPhoto>;
   renderImage: (filePath: string, size: TargetSize) => Promise<RenderedImage>;
+}
+
+export interface Imaging extends ImagingOperations {
   close: () => Promise<void>;
+}
+
+/** Scales `size` down, never up, until neither edge exceeds `maxEdge`. */
+export function fitInside({ width, height }: Size, maxEdge: number): Size {
+  const scale = Math.min(1, maxEdge / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
 }

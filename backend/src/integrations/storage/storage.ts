@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 
 /** Both offsets are inclusive, as in an HTTP Range header. */
@@ -23,4 +24,15 @@ export interface Storage {
   deleteObjects: (prefix: string) => Promise<void>;
   /** Lists the keys below `prefix`; an empty prefix lists the whole store. */
   listKeys: (prefix: string) => AsyncIterable<string>;
+}
+
+/** A body for `writeObject` that opens the file only when read, so a failed write leaks nothing. */
+export async function* readFileChunks(filePath: string): AsyncGenerator<Uint8Array> {
+  yield* createReadStream(filePath);
+}
+
+export function isStorageFullError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && ['ENOSPC', 'EDQUOT'].includes(String(error.code))
+  );
 }

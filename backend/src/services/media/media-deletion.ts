@@ -1,18 +1,45 @@
 import { canDeleteMedia } from '@everyroll/contract/rules/roles';
 import { addMinutes } from 'date-fns';
 import { eq, type SQL } from 'drizzle-orm';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { media } from '../../db/schema/media';
+import { media, type MediaRow } from '../../db/schema/media';
 import type { MediaCaller } from '../access';
 import { ForbiddenError } from '../errors';
+import { recordMediaDeletions } from '../gallery/deletion-log';
 import { scheduleStorageDeletion } from '../storage-deletions';
-import { updateMediaState } from './media-state';
+import { addStorageUsage } from '../uploads/quotas';
+import { lockEventForItemUpdate, updateMediaState, type StateTransition } from './media-state';
 import { getMediaPrefix } from './storage-keys';
 
 /** Lets a job that is already running for the item finish, so that its output is purged too. */
 const PURGE_DELAY_MINUTES = 60;
+
+/** A tombstone needs only its owner, its event, its asset id and its content hash. */
+const ERASED_COLUMNS = {
+  subEventId: null,
+  mimeType: '',
+  bytes: 0,
+  width: 0,
+  height: 0,
+  durationSec: null,
+  thumbhash: null,
+  hashtags: [],
+  moderation: 'pending' as const,
+  review: null,
+  failureMessage: null,
+};
+
+async function releaseStorageUsage(transaction: Transaction, deletedItems: StateTransition[]) {
+  const itemsByOwner = groupBy(deletedItems, (item) => `${item.eventId}/${item.uploaderId}`);
+  for (const ownerItems of Object.values(itemsByOwner)) {
+    const [{ eventId, uploaderId }] = ownerItems as [StateTransition];
+    const releasedBytes = sumBy(ownerItems, (item) => item.previousBytes);
+    await addStorageUsage(transaction, { eventId, userId: uploaderId }, -releasedBytes);
+  }
+}
 
 /** Turns the matching items into tombstones and schedules the purge of their files. */
 export async function deleteMatchingMedia(
@@ -22,19 +49,36 @@ export async function deleteMatchingMedia(
 ): Promise<void> {
   const now = context.clock.getDate();
   const deletedItems = await updateMediaState(transaction, condition, {
+    ...ERASED_COLUMNS,
+    capturedAt: now,
     deletedAt: now,
-    thumbhash: null,
-    hashtags: [],
   });
+  await releaseStorageUsage(transaction, deletedItems);
   const prefixes = deletedItems.map((item) => getMediaPrefix(item.id));
   await scheduleStorageDeletion(transaction, prefixes, addMinutes(now, PURGE_DELAY_MINUTES));
+  await recordMediaDeletions(
+    transaction,
+    deletedItems.map((item) => item.id),
+  );
 }
 
 export async function deleteMedia(context: Context, caller: MediaCaller): Promise<void> {
   if (!canDeleteMedia(caller, caller.item)) {
     throw new ForbiddenError('You can only delete your own photos and videos.');
   }
-  await runTransaction(context.database, (transaction) =>
-    deleteMatchingMedia(context, transaction, eq(media.id, caller.item.id)),
-  );
+  await runTransaction(context.database, async (transaction) => {
+    await lockEventForItemUpdate(transaction, caller.item.eventId);
+    await deleteMatchingMedia(context, transaction, eq(media.id, caller.item.id));
+  });
+}
+
+/** For whoever writes an item's files: the purge that its deletion scheduled may have run first. */
+export async function findItemOrPurgeFiles(
+  context: Context,
+  mediaId: string,
+): Promise<MediaRow | null> {
+  const [item] = await context.database.select().from(media).where(eq(media.id, mediaId));
+  if (item && item.state !== 'deleted') return item;
+  await context.storage.deleteObjects(getMediaPrefix(mediaId));
+  return null;
 }

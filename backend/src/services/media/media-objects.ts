@@ -1,11 +1,13 @@
-import { getDownloadFileName } from '@everyroll/contract/rules/media-formats';
+import { findMediaFormat, getDownloadFileName } from '@everyroll/contract/rules/media-formats';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { events } from '../../db/schema/events';
 import type { MediaRow } from '../../db/schema/media';
+import { UndecodableMediaError } from '../../integrations/undecodable-media-error';
 import type { MediaCaller } from '../access';
-import { NotFoundError } from '../errors';
+import { NotFoundError, RequestError } from '../errors';
+import { findItemOrPurgeFiles } from './media-deletion';
 import { getMediaKey } from './storage-keys';
 
 const RENDITION_CONTENT_TYPES = {
@@ -21,25 +23,63 @@ export function getRenditionObject(mediaId: string, rendition: Rendition) {
   return { key: getMediaKey(mediaId, rendition), contentType: RENDITION_CONTENT_TYPES[rendition] };
 }
 
-export interface OriginalRequest {
+interface OriginalRequest {
   /** Null for a visitor without a session. */
   userId: string | null;
   /** The event's time zone, in which the file name gives the capture time. */
   timeZone: string;
 }
 
+type OriginalItem = Pick<MediaRow, 'id' | 'uploaderId' | 'mimeType' | 'capturedAt' | 'bytes'>;
+
+function getExactOriginal(item: OriginalItem) {
+  return { key: getMediaKey(item.id, 'original'), size: item.bytes };
+}
+
+async function storeCleanOriginal(context: Context, item: OriginalItem, targetKey: string) {
+  const format = findMediaFormat(item.mimeType);
+  if (!format) throw new NotFoundError();
+  const request = {
+    storage: context.storage,
+    sourceKey: getExactOriginal(item).key,
+    targetKey,
+    format,
+  };
+  try {
+    return await context.metadataRemover.storeCleanCopy(request);
+  } catch (error) {
+    if (!(error instanceof UndecodableMediaError)) throw error;
+    context.logger.warn({ err: error, mediaId: item.id }, 'Failed to clean an original');
+    throw new RequestError(
+      409,
+      'original_unavailable',
+      'The location could not be removed from this file, so only its sender can download the original.',
+    );
+  }
+}
+
+async function getCleanOriginal(context: Context, item: OriginalItem) {
+  const key = getMediaKey(item.id, 'clean-original');
+  const storedSize = await context.storage.getObjectSize(key);
+  if (storedSize !== null) return { key, size: storedSize };
+
+  const isCopyStored = await storeCleanOriginal(context, item, key);
+  if (!isCopyStored) return getExactOriginal(item);
+  await findItemOrPurgeFiles(context, item.id);
+  const size = await context.storage.getObjectSize(key);
+  if (size === null) throw new NotFoundError();
+  return { key, size };
+}
+
 /** The exact bytes for the uploader; a copy without location and serial numbers for all others. */
-export function getOriginalObject(
-  _context: Context,
-  item: Pick<MediaRow, 'id' | 'uploaderId' | 'mimeType' | 'capturedAt' | 'bytes'>,
-  { timeZone }: OriginalRequest,
+export async function getOriginalObject(
+  context: Context,
+  item: OriginalItem,
+  { userId, timeZone }: OriginalRequest,
 ) {
-  return Promise.resolve({
-    key: getMediaKey(item.id, 'original'),
-    size: item.bytes,
-    contentType: item.mimeType,
-    fileName: getDownloadFileName(item, timeZone),
-  });
+  const object =
+    userId === item.uploaderId ? getExactOriginal(item) : await getCleanOriginal(context, item);
+  return { ...object, contentType: item.mimeType, fileName: getDownloadFileName(item, timeZone) };
 }
 
 export async function getCallerOriginalObject(context: Context, { item, userId }: MediaCaller) {

@@ -1,30 +1,87 @@
-import { eq } from 'drizzle-orm';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { runTransaction } from '../../db/database';
-import { media } from '../../db/schema/media';
-import { publishToUser } from '../live-updates';
+import { media, type MediaRow } from '../../db/schema/media';
+import { MODERATION_INPUT_SIZE } from '../../integrations/moderation/moderator';
+import {
+  DecoderInterruptedError,
+  UndecodableMediaError,
+} from '../../integrations/undecodable-media-error';
+import type { JobAttempt } from '../../jobs/job-types';
 import { taggingQueue } from '../tagging/tagging-queue';
-import { updateMediaState } from './media-state';
+import { findItemOrPurgeFiles } from './media-deletion';
+import { createRenditions, type ProcessedColumns } from './media-renditions';
+import { lockEventForItemUpdate, updateMediaState } from './media-state';
 import type { MediaJobPayload } from './processing-queues';
-import { getMediaKey } from './storage-keys';
 
-export async function processMedia(context: Context, { mediaId }: MediaJobPayload): Promise<void> {
-  const { storage } = context;
-  const photo = await storage.withLocalFile(
-    getMediaKey(mediaId, 'original'),
-    context.imaging.renderPhoto,
-  );
-  const moderation = await context.moderator.classifyImage(photo.moderationPixels);
-  await storage.writeObject(getMediaKey(mediaId, 'preview'), photo.preview);
-  await storage.writeObject(getMediaKey(mediaId, 'thumbnail'), photo.thumbnail);
-  await runTransaction(context.database, async (transaction) => {
-    const changes = { moderation, thumbhash: photo.thumbhash };
-    const [item] = await updateMediaState(transaction, eq(media.id, mediaId), changes);
-    if (!item) return;
-    if (moderation === 'ok')
-      await context.jobQueue.enqueueJob(transaction, taggingQueue, { mediaId });
-    const { eventId, uploaderId } = item;
-    await publishToUser(transaction, uploaderId, { type: 'media.changed', eventId, mediaId });
+const MAX_INTERRUPTED_ATTEMPT_COUNT = 3;
+const OUTAGE_DELAY_MS = 500;
+const BLANK_PIXELS = new Uint8Array(MODERATION_INPUT_SIZE ** 2 * 3);
+
+type ProcessingOutcome = ProcessedColumns | Pick<MediaRow, 'failureMessage'>;
+
+/** During an outage, retries neither decode their files again nor cycle through the queue. */
+async function assertModeratorAvailable(context: Context): Promise<void> {
+  try {
+    await context.moderator.classifyImage(BLANK_PIXELS);
+  } catch (error) {
+    await delay(OUTAGE_DELAY_MS);
+    throw error;
+  }
+}
+
+/** Throws if another attempt may succeed. */
+async function attemptProcessing(
+  context: Context,
+  item: MediaRow,
+  signal: AbortSignal,
+): Promise<ProcessingOutcome> {
+  try {
+    return await createRenditions(context, item, signal);
+  } catch (error) {
+    if (error instanceof DecoderInterruptedError && !signal.aborted) {
+      await context.database
+        .update(media)
+        .set({ interruptedAttemptCount: sql`${media.interruptedAttemptCount} + 1` })
+        .where(eq(media.id, item.id));
+      if (item.interruptedAttemptCount + 1 < MAX_INTERRUPTED_ATTEMPT_COUNT) throw error;
+    } else if (!(error instanceof UndecodableMediaError)) {
+      throw error;
+    }
+    context.logger.info({ err: error, mediaId: item.id }, 'File cannot be decoded');
+    return { failureMessage: `This ${item.kind} could not be opened. The file may be damaged.` };
+  }
+}
+
+/** Resolves to false if the item was deleted, or another run of the job finished first. */
+function commitOutcome(
+  context: Context,
+  item: MediaRow,
+  outcome: ProcessingOutcome,
+): Promise<boolean> {
+  return runTransaction(context.database, async (transaction) => {
+    await lockEventForItemUpdate(transaction, item.eventId);
+    const isStillPending = and(eq(media.id, item.id), eq(media.moderation, 'pending'));
+    const [transition] = await updateMediaState(transaction, isStillPending, outcome);
+    if (transition?.state === 'visible') {
+      await context.jobQueue.enqueueJob(transaction, taggingQueue, { mediaId: item.id });
+    }
+    return transition !== undefined;
   });
+}
+
+export async function processMedia(
+  context: Context,
+  { mediaId }: MediaJobPayload,
+  { retryCount, signal }: JobAttempt,
+): Promise<void> {
+  const item = await findItemOrPurgeFiles(context, mediaId);
+  if (item?.moderation !== 'pending' || item.failureMessage !== null) return;
+  if (retryCount > 0) await assertModeratorAvailable(context);
+  const outcome = await attemptProcessing(context, item, signal);
+  const isCommitted = await commitOutcome(context, item, outcome);
+  if (!isCommitted) await findItemOrPurgeFiles(context, mediaId);
 }

@@ -3,8 +3,9 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 
 import { getSingleRow, type Transaction } from '../../db/database';
+import { events } from '../../db/schema/events';
 import { albums, media, type MediaRow } from '../../db/schema/media';
-import { publishToEvent } from '../live-updates';
+import { publishToEvent, publishToUser } from '../live-updates';
 
 /** Keeps an `album.changed` update below PostgreSQL's notification size limit. */
 const MAX_ANNOUNCED_ID_COUNT = 150;
@@ -14,6 +15,7 @@ export const isVisible = sql`${media.state} = 'visible'`;
 
 export interface StateTransition extends Pick<MediaRow, 'id' | 'eventId' | 'uploaderId' | 'state'> {
   previousState: MediaRow['state'];
+  previousBytes: number;
 }
 
 async function recordAlbumChange(
@@ -40,6 +42,24 @@ async function recordAlbumChange(
   );
 }
 
+async function notifyUploaders(transaction: Transaction, transitions: StateTransition[]) {
+  const changedItems = transitions.filter((item) => item.state !== item.previousState);
+  // A larger change is announced as one `album.reset`.
+  if (changedItems.length > MAX_ANNOUNCED_ID_COUNT) return;
+  for (const { id: mediaId, eventId, uploaderId } of changedItems) {
+    await publishToUser(transaction, uploaderId, { type: 'media.changed', eventId, mediaId });
+  }
+}
+
+/** Waits for edits of the event, which lock its items and its album in an order of their own. */
+export async function lockEventForItemUpdate(transaction: Transaction, eventId: string) {
+  await transaction
+    .select({ id: events.id })
+    .from(events)
+    .where(eq(events.id, eventId))
+    .for('share');
+}
+
 /**
  * Applies `changes` to the items that match `condition`, then updates the album counters and
  * notifies members. Deleted items never match, so no update can bring one back.
@@ -52,7 +72,7 @@ export async function updateMediaState(
   if (!condition) throw new Error('updateMediaState requires a condition');
   // Rows are locked in a fixed order, items and then albums, to avoid deadlocks.
   const previous = transaction
-    .select({ id: media.id, state: media.state })
+    .select({ id: media.id, state: media.state, bytes: media.bytes })
     .from(media)
     .where(and(condition, ne(media.state, 'deleted')))
     .orderBy(media.id)
@@ -69,6 +89,7 @@ export async function updateMediaState(
       uploaderId: media.uploaderId,
       state: media.state,
       previousState: previous.state,
+      previousBytes: previous.bytes,
     });
 
   const visibilityChanges = transitions
@@ -78,5 +99,6 @@ export async function updateMediaState(
   for (const [eventId, eventChanges] of Object.entries(changesByEvent)) {
     await recordAlbumChange(transaction, eventId, eventChanges);
   }
+  await notifyUploaders(transaction, transitions);
   return transitions;
 }

@@ -3,8 +3,11 @@ export function getMediaPrefix(mediaId: string): string {
   return `media/${mediaId}`;
 }
 
-/** `preview` is an upright JPEG (a video's poster), and `video` the H.264 rendition. */
-export type MediaVariant = 'original' | 'preview' | 'thumbnail' | 'video';
+/**
+ * `clean-original` is the original without location and serial numbers, made on first use.
+ * `preview` is an upright JPEG (a video's poster), and `video` the H.264 rendition.
+ */
+export type MediaVariant = 'original' | 'clean-original' | 'preview' | 'thumbnail' | 'video';
 
 export function getMediaKey(mediaId: string, variant: MediaVariant): string {
   return `${getMediaPrefix(mediaId)}/${variant}`;

@@ -2,112 +2,70 @@ import { randomUUID } from 'node:crypto';
 
 import type { UploadFields } from '@everyroll/contract/uploads';
 import { addHours } from 'date-fns';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { events, memberships, subEvents } from '../../db/schema/events';
-import { media, type MediaRow } from '../../db/schema/media';
+import type { MediaRow } from '../../db/schema/media';
+import { inspectVideo } from '../../integrations/video/video-probe';
 import type { MemberCaller } from '../access';
-import { NotFoundError } from '../errors';
-import { enqueueProcessing } from '../media/processing-queues';
 import { getMediaKey, getMediaPrefix } from '../media/storage-keys';
 import { cancelStorageDeletion, scheduleStorageDeletion } from '../storage-deletions';
+import { insertMedia, type FileColumns } from './media-insertion';
 import { storeOriginal } from './original-storage';
-import { addStorageUsage, assertWithinQuotas } from './quotas';
-import { assertEligible, assertNotDuplicate } from './upload-checks';
 
 /** If the process dies during an upload, its file is purged after this time. */
-const UNCOMMITTED_FILE_LIFETIME_HOURS = 24;
+const UNCOMMITTED_FILE_LIFETIME_HOURS = 23;
 
-type FileColumns = Pick<
-  MediaRow,
-  'id' | 'kind' | 'mimeType' | 'contentHash' | 'bytes' | 'width' | 'height' | 'durationSec'
->;
-
-/** Reads the event and membership again, and blocks changes to them until the commit. */
-async function lockMembership(
-  transaction: Transaction,
-  caller: MemberCaller,
-): Promise<MemberCaller> {
-  const [event] = await transaction
-    .select()
-    .from(events)
-    .where(eq(events.id, caller.event.id))
-    .for('share');
-  const [membership] = await transaction
-    .select()
-    .from(memberships)
-    .where(and(eq(memberships.eventId, caller.event.id), eq(memberships.userId, caller.userId)))
-    .for('key share');
-  if (!event || !membership) throw new NotFoundError('This event is no longer available.');
-  return { ...caller, event, membership };
+interface IngestRequest {
+  caller: MemberCaller;
+  fields: UploadFields;
+  body: AsyncIterable<Uint8Array>;
+  /** Runs in the transaction that inserts the item. */
+  onInsert?: (transaction: Transaction, item: MediaRow) => Promise<void>;
 }
 
-function selectSubEventId(eventId: string, capturedAt: Date) {
-  const containsCaptureTime = and(
-    eq(subEvents.eventId, eventId),
-    lte(subEvents.startAt, capturedAt),
-    gt(subEvents.endAt, capturedAt),
-  );
-  return sql`(select ${subEvents.id} from ${subEvents} where ${containsCaptureTime})`;
-}
-
-function commitMedia(
+async function receiveFile(
   context: Context,
-  caller: MemberCaller,
-  fields: UploadFields,
-  file: FileColumns,
-): Promise<MediaRow> {
-  const owner = { eventId: caller.event.id, userId: caller.userId };
-  const capturedAt = new Date(fields.capturedAt);
-  return runTransaction(context.database, async (transaction) => {
-    assertEligible(await lockMembership(transaction, caller), fields, context.clock.getDate());
-    const [item] = await transaction
-      .insert(media)
-      .values({
-        ...file,
-        eventId: owner.eventId,
-        uploaderId: owner.userId,
-        subEventId: selectSubEventId(owner.eventId, capturedAt),
-        deviceAssetId: fields.deviceAssetId,
-        source: fields.source,
-        capturedAt,
-        createdAt: context.clock.getDate(),
-      })
-      .onConflictDoNothing()
-      .returning();
-    if (!item) {
-      await assertNotDuplicate(transaction, caller, { ...fields, ...file });
-      throw new Error(`The row that conflicted with media ${file.id} no longer exists`);
-    }
-    await addStorageUsage(transaction, owner, item.bytes);
-    await assertWithinQuotas(transaction, context.settings, owner, 0);
-    await cancelStorageDeletion(transaction, getMediaPrefix(item.id));
-    await enqueueProcessing(context, transaction, item);
-    return item;
+  id: string,
+  body: AsyncIterable<Uint8Array>,
+): Promise<FileColumns> {
+  const key = getMediaKey(id, 'original');
+  const { format, contentHash, bytes } = await storeOriginal(context.storage, key, body);
+  const { kind, mimeType } = format;
+  const measurements = await context.storage.withLocalFile(key, async (filePath) =>
+    kind === 'video'
+      ? inspectVideo({ filePath, mimeType })
+      : { ...(await context.imaging.inspectPhoto(filePath)), durationSec: null },
+  );
+  return { id, kind, mimeType, contentHash, bytes, ...measurements };
+}
+
+/** Frees the space at once. The deletion that is scheduled for `prefix` covers a failure here. */
+export async function deleteObjectsEarly(context: Context, prefix: string): Promise<void> {
+  await context.storage.deleteObjects(prefix).catch((error: unknown) => {
+    context.logger.warn({ err: error, prefix }, 'Failed to delete objects ahead of their purge');
   });
 }
 
 /** Resolves once the file is durable, and its row and processing job are committed. */
-export async function ingestMedia(
-  context: Context,
-  caller: MemberCaller,
-  fields: UploadFields,
-  body: AsyncIterable<Uint8Array>,
-): Promise<MediaRow> {
+export async function ingestMedia(context: Context, request: IngestRequest): Promise<MediaRow> {
   const id = randomUUID();
+  const prefix = getMediaPrefix(id);
   const purgeAt = addHours(context.clock.getDate(), UNCOMMITTED_FILE_LIFETIME_HOURS);
-  await scheduleStorageDeletion(context.database, [getMediaPrefix(id)], purgeAt);
-  const key = getMediaKey(id, 'original');
-  const { format, ...content } = await storeOriginal(context.storage, key, body);
-  return commitMedia(context, caller, fields, {
-    id,
-    kind: format.kind,
-    mimeType: format.mimeType,
-    ...content,
-    width: fields.width,
-    height: fields.height,
-    durationSec: null,
-  });
+  await scheduleStorageDeletion(context.database, [prefix], purgeAt);
+  let isCommitSent = false;
+  try {
+    const file = await receiveFile(context, id, request.body);
+    return await runTransaction(context.database, async (transaction) => {
+      await cancelStorageDeletion(transaction, prefix);
+      const item = await insertMedia(context, transaction, { ...request, file });
+      await request.onInsert?.(transaction, item);
+      isCommitSent = true;
+      return item;
+    });
+  } catch (error) {
+    // A COMMIT whose reply was lost may have succeeded, and then the file must stay.
+    if (!isCommitSent) await deleteObjectsEarly(context, prefix);
+    throw error;
+  }
 }

@@ -7,13 +7,20 @@ import {
   FORMAT_SAMPLE_BYTES,
 } from '../../integrations/formats/format-detection';
 import type { Storage } from '../../integrations/storage/storage';
+import { UndecodableMediaError } from '../../integrations/undecodable-media-error';
 import { assertWithinSizeLimit } from './upload-checks';
-import { EmptyFileError, UnsupportedMediaError } from './upload-errors';
+import { EmptyFileError } from './upload-errors';
 
-export interface StoredOriginal {
+interface StoredOriginal {
   format: MediaFormat;
   contentHash: string;
   bytes: number;
+}
+
+export async function getSupportedFormat(sample: Uint8Array): Promise<MediaFormat> {
+  const format = await detectMediaFormat(sample);
+  if (!format) throw new UndecodableMediaError('unsupported');
+  return format;
 }
 
 async function readSample(chunks: AsyncIterator<Uint8Array>): Promise<Buffer> {
@@ -50,8 +57,7 @@ export async function storeOriginal(
   try {
     const sample = await readSample(chunks);
     if (sample.length === 0) throw new EmptyFileError();
-    const format = await detectMediaFormat(sample);
-    if (!format) throw new UnsupportedMediaError();
+    const format = await getSupportedFormat(sample);
     await storage.writeObject(key, readContent(sample, format));
     return { format, contentHash: hash.digest('hex'), bytes };
   } finally {

@@ -1,0 +1,53 @@
+/** A box of the ISO base media file format, on which MP4, MOV, HEIF and AVIF are built. */
+export interface Box {
+  type: string;
+  start: number;
+  end: number;
+  content: Buffer;
+}
+
+export const BOX_HEADER_BYTES = 8;
+export const LARGE_BOX_HEADER_BYTES = 16;
+
+/** `remainingBytes` counts from the start of `header` to the end of the enclosing box or file. */
+export function parseBoxHeader(header: Buffer, remainingBytes: number) {
+  if (header.length < BOX_HEADER_BYTES) return null;
+  const compactSize = header.readUInt32BE(0);
+  const headerBytes = compactSize === 1 ? LARGE_BOX_HEADER_BYTES : BOX_HEADER_BYTES;
+  if (header.length < headerBytes) return null;
+  // Size 1 means that a 64-bit size follows the type, and size 0 that the box takes all the rest.
+  const size =
+    compactSize === 1 ? Number(header.readBigUInt64BE(8)) : compactSize || remainingBytes;
+  return size < headerBytes ? null : { type: header.toString('latin1', 4, 8), size, headerBytes };
+}
+
+/** Lists the consecutive boxes at the start of `data`, up to the first that is incomplete. */
+export function listBoxes(data: Buffer): Box[] {
+  const boxes: Box[] = [];
+  for (let start = 0; start < data.length;) {
+    const header = parseBoxHeader(data.subarray(start), data.length - start);
+    if (!header || start + header.size > data.length) break;
+    const end = start + header.size;
+    boxes.push({
+      type: header.type,
+      start,
+      end,
+      content: data.subarray(start + header.headerBytes, end),
+    });
+    start = end;
+  }
+  return boxes;
+}
+
+export function getBoxContent(boxes: Box[], type: string): Buffer {
+  const box = boxes.find((candidate) => candidate.type === type);
+  if (!box) throw new Error(`Required box "${type}" is missing`);
+  return box.content;
+}
+
+export function createBox(type: string, content: Uint8Array): Buffer {
+  const header = Buffer.alloc(BOX_HEADER_BYTES);
+  header.writeUInt32BE(BOX_HEADER_BYTES + content.length);
+  header.write(type, 4, 'latin1');
+  return Buffer.concat([header, content]);
+}

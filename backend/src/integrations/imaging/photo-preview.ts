@@ -1,0 +1,86 @@
+import pLimit from 'p-limit';
+import sharp, { type JpegOptions, type SharpOptions } from 'sharp';
+
+import { DNG_MIME_TYPE, HEIF_MIME_TYPES } from '../formats/format-detection';
+import { attachIccProfile } from '../formats/jpeg-segments';
+import { UndecodableMediaError } from '../undecodable-media-error';
+import { decodeHeif } from './heif-decoder';
+import { fitInside } from './imaging';
+import { detectPhotoType, openPhoto, type PhotoSource } from './photo-source';
+
+/** Tiled, progressive and interlaced files are held whole in memory, so large ones take turns. */
+const LARGE_PHOTO_PIXELS = 40_000_000;
+const MAX_KEPT_PROFILE_BYTES = 16_384;
+/** Other decoder warnings concern harmless deviations, which many cameras have. */
+const DATA_LOSS_WARNING_PATTERN = /premature end|bad Huffman code|instead of RST/i;
+
+/** The clockwise angle and the mirroring, applied first, of EXIF orientations 1 to 8. */
+const ORIENTATION_TRANSFORMS = [
+  { angle: 0, isMirrored: false },
+  { angle: 0, isMirrored: true },
+  { angle: 180, isMirrored: false },
+  { angle: 180, isMirrored: true },
+  { angle: 270, isMirrored: true },
+  { angle: 90, isMirrored: false },
+  { angle: 90, isMirrored: true },
+  { angle: 270, isMirrored: false },
+];
+
+const runExclusively = pLimit(1);
+
+interface PreviewOptions {
+  maxEdge: number;
+  jpeg: JpegOptions;
+}
+
+async function encodeHeifPreview(source: PhotoSource, options: PreviewOptions): Promise<Buffer> {
+  const size = fitInside(source.metadata, options.maxEdge);
+  const pixels = await decodeHeif(source, size);
+  const jpeg = await sharp(pixels, { raw: { ...size, channels: 3 } })
+    .jpeg(options.jpeg)
+    .toBuffer();
+  return source.metadata.icc ? attachIccProfile(jpeg, source.metadata.icc) : jpeg;
+}
+
+function resizePhoto(source: PhotoSource, options: PreviewOptions, failOn: SharpOptions['failOn']) {
+  const { space, icc, orientation = 1 } = source.metadata;
+  // Not autoOrient: a DNG's preview does not carry the orientation that applies to it.
+  const { angle = 0, isMirrored = false } = ORIENTATION_TRANSFORMS[orientation - 1] ?? {};
+  const pipeline = sharp(source.filePath, { ...source.inputOptions, failOn })
+    .resize(options.maxEdge, options.maxEdge, {
+      fit: 'inside',
+      withoutEnlargement: true,
+      kernel: 'cubic',
+    })
+    .flop(isMirrored)
+    .rotate(angle)
+    .flatten({ background: 'white' })
+    .jpeg(options.jpeg);
+  // Keeping the profile preserves a wide gamut, and takes half the time of converting to sRGB.
+  const keepsProfile = space === 'srgb' && icc && icc.length <= MAX_KEPT_PROFILE_BYTES;
+  return (keepsProfile ? pipeline.keepIccProfile() : pipeline).toBuffer();
+}
+
+function encodePreview(source: PhotoSource, options: PreviewOptions): Promise<Buffer> {
+  const isTransparentAvif = source.metadata.compression === 'av1' && source.metadata.hasAlpha;
+  if (HEIF_MIME_TYPES.includes(source.mimeType) && !isTransparentAvif) {
+    return encodeHeifPreview(source, options);
+  }
+  // libtiff warns about every tag that is specific to DNG.
+  return resizePhoto(source, options, source.mimeType === DNG_MIME_TYPE ? 'error' : 'warning')
+    .catch((error: Error) => {
+      if (DATA_LOSS_WARNING_PATTERN.test(error.message)) throw error;
+      return resizePhoto(source, options, 'error');
+    })
+    .catch((cause: unknown) => {
+      throw new UndecodableMediaError('damaged', { cause });
+    });
+}
+
+/** Converts a photo of any supported format to an upright JPEG with at most an ICC profile. */
+export async function createPreview(filePath: string, options: PreviewOptions): Promise<Buffer> {
+  const source = await openPhoto(filePath, await detectPhotoType(filePath));
+  return source.metadata.width * source.metadata.height > LARGE_PHOTO_PIXELS
+    ? runExclusively(encodePreview, source, options)
+    : encodePreview(source, options);
+}

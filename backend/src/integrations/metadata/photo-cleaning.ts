@@ -1,0 +1,92 @@
+import { appendFile, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { DNG_MIME_TYPE, HEIF_MIME_TYPES } from '../formats/format-detection';
+import { BOX_HEADER_BYTES, createBox, listBoxes } from '../formats/iso-boxes';
+import { findJpegImages, SEGMENT_HEADER_BYTES } from '../formats/jpeg-segments';
+import { UndecodableMediaError } from '../undecodable-media-error';
+import { createContainerXmp } from './container-directory';
+import { cleanJpeg, isEssentialSegment } from './jpeg-cleaning';
+import { extractCleanClip } from './motion-clip';
+import { DNG_STRIP_ARGUMENTS, type TagEditor } from './tag-editor';
+
+const PICTURE_BOX_TYPES = ['ftyp', 'meta', 'moov', 'mdat'];
+
+interface CleaningTask {
+  file: Buffer;
+  mimeType: string;
+  outputPath: string;
+  tagEditor: TagEditor;
+}
+
+/** An embedded preview has EXIF of its own. Zeroing it keeps every offset in the file valid. */
+function eraseEmbeddedJpegMetadata(file: Buffer): void {
+  for (const segment of findJpegImages(file).flatMap((image) => image.segments)) {
+    if (!isEssentialSegment(segment)) segment.fill(0, SEGMENT_HEADER_BYTES);
+  }
+}
+
+/** Erases the vendor boxes among those of the picture, and returns the offset where those end. */
+function eraseVendorBoxes(file: Buffer): number {
+  const boxes = listBoxes(file);
+  const clipStart = boxes.find((box) => box.type === 'ftyp' && box.start > 0)?.start ?? file.length;
+  const pictureBoxes = boxes.filter(
+    (box) => box.end <= clipStart && PICTURE_BOX_TYPES.includes(box.type),
+  );
+  const pictureEnd = pictureBoxes.at(-1)?.end ?? 0;
+  for (const box of boxes) {
+    if (box.end > pictureEnd || PICTURE_BOX_TYPES.includes(box.type)) continue;
+    file.write('free', box.start + 4, 'latin1');
+    box.content.fill(0);
+  }
+  return pictureEnd;
+}
+
+async function writeCleanHeif({ file, mimeType, outputPath, tagEditor }: CleaningTask) {
+  const workDirectory = path.dirname(outputPath);
+  const picture = file.subarray(0, eraseVendorBoxes(file));
+  eraseEmbeddedJpegMetadata(picture);
+  await writeFile(outputPath, picture);
+  const clip = await extractCleanClip(file.subarray(picture.length), workDirectory);
+  if (!clip) return tagEditor.stripTags(outputPath);
+
+  const xmpPath = path.join(workDirectory, 'container.xmp');
+  await writeFile(
+    xmpPath,
+    createContainerXmp({ mimeType, paddingBytes: BOX_HEADER_BYTES, clipBytes: clip.length }),
+  );
+  await tagEditor.stripTags(outputPath, { after: [`-XMP<=${xmpPath}`] });
+  await appendFile(outputPath, createBox('mpvd', clip));
+}
+
+async function writeStrippedCopy({ file, mimeType, outputPath, tagEditor }: CleaningTask) {
+  const isDng = mimeType === DNG_MIME_TYPE;
+  if (isDng) eraseEmbeddedJpegMetadata(file);
+  await writeFile(outputPath, file);
+  await tagEditor.stripTags(outputPath, { before: isDng ? DNG_STRIP_ARGUMENTS : [] });
+}
+
+/** Resolves to false if the copy at `outputPath` would not differ from the photo. */
+export async function writeCleanPhoto(
+  { filePath, mimeType }: { filePath: string; mimeType: string },
+  outputPath: string,
+  tagEditor: TagEditor,
+): Promise<boolean> {
+  const file = await readFile(filePath);
+  if (mimeType === 'image/jpeg') {
+    const cleanFile = await cleanJpeg(file, tagEditor, path.dirname(outputPath));
+    if (cleanFile.equals(file)) return false;
+    await writeFile(outputPath, cleanFile);
+    return true;
+  }
+
+  // These formats are edited, not rebuilt, so the result is checked before anyone receives it.
+  const task = { file, mimeType, outputPath, tagEditor };
+  await (HEIF_MIME_TYPES.includes(mimeType) ? writeCleanHeif(task) : writeStrippedCopy(task));
+  const privateTags = await tagEditor.listPrivateTags(outputPath);
+  if (privateTags.length > 0) {
+    const cause = new Error(`Private tags remain after cleaning: ${privateTags.join(', ')}`);
+    throw new UndecodableMediaError('unsupported', { cause });
+  }
+  return true;
+}

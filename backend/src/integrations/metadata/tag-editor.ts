@@ -1,0 +1,100 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { ExifTool } from 'exiftool-vendored';
+
+import { createLimitedCommand } from '../external-programs';
+
+/** Everything else is removed, so a tag that nobody thought of cannot leak. */
+const KEPT_EXIF_TAGS = [
+  ...[
+    'Orientation',
+    'Make',
+    'Model',
+    'ModifyDate',
+    'Artist',
+    'Copyright',
+    'WhitePoint',
+    'PrimaryChromaticities',
+  ].map((name) => `-IFD0:${name}`),
+  ...[
+    ...['DateTimeOriginal', 'CreateDate', 'SubSecTimeOriginal', 'OffsetTime', 'OffsetTimeOriginal'],
+    ...['ExposureTime', 'FNumber', 'ISO', 'ExposureCompensation', 'Flash', 'WhiteBalance'],
+    ...['FocalLength', 'FocalLengthIn35mmFormat', 'LensMake', 'LensModel', 'ColorSpace', 'Gamma'],
+  ].map((name) => `-ExifIFD:${name}`),
+  '-InteropIFD:InteropIndex',
+  // Apple's maker note has the parameters of the HDR gain map, and no location or serial number.
+  '-MakerNoteApple',
+];
+
+const STRIP_ARGUMENTS = [
+  ...['-all=', '--ICC_Profile:all'],
+  ...['-tagsFromFile', '@', ...KEPT_EXIF_TAGS, '-PNG:Gamma', '-PNG:SRGBRendering'],
+];
+
+/** A DNG's first directory also describes its image data, so `-all=` leaves it in place. */
+export const DNG_STRIP_ARGUMENTS = [
+  ...['CommonIFD0', 'CameraSerialNumber', 'CameraLabel', 'MakerNotes:all'],
+  ...['DNGPrivateData', 'DNGAdobeData', 'OriginalRawFileData', 'OriginalRawFileName'],
+].map((name) => `-${name}=`);
+
+const PRIVATE_TAG_ARGUMENTS = ['-ee', '-a', '-G3:1', '-location:all', '-*SerialNumber*'];
+const TASK_TIMEOUT_MS = 120_000;
+const MAX_PROCESS_COUNT = 4;
+const MAX_PROCESS_IDLE_MS = 30_000;
+
+async function startExifTool(): Promise<ExifTool> {
+  const { ExifTool, DefaultExiftoolArgs, exiftoolPath } = await import('exiftool-vendored');
+  const command = ['perl', await exiftoolPath(), ...DefaultExiftoolArgs];
+  const { program, programArguments } = createLimitedCommand(command, { niceness: 0 });
+  return new ExifTool({
+    exiftoolPath: program,
+    exiftoolArgs: programArguments,
+    exiftoolEnv: { PATH: process.env.PATH },
+    ignoreShebang: false,
+    useMWG: false,
+    maxProcs: MAX_PROCESS_COUNT,
+    maxIdleMsPerProcess: MAX_PROCESS_IDLE_MS,
+    taskTimeoutMillis: TASK_TIMEOUT_MS,
+  });
+}
+
+/** Edits photo metadata through a pool of ExifTool processes, which starts on first use. */
+export function createTagEditor() {
+  let exifTool: Promise<ExifTool> | undefined;
+  const getExifTool = () => (exifTool ??= startExifTool());
+
+  async function writeTags(filePath: string, writeArguments: string[]) {
+    const writeArgs = [...writeArguments, '-overwrite_original'];
+    // One tag is always set, because ExifTool refuses to create a block without any.
+    await (await getExifTool()).write(filePath, { ExifVersion: '0232' }, { writeArgs });
+  }
+
+  return {
+    /** Builds a new EXIF block from the harmless tags of `exif`. */
+    async rebuildExif(exif: Uint8Array, workDirectory: string): Promise<Buffer> {
+      const outputPath = path.join(workDirectory, 'rebuilt.exif');
+      await writeFile(path.join(workDirectory, 'source.exif'), exif);
+      await writeTags(outputPath, ['-n', '-tagsFromFile', '%dsource.exif', ...KEPT_EXIF_TAGS]);
+      return readFile(outputPath);
+    },
+    /** Removes all but the harmless tags in place. `extraArguments` may delete or set others. */
+    stripTags: (filePath: string, extraArguments: { before?: string[]; after?: string[] } = {}) =>
+      writeTags(filePath, [
+        '-n',
+        ...(extraArguments.before ?? []),
+        ...STRIP_ARGUMENTS,
+        ...(extraArguments.after ?? []),
+      ]),
+    /** Lists the location and serial number tags of the file and of all that it embeds. */
+    async listPrivateTags(filePath: string): Promise<string[]> {
+      const tags = await (
+        await getExifTool()
+      ).readRaw(filePath, { readArgs: PRIVATE_TAG_ARGUMENTS });
+      return Object.keys(tags).filter((name) => name.includes(':'));
+    },
+    close: async () => (await exifTool)?.end(),
+  };
+}
+
+export type TagEditor = ReturnType<typeof createTagEditor>;

@@ -1,0 +1,50 @@
+import { clamp, range } from 'es-toolkit';
+
+import { runFfmpeg, throwDecodingError } from '../ffmpeg/ffmpeg';
+import { MODERATION_INPUT_SIZE } from '../moderation/moderator';
+import { UndecodableMediaError } from '../undecodable-media-error';
+import type { VideoSource } from './video-probe';
+import { getProcessingTimeoutMs } from './video-rendition';
+
+const SAMPLE_INTERVAL_SECONDS = 2;
+const MIN_SAMPLE_COUNT = 3;
+const MAX_SAMPLE_COUNT = 120;
+/** Longer videos are sampled at their key frames, which spares decoding all the others. */
+const MAX_FULLY_DECODED_SECONDS = 20;
+const SAMPLE_BYTES = MODERATION_INPUT_SIZE ** 2 * 3;
+
+/**
+ * Samples frames at even intervals, and resolves to their moderation pixels. Writes the second
+ * sample to `posterPath` as a PNG, since a video's first frame is often dark or blurred.
+ */
+export async function extractFrames(
+  source: VideoSource,
+  posterPath: string,
+  signal: AbortSignal,
+): Promise<Uint8Array[]> {
+  const durationSec = source.durationSec ?? SAMPLE_INTERVAL_SECONDS;
+  const sampleCount = clamp(
+    Math.ceil(durationSec / SAMPLE_INTERVAL_SECONDS),
+    MIN_SAMPLE_COUNT,
+    MAX_SAMPLE_COUNT,
+  );
+  const filterChains = [
+    `[0:v]fps=${sampleCount / durationSec}:round=up:eof_action=pass,split[small][large]`,
+    `[small]scale=${MODERATION_INPUT_SIZE}:${MODERATION_INPUT_SIZE},format=rgb24[samples]`,
+    `[large]trim=end_frame=2,scale=${source.width}:${source.height}:flags=accurate_rnd+full_chroma_int,format=rgb24[poster]`,
+  ];
+  const pixels = await runFfmpeg(
+    [
+      ...['-skip_frame', durationSec > MAX_FULLY_DECODED_SECONDS ? 'nokey' : 'noref'],
+      ...[...source.inputArguments, '-filter_complex', filterChains.join(';')],
+      ...['-map', '[samples]', '-frames:v', String(sampleCount + 1), '-f', 'rawvideo', 'pipe:1'],
+      ...['-map', '[poster]', '-c:v', 'png', '-compression_level', '0'],
+      ...['-f', 'image2', '-update', '1', `file:${posterPath}`],
+    ],
+    { timeoutMs: getProcessingTimeoutMs(source), signal },
+  ).catch(throwDecodingError);
+  if (pixels.length === 0) throw new UndecodableMediaError('damaged');
+  return range(0, pixels.length, SAMPLE_BYTES).map((offset) =>
+    pixels.subarray(offset, offset + SAMPLE_BYTES),
+  );
+}
