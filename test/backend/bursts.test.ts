@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { runTransaction } from '@everyroll/backend/db/database';
+import { getSingleRow, runTransaction } from '@everyroll/backend/db/database';
 import { media } from '@everyroll/backend/db/schema/media';
 import { measureImage } from '@everyroll/backend/integrations/tagging/image-measurements';
 import { deleteMatchingMedia } from '@everyroll/backend/services/media/media-deletion';
@@ -25,8 +25,17 @@ function createHash(bitCount: number): string {
   return '1'.repeat(bitCount).padEnd(64, '0');
 }
 
-async function addItem(event, { baseScore, offsetSeconds = 0, perceptualHash = createHash(0) }) {
-  const [item] = await database
+interface Frame {
+  baseScore: number;
+  offsetSeconds?: number;
+  perceptualHash?: string;
+}
+
+async function addItem(
+  event: { id: string },
+  { baseScore, offsetSeconds = 0, perceptualHash = createHash(0) }: Frame,
+) {
+  const item = await database
     .insert(media)
     .values({
       eventId: event.id,
@@ -43,28 +52,29 @@ async function addItem(event, { baseScore, offsetSeconds = 0, perceptualHash = c
       capturedAt: addSeconds(getTestTime('14:30'), offsetSeconds),
       createdAt: server.clock.getDate(),
     })
-    .returning();
+    .returning()
+    .then(getSingleRow);
   await saveAnalysis(database, item, { hashtags: [], quality: { baseScore, perceptualHash } });
   return { ...item, baseScore };
 }
 
-function deleteItem(item) {
+function deleteItem(item: { id: string }) {
   return runTransaction(database, (transaction) =>
     deleteMatchingMedia(server.context, transaction, eq(media.id, item.id)),
   );
 }
 
-async function isMarkedDown(item): Promise<boolean> {
+async function isMarkedDown(item: { id: string; baseScore: number }): Promise<boolean> {
   const { qualityScore } = await getItem(host, item);
   expect(qualityScore).toBeGreaterThan(0);
   return qualityScore < item.baseScore / 2;
 }
 
 test.each([
-  ['a blurred frame of the same picture', { seed: 1, blurSigma: 3 }, true],
-  ['a darker frame of the same picture', { seed: 1, brightness: 0.6 }, true],
-  ['another picture', { seed: 2 }, false],
-])('whether %s is marked down', async (_description, options, isExpectedMarkedDown) => {
+  ['a blurred frame of the same picture', true, { seed: 1, blurSigma: 3 }],
+  ['a darker frame of the same picture', true, { seed: 1, brightness: 0.6 }],
+  ['another picture', false, { seed: 2 }],
+])('%s counts as a near-duplicate: %s', async (_description, isExpectedMarkedDown, options) => {
   const event = await createEvent(host);
   await addItem(event, { ...(await measureImage(await createMosaic())), baseScore: 0.9 });
   const { perceptualHash } = await measureImage(await createMosaic(options));

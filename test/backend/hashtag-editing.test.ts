@@ -3,7 +3,7 @@ import { hashtagEndpoints } from '@everyroll/contract/hashtags';
 import { mediaEndpoints } from '@everyroll/contract/media';
 import { beforeEach, expect, test } from 'vitest';
 
-import { createEventWithGuest, uploadMedia } from '../support/fixtures';
+import { createEventWithGuest, uploadMedia, type TestUser } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
 import { getItem, uploadScoredMedia, waitUntilScored } from '../support/tagging/fixtures';
 
@@ -14,7 +14,7 @@ beforeEach(() => {
   server.tagger.labels = { hashtags: ['dog'], personCount: 0 };
 });
 
-function setHashtags(user, item, text: string) {
+function setHashtags(user: TestUser, item: { id: string }, text: string) {
   return user.callEndpoint(hashtagEndpoints.setHashtags, {
     params: { id: item.id },
     body: { text },

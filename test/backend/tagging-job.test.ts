@@ -3,7 +3,7 @@ import { media } from '@everyroll/backend/db/schema/media';
 import { getMediaKey } from '@everyroll/backend/services/media/storage-keys';
 import { reconcileScores } from '@everyroll/backend/services/tagging/score-reconciliation';
 import { tagItem } from '@everyroll/backend/services/tagging/tagging-job';
-import { eventEndpoints } from '@everyroll/contract/events';
+import { eventEndpoints, type Event } from '@everyroll/contract/events';
 import { galleryEndpoints } from '@everyroll/contract/gallery';
 import { mediaEndpoints } from '@everyroll/contract/media';
 import { eq } from 'drizzle-orm';
@@ -23,7 +23,7 @@ import { openTestSocket } from '../support/test-socket';
 const server = await startSuiteServer();
 const { context } = server;
 const host = await createUser(server);
-let event;
+let event: Event;
 
 beforeEach(async () => {
   event = await createEvent(host);
@@ -35,7 +35,7 @@ function deleteItem(id: string) {
   return host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
 }
 
-async function readDerivedData(item) {
+async function readDerivedData(item: { id: string }) {
   const [row] = await context.database
     .select({
       hashtags: media.hashtags,
@@ -119,8 +119,8 @@ test('an item that a wider event window shows again is scored again', async () =
 });
 
 test.each([
-  ['missing', (key) => context.storage.deleteObjects(key)],
-  ['damaged', (key) => context.storage.writeObject(key, Buffer.from('not a picture'))],
+  ['missing', (key: string) => context.storage.deleteObjects(key)],
+  ['damaged', (key: string) => context.storage.writeObject(key, Buffer.from('not a picture'))],
 ])('an item whose preview is %s scores 0', async (_problem, damagePreview) => {
   const item = await uploadScoredMedia(host, event);
   await setEventStart('14:45');
