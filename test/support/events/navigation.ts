@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { declineAutoSendIfAsked } from '../auto-send/consent-sheet';
+
 /** A page, a frame or a locator that contains the app. */
 type AppScope = Pick<Page, 'getByRole'>;
 type TabName = 'Gallery' | 'Sub-events' | 'Chat' | 'Recap';
@@ -8,14 +10,14 @@ export async function openEventTab(app: AppScope, tabName: TabName): Promise<voi
   await app.getByRole('tab', { name: tabName }).click();
 }
 
-/** Opens an event from the Events list. An unanswered consent sheet covers the tabs. */
+/** Opens an event from the Events list. Declines auto-send if the consent sheet opens. */
 export async function openEvent(
   app: AppScope,
   title = 'Beach day',
   tabName?: TabName,
 ): Promise<void> {
   await app.getByRole('button', { name: title }).click();
-  await app.getByRole('tab', { name: 'Gallery' }).waitFor();
+  await declineAutoSendIfAsked(app);
   if (tabName) await openEventTab(app, tabName);
 }
 
