@@ -1,1 +1,66 @@
-export const recaps = {};
+export const recaps = {
+  group: {
+    title: 'Highlight film',
+    play: 'Play the highlight film',
+    save: 'Save the highlight film',
+    share: 'Share the highlight film',
+    retry: 'Retry the highlight film',
+    fileName: '{{title}} highlights',
+    promise: 'The best moments from everyone’s photos and videos, set to music.',
+  },
+  personal: {
+    title: 'You at the event',
+    play: 'Play your film',
+    save: 'Save your film',
+    share: 'Share your film',
+    retry: 'Retry your film',
+    fileName: 'Me at {{title}}',
+    promise: 'A film of the photos you appear in. Only you can see it.',
+  },
+  ready: {
+    group: 'Ready to watch',
+    personal: 'Only for you',
+    summary_one: '{{count, number}} moment · {{duration}}',
+    summary_other: '{{count, number}} moments · {{duration}}',
+  },
+  expected: 'Coming {{time}}',
+  pending: {
+    title: 'Making the film',
+    message: 'It will appear here shortly. You don’t have to wait on this screen.',
+    progress: 'Progress of {{title}}',
+  },
+  noMedia: {
+    title: 'Nothing to make a film from',
+    message: 'This album has no photos or videos. If any arrive, a film follows by itself.',
+  },
+  notEnoughPhotos: {
+    title: 'Not enough photos',
+    message_zero:
+      'Your own film needs {{minimum, number}} photos of you. You are not tagged in any yet.',
+    message_one: 'Your own film needs {{minimum, number}} photos of you. You are in one so far.',
+    message_other:
+      'Your own film needs {{minimum, number}} photos of you. You are in {{count, number}} so far.',
+  },
+  findPhotos: 'Find photos of me',
+  failed: {
+    title: 'The film could not be made',
+    message: 'The photos and videos are safe.',
+    guestMessage: 'The photos and videos are safe. Ask a host to retry.',
+    retry: 'Retry',
+  },
+  saved: 'Film saved.',
+  saveDenied: 'Allow Everyroll to add to your photos in Settings, then try again.',
+  player: {
+    play: 'Play',
+    pause: 'Pause',
+    replay: 'Watch again',
+    mute: 'Turn sound off',
+    unmute: 'Turn sound on',
+    position: 'Position in the film',
+    positionValue: '{{position}} of {{duration}}',
+    failedTitle: 'The film cannot play',
+    failedMessage: 'Check your connection and try again.',
+    unavailableTitle: 'This film is not available right now',
+    unavailableMessage: 'It is made again whenever one of its photos is removed.',
+  },
+};

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { useRootNavigation } from '@/navigation/root-stack';
+import { RADII, SIZES } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
+
+interface PlayerLayoutProps {
+  title: string;
+  /** Buttons at the top right. */
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function PlayerLayout({ title, actions, footer, children }: PlayerLayoutProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  const isFocused = useIsFocused();
+  return (
+    <SafeAreaView style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={styles.header}>
+        <IconButton
+          variant="glassLight"
+          icon="close"
+          label={t('actions.close')}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.titleArea}>
+          <View style={styles.titlePill}>
+            <AppText role="heading" variant="label" color="onMedia" numberOfLines={1}>
+              {title}
+            </AppText>
+          </View>
+        </View>
+        {actions}
+      </View>
+      <View style={styles.stage}>{children}</View>
+      {footer}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.stage },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  titleArea: { flex: 1, flexDirection: 'row' },
+  titlePill: {
+    flexShrink: 1,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.glassLight,
+  },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+}));

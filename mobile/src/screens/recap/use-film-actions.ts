@@ -1,0 +1,50 @@
+import type { Event } from '@everyroll/contract/events';
+import type { ReadyRecap, RecapKind } from '@everyroll/contract/recaps';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { PermissionDeniedError } from '@/device/files';
+import { useDevice, useServices } from '@/hooks/use-runtime';
+import { showToast } from '@/stores/toast-store';
+
+/** Keeps a name of four-byte characters within the 255 bytes that file systems allow. */
+const MAX_FILE_NAME_LENGTH = 60;
+
+export interface FilmProps {
+  event: Event;
+  kind: RecapKind;
+  film: ReadyRecap;
+}
+
+function createFileName(description: string): string {
+  const words = description.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${[...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('')}.mp4`;
+}
+
+/** `share` is null where the device cannot share files. */
+export function useFilmActions({ event, kind, film }: FilmProps) {
+  const { t } = useTranslation('recaps');
+  const { saver, sharing, haptics } = useDevice();
+  const { api, autoSend } = useServices();
+  const file = {
+    url: api.resolveUrl(film.videoUrl),
+    fileName: createFileName(t(`${kind}.fileName`, { title: event.title })),
+  };
+
+  const save = useMutation({
+    async mutationFn() {
+      try {
+        await autoSend.runLibrarySave(() => saver.saveRemoteMedia(file));
+        haptics?.playFeedback('success');
+        showToast(t('saved'));
+      } catch (error) {
+        if (!(error instanceof PermissionDeniedError)) throw error;
+        showToast(t('saveDenied'));
+      }
+    },
+  });
+  const share = useMutation({
+    mutationFn: async () => sharing.shareFile?.({ ...file, mimeType: 'video/mp4' }),
+  });
+  return { save, share: sharing.shareFile ? share : null };
+}
