@@ -16,4 +16,8 @@ export class UndecodableMediaError extends Error {
 /** A decoder was killed or timed out, which either the file or the machine may have caused. */
 export class DecoderInterruptedError extends Error {
   override name = 'DecoderInterruptedError';
+
+  constructor(options: ErrorOptions) {
+    super('The decoder timed out or was killed', options);
+  }
 }

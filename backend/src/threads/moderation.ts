@@ -1,4 +1,4 @@
-import { serveInference } from '../integrations/inference/inference-server';
+import { serveRequests } from '../integrations/subprocess/subprocess-server';
 import { loadModerationModel } from '../integrations/moderation/moderation-model';
 
-serveInference(await loadModerationModel());
+serveRequests(await loadModerationModel());

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { serveInference } from '../integrations/inference/inference-server';
+import { serveRequests } from '../integrations/subprocess/subprocess-server';
 import { loadTaggingModels } from '../integrations/tagging/tagging-models';
 
 // Tagging is background work: it stays on one core and keeps no decoded picture.
@@ -8,4 +8,4 @@ sharp.concurrency(1);
 sharp.cache(false);
 
 const classifierDirectory = process.argv[2];
-serveInference(await loadTaggingModels(classifierDirectory));
+serveRequests(await loadTaggingModels(classifierDirectory));

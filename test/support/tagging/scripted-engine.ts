@@ -1,11 +1,11 @@
-import { serveInference } from '@everyroll/backend/integrations/inference/inference-server';
+import { serveRequests } from '@everyroll/backend/integrations/subprocess/subprocess-server';
 
 export interface EngineRequest {
   behavior: 'reply' | 'throw' | 'crash' | 'hang';
   value?: number;
 }
 
-serveInference(async ({ behavior, value }: EngineRequest) => {
+serveRequests(async ({ behavior, value }: EngineRequest) => {
   if (behavior === 'throw') throw new Error('Requested failure');
   if (behavior === 'crash') process.kill(process.pid, 'SIGKILL');
   if (behavior === 'hang') await new Promise(() => {});

@@ -66,7 +66,7 @@ export function isInputFailure(error: unknown): boolean {
 export function throwDecodingError(cause: unknown): never {
   if (isInputFailure(cause)) throw new UndecodableMediaError('damaged', { cause });
   if (cause instanceof ExecaError && cause.signal === 'SIGKILL' && !cause.isCanceled) {
-    throw new DecoderInterruptedError('ffmpeg timed out or was killed', { cause });
+    throw new DecoderInterruptedError({ cause });
   }
   throw cause;
 }

@@ -9,23 +9,19 @@ export type ImagingCall =
   | { operation: 'inspectPhoto' | 'renderPhoto'; filePath: string }
   | { operation: 'renderImage'; filePath: string; size: TargetSize };
 
-export type ImagingRequest = ImagingCall & { id: number };
+/** An error loses its class between processes, so a decoding failure is sent as a value. */
+export type ImagingReply =
+  { result: unknown } | { failure: UndecodableReason | 'interrupted'; cause: unknown };
 
-/** An error loses its class and properties on its way between processes. */
-interface SerializedError {
-  cause: unknown;
-  reason?: UndecodableReason | 'interrupted';
+export function createFailureReply(error: unknown): ImagingReply {
+  if (error instanceof UndecodableMediaError) return { failure: error.reason, cause: error.cause };
+  if (error instanceof DecoderInterruptedError) return { failure: 'interrupted', cause: error };
+  throw error;
 }
 
-export type ImagingReply = { id: number } & ({ result: unknown } | { error: SerializedError });
-
-export function serializeError(cause: unknown): SerializedError {
-  if (cause instanceof UndecodableMediaError) return { cause, reason: cause.reason };
-  return cause instanceof DecoderInterruptedError ? { cause, reason: 'interrupted' } : { cause };
-}
-
-export function deserializeError({ cause, reason }: SerializedError): Error {
-  if (reason === 'interrupted') return new DecoderInterruptedError('Imaging failed', { cause });
-  if (reason) return new UndecodableMediaError(reason, { cause });
-  return new Error('Imaging failed', { cause });
+export function getReplyResult(reply: ImagingReply): unknown {
+  if ('result' in reply) return reply.result;
+  const { failure, cause } = reply;
+  if (failure === 'interrupted') throw new DecoderInterruptedError({ cause });
+  throw new UndecodableMediaError(failure, { cause });
 }

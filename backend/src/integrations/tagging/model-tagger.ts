@@ -1,6 +1,6 @@
 import { resolveThreadPath } from '../../paths';
 import type { Settings } from '../../settings/settings';
-import { createInferenceProcess } from '../inference/inference-process';
+import { createSubprocessClient } from '../subprocess/subprocess-client';
 import type { ImageLabels, Tagger } from './tagger';
 
 const IDLE_TIMEOUT_MS = 10_000;
@@ -8,10 +8,10 @@ const IDLE_TIMEOUT_MS = 10_000;
 export function createModelTagger({
   SCENE_CLASSIFIER_DIR,
 }: Pick<Settings, 'SCENE_CLASSIFIER_DIR'>): Tagger {
-  const { runInference, close } = createInferenceProcess<Uint8Array, ImageLabels>({
+  const { sendRequest, close } = createSubprocessClient<Uint8Array, ImageLabels>({
     modulePath: resolveThreadPath('tagging'),
     moduleArguments: SCENE_CLASSIFIER_DIR ? [SCENE_CLASSIFIER_DIR] : [],
     idleTimeoutMs: IDLE_TIMEOUT_MS,
   });
-  return { labelImage: runInference, close };
+  return { labelImage: sendRequest, close };
 }

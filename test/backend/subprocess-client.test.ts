@@ -1,12 +1,12 @@
 import path from 'node:path';
 
-import { createInferenceProcess } from '@everyroll/backend/integrations/inference/inference-process';
+import { createSubprocessClient } from '@everyroll/backend/integrations/subprocess/subprocess-client';
 import { expect, onTestFinished, test } from 'vitest';
 
 const ENGINE_PATH = path.join(import.meta.dirname, '../support/tagging/scripted-engine.ts');
 
 function createEngine(options = {}) {
-  const engine = createInferenceProcess({ modulePath: ENGINE_PATH, ...options });
+  const engine = createSubprocessClient({ modulePath: ENGINE_PATH, ...options });
   onTestFinished(() => engine.close());
   return engine;
 }
@@ -20,10 +20,10 @@ function isRunning(processId: number): boolean {
 }
 
 test('each of several concurrent requests gets its own reply', async () => {
-  const { runInference } = createEngine();
+  const { sendRequest } = createEngine();
 
   const replies = await Promise.all(
-    [1, 2, 3].map((value) => runInference({ behavior: 'reply', value })),
+    [1, 2, 3].map((value) => sendRequest({ behavior: 'reply', value })),
   );
 
   expect(replies.map(({ value }) => value)).toEqual([1, 2, 3]);
@@ -32,11 +32,11 @@ test('each of several concurrent requests gets its own reply', async () => {
 test.each(['throw', 'crash'])(
   'only the request that makes the engine %s fails',
   async (behavior) => {
-    const { runInference } = createEngine();
+    const { sendRequest } = createEngine();
 
     const results = await Promise.allSettled([
-      runInference({ behavior }),
-      runInference({ behavior: 'reply' }),
+      sendRequest({ behavior }),
+      sendRequest({ behavior: 'reply' }),
     ]);
 
     expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
@@ -44,25 +44,25 @@ test.each(['throw', 'crash'])(
 );
 
 test('a process that is killed between requests is replaced', async () => {
-  const { runInference } = createEngine();
-  const { processId } = await runInference({ behavior: 'reply' });
+  const { sendRequest } = createEngine();
+  const { processId } = await sendRequest({ behavior: 'reply' });
 
   process.kill(processId, 'SIGKILL');
   await expect.poll(() => isRunning(processId)).toBe(false);
 
-  expect((await runInference({ behavior: 'reply' })).processId).not.toBe(processId);
+  expect((await sendRequest({ behavior: 'reply' })).processId).not.toBe(processId);
 });
 
 test('a request without a reply times out', async () => {
-  const { runInference } = createEngine({ requestTimeoutMs: 500 });
+  const { sendRequest } = createEngine({ requestTimeoutMs: 500 });
 
-  await expect(runInference({ behavior: 'hang' })).rejects.toThrow('timed out');
+  await expect(sendRequest({ behavior: 'hang' })).rejects.toThrow('timed out');
 });
 
 test('an idle process exits', async () => {
-  const { runInference } = createEngine({ idleTimeoutMs: 10 });
+  const { sendRequest } = createEngine({ idleTimeoutMs: 10 });
 
-  const { processId } = await runInference({ behavior: 'reply' });
+  const { processId } = await sendRequest({ behavior: 'reply' });
 
   await expect.poll(() => isRunning(processId)).toBe(false);
 });
