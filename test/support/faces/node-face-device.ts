@@ -10,7 +10,7 @@ import { resolveModelPath } from '@everyroll/models/model-path';
 import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 
-import type { Cipher, DecodedImage, FaceDevice, ModelRunner } from '@/device/faces';
+import type { Cipher, DecodedImage, ModelRunner } from '@/device/faces';
 
 const ALGORITHM = 'aes-256-gcm';
 
@@ -36,7 +36,7 @@ export async function decodeImage(
   return { width: info.width, height: info.height, pixels: data, channelOrder: 'RGBA' };
 }
 
-const nodeCipher: Cipher = {
+export const nodeCipher: Cipher = {
   generateKey: async () => randomBytes(32).toString('base64'),
   async encryptBytes(key, plaintext) {
     const nonce = randomBytes(12);
@@ -51,12 +51,3 @@ const nodeCipher: Cipher = {
     return Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]);
   },
 };
-
-/** A selfie's `uri` is its path on disk. */
-export function createNodeFaceDevice(runModel: ModelRunner): FaceDevice {
-  return {
-    runModel,
-    decoder: { decodePreview: decodeImage, decodeSelfie: (file) => decodeImage(file.uri) },
-    cipher: nodeCipher,
-  };
-}

@@ -10,7 +10,7 @@ const LOGITS_PER_DISTANCE = 110;
 /** The mirror image is not worth embedding for a face that is further away than this. */
 const MAX_CANDIDATE_DISTANCE = 0.37;
 
-export function convertDistanceToConfidence(distance: number): number {
+function convertDistanceToConfidence(distance: number): number {
   const thresholdLogit = Math.log(MIN_TAG_CONFIDENCE / (1 - MIN_TAG_CONFIDENCE));
   return 1 / (1 + Math.exp(LOGITS_PER_DISTANCE * (distance - MATCH_DISTANCE) - thresholdLogit));
 }
