@@ -11,16 +11,17 @@ interface ReceivedMail {
 
 /** Starts an SMTP server on the loopback interface that collects what it receives. */
 export async function startSmtpInbox() {
-  const state = { isAvailable: true };
+  const state = { isAvailable: true, refusalCount: 0 };
   const messages: ReceivedMail[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, callback) =>
-      callback(
-        state.isAvailable ? null : Object.assign(new Error('Unavailable'), { responseCode: 421 }),
-      ),
+    onConnect(_session, callback) {
+      if (state.isAvailable) return callback();
+      state.refusalCount += 1;
+      callback(Object.assign(new Error('Unavailable'), { responseCode: 421 }));
+    },
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         messages.push({

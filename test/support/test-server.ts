@@ -31,6 +31,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     PORT: String(port),
     PUBLIC_URL: url,
     SMTP_URL: inbox.url,
+    RECAP_FILM_WIDTH: '90',
     ...options.variables,
   });
   const fakes = {

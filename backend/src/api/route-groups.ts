@@ -21,6 +21,7 @@ import { registerPersonTagRoutes } from './routes/person-tags';
 import { registerPublicAlbumRoutes } from './routes/public-album';
 import { registerRecapRoutes } from './routes/recaps';
 import { registerResumableUploadRoutes } from './routes/resumable-uploads';
+import { registerSignInRoutes } from './routes/sign-in';
 import { registerSubEventRoutes } from './routes/sub-events';
 import { registerSystemRoutes } from './routes/system';
 import { registerUploadRoutes } from './routes/uploads';
@@ -53,6 +54,7 @@ export const routeGroups: RouteGroup[] = [
   registerPublicAlbumRoutes,
   registerRecapRoutes,
   registerResumableUploadRoutes,
+  registerSignInRoutes,
   registerSubEventRoutes,
   registerSystemRoutes,
   registerUploadRoutes,

@@ -64,6 +64,7 @@ export async function startJobQueue(
         singletonKey: options.deduplicationKey ?? crypto.randomUUID(),
         retryLimit: queue.retryLimit,
         retryDelay: queue.retryDelaySeconds,
+        retryBackoff: queue.hasRetryBackoff ?? false,
         expireInSeconds: JOB_LEASE_SECONDS,
         retentionDays: RETENTION_DAYS,
       });

@@ -6,6 +6,8 @@ export interface Queue<Payload extends object = object> {
   /** Retries after a failure or a worker crash. */
   retryLimit: number;
   retryDelaySeconds: number;
+  /** Doubles the delay with each retry. */
+  hasRetryBackoff?: boolean;
   /** Carries the payload type; never set at run time. */
   payloadType?: Payload;
 }

@@ -1,8 +1,7 @@
 import type { LiveUpdate } from '@everyroll/contract/live';
-import { eq } from 'drizzle-orm';
 
 import type { Context } from '../context';
-import { memberships } from '../db/schema/events';
+import { listJoinedEventIds } from './accounts/users';
 import { getEventTopic, getUserTopic } from './live-updates';
 
 /** Delivers the updates of a user and of each event that they are in. Resolves to `unsubscribe`. */
@@ -37,12 +36,9 @@ export async function subscribeToUserUpdates(
   }
 
   try {
-    const rows = await database
-      .select({ eventId: memberships.eventId })
-      .from(memberships)
-      .where(eq(memberships.userId, userId));
+    const eventIds = await listJoinedEventIds(database, userId);
     // An update that arrived during the query is newer than the query's result.
-    for (const { eventId } of rows) {
+    for (const eventId of eventIds) {
       if (!eventSubscriptions.has(eventId)) setMembership(eventId, true);
     }
     return unsubscribe;

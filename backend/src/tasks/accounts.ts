@@ -1,3 +1,10 @@
-import type { TaskGroup } from '../jobs/job-types';
+import type { JobHandler, TaskGroup } from '../jobs/job-types';
+import { emailCodeQueue, sendEmailCode, type CodeRequest } from '../services/accounts/email-codes';
 
-export const accountTasks: TaskGroup = { jobHandlers: [], sweeps: [] };
+const emailCodeHandler: JobHandler<CodeRequest> = {
+  queue: emailCodeQueue,
+  concurrency: 2,
+  handleJob: sendEmailCode,
+};
+
+export const accountTasks: TaskGroup = { jobHandlers: [emailCodeHandler], sweeps: [] };

@@ -1,19 +1,28 @@
 import { accountEndpoints } from '@everyroll/contract/accounts';
 
 import type { Context } from '../../context';
-import { logIn, signUp } from '../../services/accounts/password-login';
-import { revokeOwnSession } from '../../services/accounts/sessions';
+import {
+  confirmEmail,
+  getStatistics,
+  requestEmailConfirmation,
+  updateAccount,
+} from '../../services/accounts/profile';
 import { serializeAccount } from '../../services/accounts/user-serializer';
 import { getUser } from '../../services/accounts/users';
 import type { Router } from '../router';
 
 export function registerAccountRoutes(router: Router, context: Context) {
-  router.addRoute(accountEndpoints.signUp, ({ body }) => signUp(context, body));
-  router.addRoute(accountEndpoints.logIn, ({ body }) => logIn(context, body));
-  router.addRoute(accountEndpoints.logOut, ({ caller }) =>
-    revokeOwnSession(context.database, caller),
-  );
   router.addRoute(accountEndpoints.getAccount, async ({ caller }) =>
     serializeAccount(context, caller, await getUser(context.database, caller.userId)),
+  );
+  router.addRoute(accountEndpoints.updateAccount, ({ caller, body }) =>
+    updateAccount(context, caller, body),
+  );
+  router.addRoute(accountEndpoints.getStatistics, ({ caller }) => getStatistics(context, caller));
+  router.addRoute(accountEndpoints.requestEmailConfirmation, ({ caller, body }) =>
+    requestEmailConfirmation(context, caller, body.email),
+  );
+  router.addRoute(accountEndpoints.confirmEmail, ({ caller, body }) =>
+    confirmEmail(context, caller, body),
   );
 }

@@ -2,7 +2,12 @@ import { eq } from 'drizzle-orm';
 
 import type { Executor } from '../../db/database';
 import { users, type UserRow } from '../../db/schema/accounts';
-import { NotFoundError } from '../errors';
+import { memberships } from '../../db/schema/events';
+import { NotFoundError, RequestError } from '../errors';
+
+export function createEmailTakenError(): RequestError {
+  return new RequestError(409, 'email_taken', 'This e-mail address already has an account.');
+}
 
 export async function getUser(executor: Executor, userId: string): Promise<UserRow> {
   const [user] = await executor.select().from(users).where(eq(users.id, userId));
@@ -16,4 +21,12 @@ export async function findUserByEmail(
 ): Promise<UserRow | undefined> {
   const [user] = await executor.select().from(users).where(eq(users.email, email));
   return user;
+}
+
+export async function listJoinedEventIds(executor: Executor, userId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ eventId: memberships.eventId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  return rows.map((row) => row.eventId);
 }

@@ -1,6 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -110,6 +117,13 @@ export function Sheet(props: SheetProps) {
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + SIZES.touchTarget }]}
         >
+          {/* Paper's surface fills the screen here, so it covers Paper's own backdrop. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={dismissSheet}
+          />
           <SheetPanel {...props} onDismiss={dismissSheet} />
         </KeyboardAvoidingView>
       </Modal>

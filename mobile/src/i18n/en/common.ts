@@ -21,6 +21,11 @@ export const common = {
     unexpectedTitle: 'That did not work',
     unexpected: 'Something went wrong. Please try again.',
   },
+  otherTab: {
+    title: 'Everyroll is open in another tab',
+    message: 'It runs in one tab at a time, so that nothing is sent twice.',
+    action: 'Use it here',
+  },
   password: { show: 'Show password', hide: 'Hide password' },
   discard: {
     title: 'Discard changes?',

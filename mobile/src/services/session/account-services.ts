@@ -10,6 +10,7 @@ import { openReconnectingSocket } from '@/services/api/reconnecting-socket';
 import { startAutoSendService } from '@/services/auto-send/auto-send-service';
 import { startChatService } from '@/services/chat/chat-service';
 import { createEmitter } from '@/services/emitter';
+import { startEventService } from '@/services/events/event-service';
 import { startFaceService } from '@/services/faces/face-service';
 import { startGalleryService } from '@/services/gallery/gallery-service';
 
@@ -52,6 +53,7 @@ export async function startAccountServices(
   const autoSend = await startAutoSendService(scope);
   const features = {
     autoSend,
+    events: startEventService(scope),
     gallery: await startGalleryService(scope),
     chat: await startChatService(scope),
     alerts: await startAlertService(scope),

@@ -1,0 +1,79 @@
+import type { Account } from '@everyroll/contract/accounts';
+import { and, count, eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../../context';
+import { getSingleRow, isUniqueViolation, runTransaction } from '../../db/database';
+import { users, type UserRow } from '../../db/schema/accounts';
+import { memberships } from '../../db/schema/events';
+import { media } from '../../db/schema/media';
+import type { Caller } from '../access';
+import { UnauthorizedError } from '../errors';
+import { publishResourceChange, publishToUser } from '../live-updates';
+import { isVisible } from '../media/media-state';
+import { redeemEmailCode, requestEmailCode } from './email-codes';
+import { serializeAccount } from './user-serializer';
+import { createEmailTakenError, findUserByEmail, listJoinedEventIds } from './users';
+
+export async function updateAccount(
+  context: Context,
+  caller: Caller,
+  changes: Partial<UserRow>,
+): Promise<Account> {
+  return runTransaction(context.database, async (transaction) => {
+    const [user] = await transaction
+      .update(users)
+      // Drizzle refuses an update without values, which an empty request body would produce.
+      .set({ displayName: users.displayName, ...changes })
+      .where(eq(users.id, caller.userId))
+      .returning();
+    if (!user) throw new UnauthorizedError();
+    await publishToUser(transaction, user.id, { type: 'account.changed' });
+    if (changes.displayName) {
+      for (const eventId of await listJoinedEventIds(transaction, user.id)) {
+        await publishResourceChange(transaction, eventId, 'members');
+      }
+    }
+    return serializeAccount(context, caller, user);
+  });
+}
+
+export async function requestEmailConfirmation(
+  context: Context,
+  { userId }: Caller,
+  email: string,
+): Promise<void> {
+  const owner = await findUserByEmail(context.database, email);
+  if (owner && owner.id !== userId) throw createEmailTakenError();
+  await requestEmailCode(context, { userId, email, purpose: 'confirm-email' });
+}
+
+export async function confirmEmail(
+  context: Context,
+  caller: Caller,
+  { email, code }: { email: string; code: string },
+): Promise<Account> {
+  await redeemEmailCode(context, { userId: caller.userId, email, purpose: 'confirm-email' }, code);
+  try {
+    return await updateAccount(context, caller, {
+      email,
+      emailConfirmedAt: context.clock.getDate(),
+    });
+  } catch (error) {
+    throw isUniqueViolation(error) ? createEmailTakenError() : error;
+  }
+}
+
+export async function getStatistics({ database }: Context, { userId }: Caller) {
+  const mediaTotals = await database
+    .select({
+      mediaCount: count(),
+      heartCount: sql<number>`coalesce(sum(${media.heartCount}), 0)::int`,
+    })
+    .from(media)
+    .where(and(eq(media.uploaderId, userId), isVisible))
+    .then(getSingleRow);
+  return {
+    ...mediaTotals,
+    eventCount: await database.$count(memberships, eq(memberships.userId, userId)),
+  };
+}
