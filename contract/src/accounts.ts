@@ -42,6 +42,10 @@ export const profileSchema = z.object({
 });
 export const emailAddressSchema = z.object({ email: emailSchema });
 export const emailProofSchema = emailAddressSchema.extend({ code: emailCodeSchema });
+export type EmailProof = z.infer<typeof emailProofSchema>;
+
+const recoveryPurposeSchema = z.enum(['sign-in', 'reset-password']);
+export type RecoveryPurpose = z.infer<typeof recoveryPurposeSchema>;
 
 /** A person as other members see them. */
 export const userSchema = z.object({
@@ -95,7 +99,7 @@ export const accountEndpoints = {
     path: '/auth/code',
     summary: 'Mail a code to sign in or reset the password, if the address has an account',
     access: 'anyone',
-    body: emailAddressSchema.extend({ purpose: z.enum(['sign-in', 'reset-password']) }),
+    body: emailAddressSchema.extend({ purpose: recoveryPurposeSchema }),
   },
   logInWithCode: {
     ...sessionEndpoint,

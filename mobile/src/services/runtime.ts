@@ -1,5 +1,5 @@
-import type { Session } from '@everyroll/contract/accounts';
-import { Mutex } from 'es-toolkit';
+import { accountEndpoints, type Session } from '@everyroll/contract/accounts';
+import { Mutex, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
@@ -82,6 +82,24 @@ export function createRuntime(device: Device) {
     return runTransition((state) => deactivateSession(state, reason));
   }
 
+  /** Works offline too: the token is then only deleted from this device. */
+  function signOut(): Promise<void> {
+    return runTransition(async (state) => {
+      if (state.status !== 'signed-in') return;
+      await deactivateSession(state, 'signed-out');
+      state.services.api.callEndpoint(accountEndpoints.logOut).catch(noop);
+    });
+  }
+
+  /** The request is part of the transition, so the 401s that it causes cannot end the session first. */
+  function deleteAccount(): Promise<void> {
+    return runTransition(async (state) => {
+      if (state.status !== 'signed-in') return;
+      await state.services.api.callEndpoint(accountEndpoints.deleteAccount);
+      await deactivateSession(state, 'account-deleted');
+    });
+  }
+
   async function runBackgroundWindow(signal: AbortSignal): Promise<void> {
     await restoreSession();
     const state = sessionStore.getState();
@@ -95,6 +113,8 @@ export function createRuntime(device: Device) {
     restoreSession,
     startSession,
     endSession,
+    signOut,
+    deleteAccount,
     runBackgroundWindow,
   };
 }

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@everyroll/contract/accounts';
 
 import type { Context } from '../../context';
+import { deleteAccount } from '../../services/accounts/account-deletion';
 import {
   confirmEmail,
   getStatistics,
@@ -17,6 +18,9 @@ export function registerAccountRoutes(router: Router, context: Context) {
   );
   router.addRoute(accountEndpoints.updateAccount, ({ caller, body }) =>
     updateAccount(context, caller, body),
+  );
+  router.addRoute(accountEndpoints.deleteAccount, ({ caller }) =>
+    deleteAccount(context, caller.userId),
   );
   router.addRoute(accountEndpoints.getStatistics, ({ caller }) => getStatistics(context, caller));
   router.addRoute(accountEndpoints.requestEmailConfirmation, ({ caller, body }) =>

@@ -12,6 +12,7 @@ import {
   requestRecoveryCode,
   resetPassword,
 } from '../../services/accounts/account-recovery';
+import { signUpAsGuest } from '../../services/accounts/guest-accounts';
 import { createIdentityProviders } from '../../services/accounts/identity-providers';
 import { logIn, signUp } from '../../services/accounts/password-login';
 import { logInWithPlatform } from '../../services/accounts/platform-login';
@@ -31,6 +32,9 @@ export function registerSignInRoutes(router: Router, context: Context) {
 
   router.addRoute(accountEndpoints.signUp, ({ request, body }) =>
     limitByAddress(request, () => signUp(context, body)),
+  );
+  router.addRoute(accountEndpoints.signUpAsGuest, ({ request, body }) =>
+    signUpAsGuest(context, body, request.ip),
   );
   router.addRoute(accountEndpoints.logIn, ({ request, body }) =>
     limitByAddress(request, () => logIn(context, body)),

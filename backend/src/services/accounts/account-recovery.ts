@@ -1,4 +1,4 @@
-import type { Session } from '@everyroll/contract/accounts';
+import type { EmailProof, RecoveryPurpose, Session } from '@everyroll/contract/accounts';
 import { hash } from '@node-rs/argon2';
 import { and, eq, isNull } from 'drizzle-orm';
 
@@ -8,13 +8,6 @@ import { users, type UserRow } from '../../db/schema/accounts';
 import { createInvalidCodeError, redeemEmailCode, requestEmailCode } from './email-codes';
 import { createSession, revokeSessions } from './sessions';
 import { findUserByEmail, getUser } from './users';
-
-type RecoveryPurpose = 'sign-in' | 'reset-password';
-
-interface EmailProof {
-  email: string;
-  code: string;
-}
 
 /**
  * Hands the account to the proven owner of its address. If the address was never confirmed, someone

@@ -1,4 +1,4 @@
-import type { Account } from '@everyroll/contract/accounts';
+import type { Account, EmailProof } from '@everyroll/contract/accounts';
 import { and, count, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
@@ -50,7 +50,7 @@ export async function requestEmailConfirmation(
 export async function confirmEmail(
   context: Context,
   caller: Caller,
-  { email, code }: { email: string; code: string },
+  { email, code }: EmailProof,
 ): Promise<Account> {
   await redeemEmailCode(context, { userId: caller.userId, email, purpose: 'confirm-email' }, code);
   try {

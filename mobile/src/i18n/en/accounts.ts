@@ -1,1 +1,62 @@
-export const accounts = {};
+export const accounts = {
+  fields: {
+    name: 'Your name',
+    nameHint: 'The other guests see this next to your photos.',
+    email: 'E-mail',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{count, number}} characters.',
+    code: 'Code',
+  },
+  welcome: {
+    title: 'The album that fills itself.',
+    message:
+      'Everyone shoots as usual. What they take during the event, and nothing else, lands in one shared album.',
+    createAccount: 'Create account',
+    signIn: 'Sign in',
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
+    sessionExpired: 'You were signed out. Sign in again to send what is still waiting.',
+    accountDeleted: 'Your account has been deleted.',
+  },
+  invite: {
+    title: 'You’re invited',
+    join: 'Join the album',
+    accountNeeded: 'Create an account or sign in, and you’ll come straight back to this invite.',
+    dismiss: 'Continue without this invite',
+  },
+  signUp: {
+    title: 'Create account',
+    subtitle: 'One account for all your events.',
+    submit: 'Create account',
+    signInInstead: 'I already have an account',
+  },
+  signIn: {
+    title: 'Welcome back',
+    subtitle: 'Sign in to see your albums.',
+    submit: 'Sign in',
+    useCode: 'E-mail me a code instead',
+    forgotPassword: 'Forgot your password?',
+  },
+  code: {
+    signInTitle: 'Sign in with a code',
+    resetTitle: 'Reset password',
+    requestSubtitle: 'We’ll e-mail you a code that works once.',
+    send: 'Send code',
+    checkTitle: 'Check your e-mail',
+    sentIfRegistered: 'If {{email}} has an account, a code is on its way.',
+    sent: 'A code is on its way to {{email}}.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeAddress: 'Use another address',
+    savePassword: 'Save password',
+  },
+  confirmEmail: {
+    addTitle: 'Add your e-mail',
+    addSubtitle: 'Keep your albums, and sign in on any other phone or computer.',
+    title: 'Your e-mail',
+    subtitle: 'Confirm this address, or enter a new one. We’ll send it a code.',
+    submit: 'Confirm',
+    confirmed: 'Your e-mail address is confirmed.',
+  },
+};
