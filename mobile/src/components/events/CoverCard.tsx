@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
+import { CoverScrim } from './CoverScrim';
 import { EventCover } from './EventCover';
 import { EventHeadline } from './EventHeadline';
 
@@ -19,8 +20,11 @@ export function CoverCard({ event, minHeight, children }: CoverCardProps) {
   return (
     <View style={[styles.card, { minHeight }]}>
       <EventCover event={event} />
-      <EventHeadline event={event} />
-      <View style={styles.footer}>{children}</View>
+      <View style={styles.caption}>
+        <CoverScrim />
+        <EventHeadline event={event} />
+        <View style={styles.footer}>{children}</View>
+      </View>
     </View>
   );
 }
@@ -28,11 +32,10 @@ export function CoverCard({ event, minHeight, children }: CoverCardProps) {
 const useStyles = createStylesHook((colors) => ({
   card: {
     justifyContent: 'flex-end',
-    gap: 16,
-    padding: 24,
     borderRadius: RADII.hero,
     overflow: 'hidden',
     backgroundColor: colors.actionBar,
   },
+  caption: { padding: 24, gap: 16 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
 }));

@@ -1,8 +1,10 @@
 import type { Event } from '@everyroll/contract/events';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/use-formatters';
+import { getTimeZoneCity } from '@/services/events/time-zones';
 
 import { EventStatusBadge } from './EventStatusBadge';
 
@@ -14,7 +16,9 @@ interface EventHeadlineProps {
 
 /** Status, title and times, for use over a cover. */
 export function EventHeadline({ event }: EventHeadlineProps) {
-  const { formatRange } = useFormatters(event.timeZone);
+  const { t } = useTranslation('events');
+  const range = useFormatters(event.timeZone).formatRange(event);
+  const isDeviceTime = useFormatters().formatRange(event) === range;
   return (
     <View style={styles.headline}>
       <EventStatusBadge window={event} />
@@ -22,12 +26,14 @@ export function EventHeadline({ event }: EventHeadlineProps) {
         role="heading"
         variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'pageTitle'}
         color="onMedia"
-        numberOfLines={4}
+        numberOfLines={5}
       >
         {event.title}
       </AppText>
       <AppText variant="bodySmall" color="onMedia">
-        {formatRange(event)}
+        {isDeviceTime
+          ? range
+          : t('timeZone.range', { range, city: getTimeZoneCity(event.timeZone) })}
       </AppText>
     </View>
   );

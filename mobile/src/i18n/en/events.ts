@@ -17,7 +17,7 @@ export const events = {
     create: 'Create event',
     scan: 'Scan QR',
     open: 'Open album',
-    emptyTitle: 'Everyone’s photos, in one album',
+    emptyTitle: 'Everyone’s photos,\nin one album',
     emptyMessage: 'Set the hours and invite your people. What they shoot arrives by itself.',
   },
   home: {
@@ -106,6 +106,7 @@ export const events = {
   },
   timeZone: {
     label: 'Time zone',
+    range: '{{range}} ({{city}} time)',
     button: 'Time zone: {{name}}',
     search: 'Search by city or country',
     unsupported: 'This device does not know that time zone. Choose a city nearby.',
@@ -113,7 +114,7 @@ export const events = {
   },
   invite: {
     title: 'Invite guests',
-    message: 'Anyone who scans the code or opens the link can join.',
+    message: 'Anyone with this code or link can join.',
     qrCode: 'Invite QR code',
     code: 'Invite code',
     copyLink: 'Copy link',
@@ -129,7 +130,7 @@ export const events = {
   },
   join: {
     title: 'Join an event',
-    subtitle: 'Scan the host’s QR code, or enter their code or link.',
+    subtitle: 'Scan the QR code, or enter a code or link.',
     subtitleWithoutCamera: 'Enter the code or link that the host gave you.',
     scanHint: 'Point at the QR code',
     unknownQrCode: 'That is not an Everyroll invite',
@@ -142,7 +143,7 @@ export const events = {
     invitedTitle: 'You’re invited',
     publicAlbum: 'Anyone with its link can look. After joining, you can keep your own items out.',
     hostedBy: 'Hosted by {{name}}',
-    privacy: 'Nothing is sent yet. After joining, you choose what you share.',
+    privacy: 'Joining sends nothing. You choose what to share.',
     join: 'Join',
     alreadyMember: 'You are already a member of this event.',
     invalidTitle: 'This invite does not work',

@@ -1,4 +1,5 @@
 import type { Event } from '@everyroll/contract/events';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
@@ -21,6 +22,7 @@ import { createStylesHook } from '@/styles/theme';
 import { CoverDetails } from './CoverDetails';
 import { COLLAPSE_DURATION_MS } from './use-cover-collapse';
 
+const STATUS_BAR_SCRIM = ['rgba(2, 6, 23, 0.4)', 'rgba(2, 6, 23, 0)'] as const;
 const TOOLBAR_HEIGHT = 60;
 const MAX_COVER_HEIGHT = 400;
 const COVER_WINDOW_FRACTION = 0.44;
@@ -73,6 +75,10 @@ export function CollapsibleCover({
     <Animated.View style={[styles.cover, coverStyle]}>
       <View style={[styles.backdrop, { height: expandedHeight }]}>
         <EventCover event={event} />
+        <LinearGradient
+          colors={STATUS_BAR_SCRIM}
+          style={[styles.backdrop, { height: 2 * insets.top }]}
+        />
         <Animated.View style={[styles.dimmer, fadeInStyle]} />
       </View>
       <View style={[styles.toolbar, sideInsets, { marginTop: insets.top }]}>
@@ -118,5 +124,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   title: { flex: 1 },
   titleButton: { minHeight: SIZES.touchTarget, paddingLeft: 4, justifyContent: 'center' },
-  details: { position: 'absolute', left: 0, right: 0, bottom: RADII.sheet },
+  details: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

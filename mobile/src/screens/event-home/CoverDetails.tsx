@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AutoSendChip } from '@/components/auto-send/AutoSendChip';
+import { CoverScrim } from '@/components/events/CoverScrim';
 import { EventHeadline } from '@/components/events/EventHeadline';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMembers } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
-import { SIZES } from '@/styles/metrics';
+import { RADII, SIZES } from '@/styles/metrics';
 
 import { PublicAlbumChip } from './PublicAlbumChip';
 
@@ -24,6 +25,7 @@ export function CoverDetails({ event }: { event: Event }) {
   const memberCountLabel = t('memberCount', { count: event.memberCount });
   return (
     <View style={styles.details}>
+      <CoverScrim />
       <View style={styles.row}>
         <View style={styles.headline}>
           <EventHeadline event={event} />
@@ -66,7 +68,7 @@ export function CoverDetails({ event }: { event: Event }) {
 }
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: SIZES.margin, paddingBottom: 14 },
+  details: { paddingHorizontal: SIZES.margin, paddingTop: 4, paddingBottom: RADII.sheet + 14 },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   wrapping: { flexWrap: 'wrap' },
   headline: { flex: 1 },

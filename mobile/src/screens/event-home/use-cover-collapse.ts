@@ -22,8 +22,10 @@ function useIsKeyboardVisible(): boolean {
 
 /** Collapses the cover on a scroll or drag, under the keyboard, and while `isCollapseForced`. */
 export function useCoverCollapse(isCollapseForced: boolean) {
-  const { height } = useWindowDimensions();
-  const [isCollapsedByUser, setIsCollapsedByUser] = useState(height < MIN_EXPANDED_WINDOW_HEIGHT);
+  const { height, fontScale } = useWindowDimensions();
+  const [isCollapsedByUser, setIsCollapsedByUser] = useState(
+    height / fontScale < MIN_EXPANDED_WINDOW_HEIGHT,
+  );
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCollapsed = isCollapsedByUser || isCollapseForced || isKeyboardVisible;
   const previousOffsetY = useRef(0);

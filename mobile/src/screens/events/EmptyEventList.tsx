@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CoverArt } from '@/components/events/CoverArt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
 
 interface EmptyEventListProps {
   onCreate: () => void;
@@ -15,11 +17,14 @@ interface EmptyEventListProps {
 export function EmptyEventList({ onCreate, onScan }: EmptyEventListProps) {
   const { t } = useTranslation('events');
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <>
-      <View style={styles.art}>
-        <CoverArt seed="" />
-      </View>
+      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+        <View style={styles.art}>
+          <CoverArt seed="" />
+        </View>
+      )}
       <View style={styles.group}>
         <AppText role="heading" variant="pageTitle">
           {t('list.emptyTitle')}

@@ -41,6 +41,9 @@ export function SubEventCard({ subEvent, ordinal, timeZone, onOpen, onEdit }: Su
             <View style={[styles.text, onEdit && styles.textBesideButton]}>
               <AppText variant="cardTitle">{name}</AppText>
               <AppText variant="bodySmall" color="textSecondary">
+                {formatRange(subEvent)}
+              </AppText>
+              <AppText variant="label" color="accentText">
                 {t('itemCount', { count: mediaCount })}
               </AppText>
             </View>
@@ -63,9 +66,6 @@ export function SubEventCard({ subEvent, ordinal, timeZone, onOpen, onEdit }: Su
               })}
             </View>
           )}
-          <AppText variant="label" color="textSecondary" style={styles.times}>
-            {formatRange(subEvent)}
-          </AppText>
         </Card>
       </Touchable>
       {onEdit && (
@@ -92,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.accent,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   textBesideButton: { marginRight: SIZES.touchTarget + 8 },
   thumbnails: { flexDirection: 'row', gap: 8 },
   thumbnail: {
@@ -102,6 +102,5 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.placeholder,
   },
-  times: { paddingHorizontal: 4 },
   editButton: { position: 'absolute', top: CARD_PADDING, right: CARD_PADDING },
 }));
