@@ -4,6 +4,8 @@ import { createSubprocessClient } from '../subprocess/subprocess-client';
 import type { ImageLabels, Tagger } from './tagger';
 
 const IDLE_TIMEOUT_MS = 10_000;
+/** Gives tagging a lower CPU priority than imaging, for when both run. */
+const NICENESS = 10;
 
 export function createModelTagger({
   SCENE_CLASSIFIER_DIR,
@@ -12,6 +14,7 @@ export function createModelTagger({
     modulePath: resolveThreadPath('tagging'),
     moduleArguments: SCENE_CLASSIFIER_DIR ? [SCENE_CLASSIFIER_DIR] : [],
     idleTimeoutMs: IDLE_TIMEOUT_MS,
+    niceness: NICENESS,
   });
   return { labelImage: sendRequest, close };
 }
