@@ -1,11 +1,30 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { SimulatorPage } from './panel/SimulatorPage';
 import type { PhoneSetup } from './phone/phone-setup';
 import { PhoneScreen } from './phone/PhoneScreen';
-import { startPhone } from './phone/start-phone';
+import { startPhone, type SimulatedPhone } from './phone/start-phone';
+
+declare global {
+  interface Window {
+    /** Set by a test, to run one phone without the panel. */
+    phoneSetup?: PhoneSetup;
+    /** Set by a test, to run the panel against its own control server. */
+    controlUrl?: string;
+    /** Resolves once the app shows its first screen. */
+    simulatedPhone?: Promise<SimulatedPhone>;
+  }
+}
+
+/** The panel runs each phone in an iframe of this same page, so that phones share no state. */
+function findPhoneSetup(): PhoneSetup | undefined {
+  const serializedSetup = window.frameElement?.getAttribute('data-phone-setup');
+  return serializedSetup ? (JSON.parse(serializedSetup) as PhoneSetup) : window.phoneSetup;
+}
 
 async function showPhone(setup: PhoneSetup) {
+  document.body.classList.add('phone');
   const phone = await startPhone(setup);
   await new Promise<void>((onReady) => {
     registerRootComponent(() => createElement(PhoneScreen, { phone, onReady }));
@@ -13,5 +32,10 @@ async function showPhone(setup: PhoneSetup) {
   return phone;
 }
 
-document.documentElement.style.colorScheme = 'light dark';
-if (window.phoneSetup) window.simulatedPhone = showPhone(window.phoneSetup);
+const setup = findPhoneSetup();
+if (setup) {
+  window.simulatedPhone = showPhone(setup);
+} else {
+  const controlUrl = window.controlUrl ?? String(process.env.EXPO_PUBLIC_CONTROL_URL);
+  registerRootComponent(() => createElement(SimulatorPage, { controlUrl }));
+}

@@ -1,3 +1,4 @@
+import { accountEndpoints } from '@everyroll/contract/accounts';
 import { MINUTE_MS } from '@everyroll/contract/limits';
 import type { MediaKind } from '@everyroll/contract/media';
 import { toTimestamp, type Instant } from '@everyroll/contract/rules/time-range';
@@ -13,6 +14,7 @@ import { setPermission } from '../stand-ins/permissions';
 import type { PermissionName, PermissionStatus, PhoneState } from '../stand-ins/phone-state';
 import { capturePhoto, captureVideo, copyToCanvas, loadImage } from './canvas';
 import { importBlob } from './media-import';
+import type { Credentials } from './phone-setup';
 import { createSceneUri } from './sample-pictures';
 import type { PhoneParts } from './simulated-device';
 
@@ -69,7 +71,13 @@ export function createPhoneControls(parts: PhoneParts, runtime: Runtime) {
     return Object.fromEntries(await Promise.all(entries));
   }
 
+  async function signIn(credentials: Credentials) {
+    const { publicApi, startSession } = runtime;
+    await startSession(await publicApi.callEndpoint(accountEndpoints.logIn, { body: credentials }));
+  }
+
   return {
+    signIn,
     captureAsset,
     setCameraImage,
     readAppStorage,

@@ -2,6 +2,11 @@ import type { Session } from '@everyroll/contract/accounts';
 
 import type { PhoneState } from '../stand-ins/phone-state';
 
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
 /** What the panel or a test tells a page to make it a simulated phone. */
 export interface PhoneSetup {
   /** Phones with different ids share no data. */
@@ -11,7 +16,8 @@ export interface PhoneSetup {
   hasSystemUi: boolean;
   /** Offers only the capabilities of the browser app. */
   isBrowser?: boolean;
-  /** Applied when the phone starts for the first time. */
+  /** The `initial…` values apply only when the phone starts for the first time. */
   initialState: Partial<PhoneState>;
   initialSession?: Session;
+  initialCredentials?: Credentials;
 }

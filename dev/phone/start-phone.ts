@@ -18,14 +18,6 @@ import { createPhoneControls } from './phone-controls';
 import type { PhoneSetup } from './phone-setup';
 import { createSimulatedDevice } from './simulated-device';
 
-declare global {
-  interface Window {
-    phoneSetup?: PhoneSetup;
-    /** Resolves once the app shows its first screen. */
-    simulatedPhone?: Promise<SimulatedPhone>;
-  }
-}
-
 interface PermissionPrompt {
   name: PermissionName;
   resolve: (answer: PermissionAnswer) => void;
@@ -64,7 +56,17 @@ export async function startPhone(setup: PhoneSetup) {
   };
   const runtime = createRuntime(createSimulatedDevice(parts, setup));
   const controls = { ...createPhoneControls(parts, runtime), saveState };
-  return { setup, store, promptStore, runtime, controls };
+  if (!savedState && setup.initialCredentials) {
+    // The phone starts signed out if the developer has deleted or changed the sample account.
+    await controls.signIn(setup.initialCredentials).catch(console.warn);
+  }
+
+  async function restartApp() {
+    await saveState();
+    location.reload();
+  }
+
+  return { setup, store, promptStore, runtime, controls, restartApp };
 }
 
 export type SimulatedPhone = Awaited<ReturnType<typeof startPhone>>;

@@ -38,10 +38,14 @@ async function runAdminQuery(statement: string, values: string[] = []): Promise<
   }
 }
 
+export async function hasDatabase(name: string): Promise<boolean> {
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
+  return rowCount === 1;
+}
+
 /** Creates the database `name` unless it exists, and returns its address. */
 export async function ensureDatabase(name: string): Promise<string> {
-  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
-  if (rowCount === 0) {
+  if (!(await hasDatabase(name))) {
     await runAdminQuery(
       `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
     );

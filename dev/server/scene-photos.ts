@@ -2,9 +2,11 @@ import sharp from 'sharp';
 
 import { drawScene, type SceneOptions } from '../scenes/scenes';
 
+export function renderJpeg(svg: string): Promise<Buffer> {
+  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+}
+
 /** Renders an illustrated scene as a JPEG. Different seeds give different pictures. */
 export function renderScenePhoto(options: SceneOptions): Promise<Buffer> {
-  return sharp(Buffer.from(drawScene(options)))
-    .jpeg({ quality: 90 })
-    .toBuffer();
+  return renderJpeg(drawScene(options));
 }

@@ -3,9 +3,8 @@ import { Semaphore } from 'es-toolkit';
 import type { MediaPicker, PickedFile, PickOptions, PickResult } from '@/device/picker';
 
 import { readFileMetadata } from '../media/file-metadata';
-import { listDroppedFiles, openFileDialog } from '../media/file-selection';
+import { openFileDialog, openMediaDialog, subscribeToFileDrops } from '../media/file-selection';
 import { resizeImage } from '../media/image-resizing';
-import { subscribeToDomEvents } from './dom-events';
 import type { BrowserFileStore } from './file-store';
 
 const MAX_CONCURRENT_READS = 4;
@@ -31,10 +30,7 @@ export function createBrowserPicker(fileStore: BrowserFileStore): MediaPicker {
   }
 
   return {
-    async pickMedia(options) {
-      const accept = 'image/*,video/*,.heic,.heif,.hif';
-      return readFiles(await openFileDialog({ accept, multiple: true }), options);
-    },
+    pickMedia: async (options) => readFiles(await openMediaDialog(), options),
     async pickImage({ maxEdge }) {
       const [file] = await openFileDialog({ accept: 'image/*', multiple: false });
       if (!file) return null;
@@ -42,13 +38,6 @@ export function createBrowserPicker(fileStore: BrowserFileStore): MediaPicker {
       return fileStore.addTemporaryFile(await resizeImage(file, maxEdge).catch(() => file));
     },
     subscribeToDrops: (options, listener) =>
-      subscribeToDomEvents<DragEvent>(window, ['dragover', 'drop'], (event) => {
-        if (!event.dataTransfer?.types.includes('Files')) return;
-        event.preventDefault();
-        if (event.type !== 'drop') return;
-        void listDroppedFiles(event.dataTransfer)
-          .then((files) => readFiles(files, options))
-          .then(listener);
-      }),
+      subscribeToFileDrops((files) => void readFiles(files, options).then(listener)),
   };
 }

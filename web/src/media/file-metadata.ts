@@ -1,23 +1,13 @@
-import type { MediaKind } from '@everyroll/contract/media';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 
 import type { PickedFile } from '@/device/picker';
 
+import { detectMediaKind } from './media-kind';
 import { readPhotoCaptureTime } from './photo-capture-time';
 import { readVideoCaptureTime } from './video-capture-time';
 
-/** Each pattern matches a file extension or a MIME subtype. */
-const PHOTO_FORMAT_PATTERN = /[./](jpe?g|png|webp|gif|tiff?|hei[cf]|hif|avif)$/i;
-const VIDEO_FORMAT_PATTERN = /[./](mp4|m4v|mov|quicktime|webm|mkv|3gpp?)$/i;
 const FINGERPRINT_RANGE_BYTES = 16 * 1024;
-
-/** Browsers on Windows and Linux report no MIME type for HEIC, so the name counts too. */
-export function detectMediaKind({ name, type }: Pick<File, 'name' | 'type'>): MediaKind | null {
-  if (PHOTO_FORMAT_PATTERN.test(name) || PHOTO_FORMAT_PATTERN.test(type)) return 'photo';
-  if (VIDEO_FORMAT_PATTERN.test(name) || VIDEO_FORMAT_PATTERN.test(type)) return 'video';
-  return null;
-}
 
 /** Hashes the name, the size and three ranges, so that a long video costs no more than a photo. */
 async function computeFingerprint(file: File): Promise<string> {

@@ -1,3 +1,7 @@
+import type { Unsubscribe } from '@/device/system';
+
+import { subscribeToDomEvents } from '../device/dom-events';
+
 /** Resolves with no files when the user cancels. */
 export function openFileDialog(options: { accept: string; multiple: boolean }): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), options, {
@@ -15,6 +19,10 @@ export function openFileDialog(options: { accept: string; multiple: boolean }): 
     input.addEventListener('cancel', finishSelection);
     input.click();
   });
+}
+
+export function openMediaDialog(): Promise<File[]> {
+  return openFileDialog({ accept: 'image/*,video/*,.heic,.heif,.hif', multiple: true });
 }
 
 async function listDirectoryFiles(directory: FileSystemDirectoryEntry): Promise<File[]> {
@@ -43,11 +51,20 @@ function listEntryFiles(entry: FileSystemEntry): Promise<File[]> {
 }
 
 /** Lists dropped files, including those in dropped directories. Call it during the drop event. */
-export async function listDroppedFiles(dataTransfer: DataTransfer): Promise<File[]> {
+async function listDroppedFiles(dataTransfer: DataTransfer): Promise<File[]> {
   const fileGroups = [...dataTransfer.items].map(async (item) => {
     const entry = item.webkitGetAsEntry();
     if (entry?.isDirectory) return await listEntryFiles(entry);
     return item.getAsFile() ?? [];
   });
   return (await Promise.all(fileGroups)).flat();
+}
+
+/** While anything is subscribed, the browser does not navigate to a dropped file. */
+export function subscribeToFileDrops(listener: (files: File[]) => void): Unsubscribe {
+  return subscribeToDomEvents<DragEvent>(window, ['dragover', 'drop'], (event) => {
+    if (!event.dataTransfer?.types.includes('Files')) return;
+    event.preventDefault();
+    if (event.type === 'drop') void listDroppedFiles(event.dataTransfer).then(listener);
+  });
 }

@@ -1,0 +1,51 @@
+import { accountEndpoints, type Session } from '@everyroll/contract/accounts';
+import { buildPath, type Endpoint } from '@everyroll/contract/endpoint';
+import axios from 'axios';
+
+import { createApiClient } from '@/services/api/api-client';
+
+import { SAMPLE_ACCOUNTS, type SampleName } from '../../sample-accounts';
+
+function rejectFileTransfer(): Promise<never> {
+  return Promise.reject(new Error('The seed has no local files; use uploadContent'));
+}
+
+function createClient(serverUrl: string, session?: Session) {
+  return createApiClient(
+    {
+      serverUrl,
+      httpAdapter: axios.getAdapter('fetch'),
+      transfer: { uploadMultipart: rejectFileTransfer, uploadChunk: rejectFileTransfer },
+    },
+    session && { token: session.token, onUnauthorized() {} },
+  );
+}
+
+/** Signs a sample account up or in, and returns the app's own API client for it. */
+export async function openSampleClient(
+  serverUrl: string,
+  name: SampleName,
+  method: 'signUp' | 'logIn',
+) {
+  const session = await createClient(serverUrl).callEndpoint(accountEndpoints[method], {
+    body: SAMPLE_ACCOUNTS[name],
+  });
+  const api = createClient(serverUrl, session);
+
+  async function uploadContent<E extends Endpoint>(
+    endpoint: E,
+    input: { params?: { id: string }; fields?: object; content: Uint8Array },
+  ) {
+    const body = new FormData();
+    for (const [field, value] of Object.entries(input.fields ?? {}))
+      body.append(field, String(value));
+    body.append('file', new Blob([new Uint8Array(input.content)]), 'upload');
+    const url = api.resolveUrl(buildPath(endpoint.path, input.params));
+    const response = await fetch(url, { method: 'POST', headers: api.authHeaders, body });
+    return api.parseResponse(endpoint, { status: response.status, body: await response.text() });
+  }
+
+  return { userId: session.user.id, callEndpoint: api.callEndpoint, uploadContent };
+}
+
+export type SampleClient = Awaited<ReturnType<typeof openSampleClient>>;
