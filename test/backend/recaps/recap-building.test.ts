@@ -18,9 +18,13 @@ import {
   uploadMarkedPhoto,
   waitUntilReady,
 } from '../../support/recaps/recap-fixtures';
-import { advanceClock, createMarkedEvent, listRecapFiles } from '../../support/recaps/recap-server';
+import {
+  advanceClock,
+  createMarkedEvent,
+  listRecapFiles,
+  waitUntilFailed,
+} from '../../support/recaps/recap-server';
 import { startSuiteServer } from '../../support/suite-server';
-import { waitUntil } from '../../support/wait-until';
 
 const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
 
@@ -147,11 +151,7 @@ test('only a host can retry a failed film', async () => {
   const preview = await buffer(await storage.readObject(previewKey));
   await storage.deleteObjects(previewKey);
   await advanceClock(server, '20:00');
-  await waitUntil('the recap has failed', async () => {
-    server.clock.advanceTime(500);
-    await server.runSweeps();
-    return (await getRecapStatus(guest, event)) === 'failed';
-  });
+  await waitUntilFailed(server, guest, event);
   expect(await getGroupRecap(guest, event)).toEqual({ status: 'failed' });
   await storage.writeObject(previewKey, preview);
   const request = { params: { id: event.id } };

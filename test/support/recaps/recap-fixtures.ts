@@ -1,21 +1,15 @@
 import { MINUTE_MS } from '@everyroll/contract/limits';
-import { mediaEndpoints, type Media } from '@everyroll/contract/media';
+import type { Media } from '@everyroll/contract/media';
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import { recapEndpoints, type ReadyRecap, type RecapKind } from '@everyroll/contract/recaps';
 
-import { createJpeg, uploadMedia, type TestUser } from '../fixtures';
+import { createJpeg, type TestUser } from '../fixtures';
+import { uploadScoredMedia } from '../tagging/fixtures';
 import { waitUntil } from '../wait-until';
 import { MARKER_COLORS, type Marker } from './film-inspection';
 
 /** The smallest and shortest films that an operator can choose, which encode fastest. */
 export const SMALL_FILM_VARIABLES = { RECAP_FILM_WIDTH: '90', RECAP_SOUNDTRACK_BPM: '130' };
-
-export function waitUntilScored(user: TestUser, { id }: { id: string }): Promise<Media> {
-  return waitUntil(`media ${id} has a qualityScore`, async () => {
-    const item = await user.callEndpoint(mediaEndpoints.getMedia, { params: { id } });
-    return item.qualityScore !== null && item;
-  });
-}
 
 /** Uploads a photo captured as many minutes into the event as its index in MARKER_COLORS. */
 export async function uploadMarkedPhoto(
@@ -24,11 +18,10 @@ export async function uploadMarkedPhoto(
   marker: Marker,
 ): Promise<Media> {
   const offsetMs = Object.keys(MARKER_COLORS).indexOf(marker) * MINUTE_MS;
-  const item = await uploadMedia(user, event, {
+  return uploadScoredMedia(user, event, {
     content: await createJpeg({ width: 160, height: 120, color: `rgb(${MARKER_COLORS[marker]})` }),
     capturedAt: new Date(Date.parse(event.startAt) + offsetMs).toISOString(),
   });
-  return waitUntilScored(user, item);
 }
 
 export function uploadMarkedPhotos(

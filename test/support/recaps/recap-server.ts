@@ -1,8 +1,12 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createEventWithGuest, getTestTime } from '../fixtures';
+import { enqueueDueRecapBuilds } from '@everyroll/backend/services/recaps/recap-schedule';
+import { eventEndpoints } from '@everyroll/contract/events';
+
+import { createEventWithGuest, getTestTime, type TestUser } from '../fixtures';
 import type { TestServer } from '../test-server';
+import { waitUntil } from '../wait-until';
 import type { Marker } from './film-inspection';
 import { uploadMarkedPhotos } from './recap-fixtures';
 
@@ -16,6 +20,20 @@ export async function advanceClock(server: TestServer, timeOfDay: string): Promi
 export async function createMarkedEvent(server: TestServer, markers: Marker[]) {
   const { host, guest, event } = await createEventWithGuest(server);
   return { host, guest, event, items: await uploadMarkedPhotos(guest, event, markers) };
+}
+
+/** Moves the clock past each retry delay until the group recap has used all of its attempts. */
+export async function waitUntilFailed(
+  server: TestServer,
+  user: TestUser,
+  { id }: { id: string },
+): Promise<void> {
+  await waitUntil('the group recap has failed', async () => {
+    server.clock.advanceTime(2000);
+    await enqueueDueRecapBuilds(server.context);
+    const event = await user.callEndpoint(eventEndpoints.getEvent, { params: { id } });
+    return event.recapStatus === 'failed';
+  });
 }
 
 export async function listRecapFiles(

@@ -8,15 +8,21 @@ import { withTemporaryDirectory } from '../temporary-directories';
 
 const JOIN_TIMEOUT_MS = 2 * 60_000;
 
-interface JoinRequest {
+interface JoinRequest<T> {
   sceneKeys: string[];
   soundtrackKey: string;
   readSegment: (key: string) => Promise<Readable>;
-  writeFilm: (film: Readable) => Promise<void>;
+  /** `film` is readable until the returned promise settles. */
+  consumeFilm: (film: Readable) => Promise<T>;
 }
 
 /** Copies the streams of encoded segments into one MP4, with its index first. Encodes nothing. */
-export function joinFilm({ sceneKeys, soundtrackKey, readSegment, writeFilm }: JoinRequest) {
+export function joinFilm<T>({
+  sceneKeys,
+  soundtrackKey,
+  readSegment,
+  consumeFilm,
+}: JoinRequest<T>) {
   return withTemporaryDirectory(async (directory) => {
     const listPath = path.join(directory, 'scenes.txt');
     const soundtrackPath = path.join(directory, 'soundtrack.mp4');
@@ -36,6 +42,6 @@ export function joinFilm({ sceneKeys, soundtrackKey, readSegment, writeFilm }: J
       { timeoutMs: JOIN_TIMEOUT_MS, niceness: 0 },
     );
     const film = createReadStream(filmPath);
-    await writeFilm(film).finally(() => film.destroy());
+    return consumeFilm(film).finally(() => film.destroy());
   });
 }

@@ -20,7 +20,12 @@ const ENCODER_ARGUMENTS = [
 
 async function prepareInput(input: GraphInput, imagePath: string): Promise<string[]> {
   if ('filePath' in input) {
-    return ['-ss', String(input.startSec), ...createInputArguments(input.filePath, 'mov')];
+    return [
+      '-noaccurate_seek',
+      '-ss',
+      String(input.startSec),
+      ...createInputArguments(input.filePath, 'mov'),
+    ];
   }
   await writeFile(imagePath, input.image);
   return ['-f', 'png_pipe', '-framerate', String(FRAME_RATE), '-i', imagePath];

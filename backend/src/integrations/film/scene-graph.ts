@@ -33,10 +33,13 @@ function createZoomFilter(direction: 'in' | 'out', frameCount: number): string {
   return `perspective=${left}:0:${right}:0:${left}:${bottom}:${right}:${bottom}:eval=frame`;
 }
 
+/**
+ * The input starts at the keyframe before the excerpt, with negative timestamps, and its last frame
+ * is repeated. There is therefore a picture even if the video track ends before the excerpt does.
+ */
 function createVideoFilters({ width, height }: Layer): string {
-  const scale = `scale=${width}:${height}:${BT709_OPTIONS}`;
-  // `tpad` holds the last frame of a video that is shorter than its scene.
-  return `fps=${FRAME_RATE}:eof_action=pass,${scale},format=yuv420p,tpad=stop=-1:stop_mode=clone,${CONSTANT_RATE_FILTERS}`;
+  const excerpt = `fps=${FRAME_RATE}:eof_action=pass,tpad=stop=-1:stop_mode=clone,trim=start_pts=0`;
+  return `${excerpt},scale=${width}:${height}:${BT709_OPTIONS},format=yuv420p,${CONSTANT_RATE_FILTERS}`;
 }
 
 /**

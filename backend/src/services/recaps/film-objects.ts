@@ -23,7 +23,7 @@ async function writeFilmObject(context: Context, eventId: string, film: Film, ke
     soundtrackKey,
     sceneKeys,
     readSegment: (segmentKey) => context.storage.readObject(segmentKey),
-    writeFilm: (body) => context.storage.writeObject(key, body),
+    consumeFilm: (body) => context.storage.writeObject(key, body),
   });
 }
 

@@ -1,0 +1,76 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { eventEndpoints } from '@everyroll/contract/events';
+import { addHours } from 'date-fns';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createEvent, createUser } from '../support/fixtures';
+import { startProductionServer } from '../support/production-server';
+import { listMarkers } from '../support/recaps/film-inspection';
+import {
+  downloadFilm,
+  SMALL_FILM_VARIABLES,
+  uploadMarkedPhotos,
+  waitUntilReady,
+} from '../support/recaps/recap-fixtures';
+import { listRecapFiles } from '../support/recaps/recap-server';
+import { createServerEnvironment } from '../support/server-environment';
+import { waitUntil } from '../support/wait-until';
+
+function getRelativeTime(hourCount: number): string {
+  return addHours(new Date(), hourCount).toISOString();
+}
+
+/** The production clock cannot be moved to the time at which an interrupted write is purged. */
+async function expireStorageDeletions(databaseUrl: string) {
+  const pool = new pg.Pool({ connectionString: databaseUrl });
+  await pool.query('update storage_deletions set due_at = now()');
+  await pool.end();
+}
+
+test('killing the worker mid-build ends in one good film and no leftovers', async () => {
+  const environment = await createServerEnvironment();
+  onTestFinished(() => environment.remove());
+  const temporaryDirectory = path.join(environment.variables.MEDIA_DIR, 'temporary');
+  await mkdir(temporaryDirectory);
+  const listWorkDirectories = async () =>
+    (await readdir(temporaryDirectory)).filter((name) => name.startsWith('everyroll-work-'));
+  const variables = { ...SMALL_FILM_VARIABLES, TMPDIR: temporaryDirectory };
+  const server = await startProductionServer({ environment, variables });
+  onTestFinished(() => server.stop('SIGKILL'));
+  const host = await createUser(server);
+  const event = await createEvent(host, {
+    startAt: getRelativeTime(-5),
+    endAt: getRelativeTime(1),
+  });
+  await uploadMarkedPhotos(host, event, ['red', 'green', 'cyan']);
+  await host.callEndpoint(eventEndpoints.updateEvent, {
+    params: { id: event.id },
+    body: { endAt: getRelativeTime(-3) },
+  });
+
+  await waitUntil('the worker is suspended while it encodes', async () => {
+    server.subprocess.kill('SIGSTOP');
+    const isEncoding = (await listWorkDirectories()).length > 0;
+    if (!isEncoding) server.subprocess.kill('SIGCONT');
+    return isEncoding;
+  });
+  await server.stop('SIGKILL');
+  const restartedServer = await startProductionServer({
+    environment,
+    variables: { ...variables, PORT: new URL(server.url).port },
+  });
+  onTestFinished(() => restartedServer.stop());
+
+  expect(await listMarkers(await downloadFilm(host, await waitUntilReady(host, event)))).toEqual([
+    'red',
+    'green',
+    'cyan',
+  ]);
+  await expireStorageDeletions(environment.variables.DATABASE_URL);
+  // The soundtrack, two plates and three photos.
+  await expect.poll(() => listRecapFiles(server, event, 'segments')).toHaveLength(6);
+  expect(await listWorkDirectories()).toEqual([]);
+}, 240_000);
