@@ -2,7 +2,8 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { EMBEDDER_INPUT_SIZE, EMBEDDING_LENGTH } from '@everyroll/models/faces/specification';
-import faceApi from '@vladmandic/face-api/dist/face-api.node-wasm.js';
+import * as tf from '@tensorflow/tfjs';
+import * as faceApi from '@vladmandic/face-api/dist/face-api.node-wasm.js';
 import { expect, test } from 'vitest';
 
 import { createNodeModelRunner } from '../support/faces/node-face-device';
@@ -11,10 +12,10 @@ async function computeReferenceEmbedding(pixels: Float32Array): Promise<number[]
   const modelDirectory = path.dirname(
     createRequire(import.meta.url).resolve('@vladmandic/face-api/model/face_recognition_model.bin'),
   );
-  await faceApi.tf.setBackend('wasm');
+  await tf.ready();
   const network = new faceApi.FaceRecognitionNet();
   await network.loadFromDisk(modelDirectory);
-  const input = faceApi.tf.tensor3d(pixels, [EMBEDDER_INPUT_SIZE, EMBEDDER_INPUT_SIZE, 3]);
+  const input = tf.tensor3d(pixels, [EMBEDDER_INPUT_SIZE, EMBEDDER_INPUT_SIZE, 3]);
   return [...(await (await network.forward(input)).data())];
 }
 
