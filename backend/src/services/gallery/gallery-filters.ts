@@ -58,10 +58,10 @@ export async function resolveFilters(
     filters.person && createPersonSource(eventId, filters.person),
     filters.hashtag && createHashtagSource(eventId, createSearchKey(filters.hashtag)),
   ]);
-  const searchClauses = await resolveSearch(context, caller.event, filters.q ?? '');
+  const search = await resolveSearch(context, caller.event, filters.q ?? '');
   return {
     condition: and(isInMemberAlbum(caller), ...conditions),
-    clauses: [...sources.map((source) => [source]), ...searchClauses],
-    ranges: await listFilterRanges(context, caller, filters),
+    clauses: [...sources.map((source) => [source]), ...search.clauses],
+    ranges: [...search.ranges, ...(await listFilterRanges(context, caller, filters))],
   };
 }

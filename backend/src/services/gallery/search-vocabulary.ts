@@ -1,3 +1,4 @@
+import type { TimeRange } from '@everyroll/contract/rules/time-range';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -10,15 +11,20 @@ import { isVisible } from '../media/media-state';
 import { createHashtagSource, createPersonSource, type MediaSource } from './media-sources';
 import { splitSearchWords } from './search-text';
 
-type EntryType = 'person' | 'uploader' | 'hashtag' | 'subEvent';
-
-/** A name or hashtag that occurs in an event. */
+/** A name or hashtag that occurs in an event, and the items or the time that it stands for. */
 export interface VocabularyEntry {
-  type: EntryType;
-  /** An id, or a hashtag's search key. */
-  value: string;
   words: string[];
+  source?: MediaSource;
+  range?: TimeRange<Date>;
 }
+
+const SOURCE_FACTORIES = {
+  person: createPersonSource,
+  hashtag: createHashtagSource,
+  uploader: (_eventId: string, userId: string) => ({ condition: eq(media.uploaderId, userId) }),
+};
+
+type NameRow = { type: keyof typeof SOURCE_FACTORIES; value: string; name: string };
 
 /** A loose index scan: one index lookup for each distinct value, where DISTINCT reads every row. */
 function selectDistinctValues(column: PgColumn, condition: SQL | undefined): SQL {
@@ -47,27 +53,24 @@ export async function loadVocabulary(
     mediaHashtags.searchKey,
     eq(mediaHashtags.eventId, eventId),
   );
-  const { rows } = await executor.execute<{ type: EntryType; value: string; name: string }>(sql`
-    select 'person' as type, id::text as value, display_name as name
-    from ${users} where id = any(${memberIds})
-    union all
-    select 'uploader', id::text, display_name from ${users} where id = any(${uploaderIds})
-    union all
-    select 'hashtag', search_key, search_key from unnest(${searchKeys}) as search_key
-    union all
-    select 'subEvent', id::text, name from ${subEvents} where event_id = ${eventId}`);
-  return rows.map(({ type, value, name }) => ({ type, value, words: splitSearchWords(name) }));
-}
-
-export function createEntrySource(eventId: string, { type, value }: VocabularyEntry): MediaSource {
-  switch (type) {
-    case 'person':
-      return createPersonSource(eventId, value);
-    case 'hashtag':
-      return createHashtagSource(eventId, value);
-    case 'uploader':
-      return { condition: eq(media.uploaderId, value) };
-    case 'subEvent':
-      return { condition: eq(media.subEventId, value) };
-  }
+  const [{ rows: nameRows }, subEventRows] = await Promise.all([
+    executor.execute<NameRow>(sql`
+      select 'person' as type, id::text as value, display_name as name
+      from ${users} where id = any(${memberIds})
+      union all
+      select 'uploader', id::text, display_name from ${users} where id = any(${uploaderIds})
+      union all
+      select 'hashtag', search_key, search_key from unnest(${searchKeys}) as search_key`),
+    executor.select().from(subEvents).where(eq(subEvents.eventId, eventId)),
+  ]);
+  return [
+    ...nameRows.map(({ type, value, name }) => ({
+      words: splitSearchWords(name),
+      source: SOURCE_FACTORIES[type](eventId, value),
+    })),
+    ...subEventRows.map((subEvent) => ({
+      words: splitSearchWords(subEvent.name),
+      range: subEvent,
+    })),
+  ];
 }

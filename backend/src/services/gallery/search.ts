@@ -1,14 +1,16 @@
-import { sortBy } from 'es-toolkit';
+import type { TimeRange } from '@everyroll/contract/rules/time-range';
+import { max, min } from 'date-fns';
+import { compact, partition } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import type { EventRow } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import { ValidationError } from '../errors';
-import { listEventDays, type EventDay } from './event-days';
-import { isInRange, type MediaClause } from './media-sources';
+import { listEventDays } from './event-days';
+import { isInRange, type MediaClause, type MediaSource } from './media-sources';
 import { findNamedDays } from './search-dates';
 import { splitSearchWords } from './search-text';
-import { createEntrySource, loadVocabulary, type VocabularyEntry } from './search-vocabulary';
+import { loadVocabulary, type VocabularyEntry } from './search-vocabulary';
 
 const MAX_WORD_COUNT = 12;
 const BLANK_TEXT_PATTERN = /^[\s#@]*$/;
@@ -21,8 +23,8 @@ const UNSPACED_SCRIPT_PATTERN =
 /** A run of words in the search text, with everything that it can mean. */
 interface SearchTerm {
   wordCount: number;
-  entries: VocabularyEntry[];
-  days: EventDay[];
+  sources: MediaSource[];
+  ranges: TimeRange<Date>[];
 }
 
 function matchesExactly(entry: VocabularyEntry, words: string[]): boolean {
@@ -57,7 +59,7 @@ function splitTerms(words: string[], createTerm: (words: string[]) => SearchTerm
   let remainingWords = words;
   while (remainingWords.length > 0) {
     let term = createTerm(remainingWords);
-    while (term.wordCount > 1 && term.entries.length + term.days.length === 0) {
+    while (term.wordCount > 1 && term.sources.length + term.ranges.length === 0) {
       term = createTerm(remainingWords.slice(0, term.wordCount - 1));
     }
     if (!remainingWords.slice(0, term.wordCount).every(isIgnored)) terms.push(term);
@@ -66,28 +68,50 @@ function splitTerms(words: string[], createTerm: (words: string[]) => SearchTerm
   return terms;
 }
 
-/** Resolves to one clause for each term of `text`. An item must match them all. */
+function createClause({ sources, ranges }: SearchTerm): MediaClause {
+  return [
+    ...sources,
+    ...ranges.map((range) => ({ condition: isInRange(media.capturedAt, range) })),
+  ];
+}
+
+function getEnclosingRange({ ranges }: SearchTerm): TimeRange<Date> {
+  return {
+    startAt: min(ranges.map((range) => range.startAt)),
+    endAt: max(ranges.map((range) => range.endAt)),
+  };
+}
+
+/** Resolves to one clause for each term of `text`, and the time ranges that the terms imply. */
 export async function resolveSearch(
   { database, clock }: Context,
   event: EventRow,
   text: string,
-): Promise<MediaClause[]> {
-  if (BLANK_TEXT_PATTERN.test(text)) return [];
+): Promise<{ clauses: MediaClause[]; ranges: TimeRange<Date>[] }> {
+  if (BLANK_TEXT_PATTERN.test(text)) return { clauses: [], ranges: [] };
   const words = splitSearchWords(text);
-  if (words.length === 0) return [[]];
+  if (words.length === 0) return { clauses: [[]], ranges: [] };
   if (words.length > MAX_WORD_COUNT) {
     throw new ValidationError(`Search for ${MAX_WORD_COUNT} words or fewer.`);
   }
   const vocabulary = await loadVocabulary(database, event.id);
   const eventDays = listEventDays(event);
-  const terms = splitTerms(words, (termWords) => ({
-    wordCount: termWords.length,
-    entries: findEntries(vocabulary, termWords),
-    days: findNamedDays(termWords.join(' '), eventDays, clock.getDate(), event.timeZone),
-  }));
-  // The first clause drives the query, and a whole day matches more than a name or a hashtag.
-  return sortBy(terms, [(term) => term.days.length]).map(({ entries, days }) => [
-    ...entries.map((entry) => createEntrySource(event.id, entry)),
-    ...days.map((day) => ({ condition: isInRange(media.capturedAt, day) })),
-  ]);
+  const terms = splitTerms(words, (termWords) => {
+    const entries = findEntries(vocabulary, termWords);
+    const days = findNamedDays(termWords.join(' '), eventDays, clock.getDate(), event.timeZone);
+    return {
+      wordCount: termWords.length,
+      sources: compact(entries.map((entry) => entry.source)),
+      ranges: [...days, ...compact(entries.map((entry) => entry.range))],
+    };
+  });
+  // A name or hashtag drives the query, and days and sub-events narrow the scan of its index.
+  const [timeTerms, otherTerms] = partition(
+    terms,
+    (term) => term.sources.length === 0 && term.ranges.length > 0,
+  );
+  return {
+    clauses: [...otherTerms, ...timeTerms].map(createClause),
+    ranges: timeTerms.map(getEnclosingRange),
+  };
 }

@@ -31,14 +31,17 @@ export function useSwipe(options: SwipeOptions) {
   const slideWidth = width + SLIDE_GAP;
   const position = useSharedValue(slideIndex);
   const dismissOffset = useSharedValue(0);
+  const touchPoint = useSharedValue({ x: 0, y: 0 });
   const mode = useSharedValue<'pan' | 'page' | 'dismiss'>('page');
 
   useEffect(() => position.set(withTiming(slideIndex, TIMING)), [position, slideIndex]);
 
   const gesture = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY }) => {
-      mode.set(Math.abs(velocityX) >= Math.abs(velocityY) ? 'page' : 'dismiss');
+    .onBegin(({ x, y }) => touchPoint.set({ x, y }))
+    .onStart(({ x, y }) => {
+      const isHorizontal = Math.abs(x - touchPoint.get().x) >= Math.abs(y - touchPoint.get().y);
+      mode.set(isHorizontal ? 'page' : 'dismiss');
     })
     .onChange(({ changeX, changeY, translationX, translationY, numberOfPointers }) => {
       if (scale.get() > 1 || numberOfPointers > 1) mode.set('pan');

@@ -1,0 +1,152 @@
+import { mediaEndpoints } from '@everyroll/contract/media';
+import { expect, test } from 'vitest';
+
+import { findAccessibilityViolations } from '../support/browser/accessibility';
+import { openPhone } from '../support/browser/phone';
+import { openEvent, selectEventMenuItem } from '../support/events/navigation';
+import { createEvent, createUser, getTestTime, uploadProcessedMedia } from '../support/fixtures';
+import { dragBy, openSmallAlbum } from '../support/gallery/album-phone';
+import { seedAlbum } from '../support/gallery/album-seeder';
+import {
+  confirmDeletion,
+  getSelectableTiles,
+  getTiles,
+  selectFilter,
+} from '../support/gallery/gallery-page';
+import { startSuiteServer } from '../support/suite-server';
+
+const server = await startSuiteServer();
+
+test('arrivals and deletions show without a refresh, and the result opens offline', async () => {
+  const { phone, page, host, event, hostItem } = await openSmallAlbum(server);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+
+  await host.callEndpoint(mediaEndpoints.deleteMedia, { params: hostItem });
+  await expect.poll(() => getTiles(page).count()).toBe(2);
+  const arrival = await uploadProcessedMedia(host, event, { capturedAt: getTestTime('14:45') });
+  await page.getByRole('button', { name: 'Photo by Hana Host, 2:45' }).waitFor();
+
+  await expect
+    .poll(async () => JSON.stringify(await phone.readAppStorage()))
+    .toContain(arrival.deviceAssetId);
+  await phone.setNetwork('airplane');
+  await phone.restartApp();
+  await openEvent(page);
+  await page.getByRole('button', { name: 'Photo by Hana Host, 2:45' }).waitFor();
+  expect(await getTiles(page).count()).toBe(3);
+});
+
+test('a filter and a search combine, and an empty result offers to clear them', async () => {
+  const { page } = await openSmallAlbum(server);
+
+  await selectFilter(page, 'Taken by', 'Gil Guest');
+  await expect.poll(() => getTiles(page).count()).toBe(2);
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('HÁNA saturday');
+  await page.getByRole('heading', { name: 'Nothing matches' }).waitFor();
+  await page.getByRole('checkbox', { name: 'Gil Guest' }).click();
+  await expect.poll(() => getTiles(page).count()).toBe(1);
+
+  await page.getByRole('checkbox', { name: 'Videos' }).click();
+  await page.getByRole('button', { name: 'Show everything' }).click();
+  await expect.poll(() => getTiles(page).count()).toBe(3);
+  expect(await page.getByRole('searchbox').inputValue()).toBe('');
+});
+
+test("a guest drags to select, and deleting spares other people's items", async () => {
+  const { page } = await openSmallAlbum(server);
+
+  await getTiles(page).first().hover();
+  await page.mouse.down();
+  await page.getByText('1 selected').waitFor();
+  await getSelectableTiles(page).nth(2).hover({ force: true });
+  await page.getByText('3 selected').waitFor();
+  await page.mouse.up();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByText('1 selected item is not yours').waitFor();
+  await confirmDeletion(page);
+  await expect.poll(() => getTiles(page).count()).toBe(1);
+});
+
+test("downloading a selection saves each original to the phone's library", async () => {
+  const { phone, page } = await openSmallAlbum(server);
+  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await getSelectableTiles(page).nth(0).click();
+  await getSelectableTiles(page).nth(2).click();
+
+  await page.getByRole('button', { name: 'Download' }).click();
+
+  await page.getByText('Saved 2 originals').waitFor();
+  expect(await phone.listLibrary()).toHaveLength(2);
+});
+
+test('a folder is created from a selection, renamed, emptied and deleted', async () => {
+  const { page } = await openSmallAlbum(server);
+  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await clickButton('Select');
+  await getSelectableTiles(page).first().click();
+  await clickButton('Add to folder');
+  await clickButton('New folder');
+  await page.getByRole('textbox', { name: 'Folder name' }).fill('Best');
+  await clickButton('Create folder');
+  await page.getByText('Added 1 item to the folder').waitFor();
+
+  await selectEventMenuItem(page, 'Folders');
+  await page.getByText('1 item · Gil Guest').waitFor();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await clickButton('Options for Best');
+  await clickButton('Rename folder');
+  await page.getByRole('textbox', { name: 'Folder name' }).fill('Prints');
+  await clickButton('Save');
+  await page.getByRole('button', { name: /^Prints/ }).click();
+
+  await expect.poll(() => getTiles(page).count()).toBe(1);
+  await clickButton('Select');
+  await getSelectableTiles(page).first().click();
+  await clickButton('Remove from folder');
+  await page.getByRole('heading', { name: 'Nothing matches' }).waitFor();
+
+  await selectEventMenuItem(page, 'Folders');
+  await clickButton('Options for Prints');
+  await clickButton('Delete folder');
+  await confirmDeletion(page);
+  await page.getByRole('heading', { name: 'No folders yet' }).waitFor();
+});
+
+test('the scrubber jumps to the end of a large album, and an arrival there moves nothing', async () => {
+  const host = await createUser(server);
+  const event = await createEvent(host);
+  await seedAlbum(server.environment.variables.DATABASE_URL, event, { itemCount: 1500 });
+  const { page } = await openPhone(server, { user: host });
+  await openEvent(page);
+
+  await dragBy(page, page.getByRole('slider', { name: 'Position in the album' }), { y: 800 });
+  const oldestTile = page.getByRole('button', { name: 'by Zora Quist' }).first();
+  await oldestTile.hover();
+  const position = await oldestTile.boundingBox();
+  await uploadProcessedMedia(host, event, { capturedAt: getTestTime('17:59:59') });
+  await page.getByRole('button', { name: '1 new' }).waitFor();
+  expect(await oldestTile.boundingBox()).toEqual(position);
+
+  await page.getByRole('button', { name: '1 new' }).click();
+  await page.getByRole('button', { name: 'Photo by Alex Guest, 5:59' }).waitFor();
+});
+
+test('My items says why an item is held, and deletes it', async () => {
+  const { page, guest, event } = await openSmallAlbum(server);
+  server.moderator.verdict = 'blocked';
+  const heldItem = await uploadProcessedMedia(guest, event, { capturedAt: getTestTime('14:50') });
+
+  await selectEventMenuItem(page, 'My items');
+  await page.getByText('Held by the automatic check').waitFor();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await page.getByRole('button', { name: /^Delete Photo.*2:50/ }).click();
+  await confirmDeletion(page);
+
+  await page.getByText('Held by the automatic check').waitFor({ state: 'hidden' });
+  await expect(
+    guest.callEndpoint(mediaEndpoints.getMedia, { params: heldItem }),
+  ).rejects.toMatchObject({ status: 404 });
+});
