@@ -46,3 +46,17 @@ export function createLineSchema(maxLength: number, requiredMessage: string) {
     .min(1, requiredMessage)
     .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
+
+/** User text that may span lines, in NFC, with `\n` line breaks and no other control characters. */
+export function createParagraphSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite((text) =>
+      text
+        .normalize('NFC')
+        .replace(/\r\n?/g, '\n')
+        .replace(/[^\P{Cc}\n\t]/gu, '')
+        .trim(),
+    )
+    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+}

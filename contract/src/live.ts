@@ -22,6 +22,7 @@ export type EventResource =
   | 'folders'
   | 'filters'
   | 'recaps'
+  | 'chat'
   | 'inbox'
   | 'pendingUploads'
   | 'wall';

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Router } from './router';
 import { registerAccountRoutes } from './routes/accounts';
 import { registerAlertRoutes } from './routes/alerts';
+import { registerBlockRoutes } from './routes/blocks';
 import { registerChatRoutes } from './routes/chat';
 import { registerEventRoutes } from './routes/events';
 import { registerExportRoutes } from './routes/exports';
@@ -37,6 +38,7 @@ type RouteGroup = (
 export const routeGroups: RouteGroup[] = [
   registerAccountRoutes,
   registerAlertRoutes,
+  registerBlockRoutes,
   registerChatRoutes,
   registerEventRoutes,
   registerExportRoutes,

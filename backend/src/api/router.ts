@@ -26,7 +26,7 @@ type RouteHandler<E extends Endpoint> = (
 type SocketHandler<E extends Endpoint> = (
   connection: SocketConnection,
   input: RouteInput<E>,
-) => Promise<void>;
+) => Promise<void> | void;
 
 /** Registers endpoints behind the access gate, with validation and OpenAPI documentation. */
 export interface Router {

@@ -1,10 +1,11 @@
 import { accountEndpoints, type Session } from '@everyroll/contract/accounts';
-import { Mutex, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
 
 import { createApiClient } from './api/api-client';
+import { createExclusiveRunner } from './exclusive-runner';
 import type { StopReason } from './session/account-scope';
 import { startAccountServices, type AccountServices } from './session/account-services';
 import {
@@ -24,15 +25,10 @@ type SessionState =
  */
 export function createRuntime(device: Device) {
   const sessionStore = createStore<SessionState>(() => ({ status: 'restoring' }));
-  const mutex = new Mutex();
+  const runExclusively = createExclusiveRunner();
 
-  async function runTransition(transition: (state: SessionState) => Promise<void>) {
-    await mutex.acquire();
-    try {
-      await transition(sessionStore.getState());
-    } finally {
-      mutex.release();
-    }
+  function runTransition(transition: (state: SessionState) => Promise<void>): Promise<void> {
+    return runExclusively(() => transition(sessionStore.getState()));
   }
 
   async function activateSession(session: Session) {

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { media } from '../../db/schema/media';
+import { deleteUserMessages } from '../chat/message-deletion';
 import { removeUserFromEvents } from '../events/leaving';
 import { deleteUserHearts } from '../gallery/hearts';
 import { deleteMatchingMedia } from '../media/media-deletion';
@@ -18,6 +19,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     await deleteUserHearts(transaction, userId);
     await deleteMatchingMedia(context, transaction, eq(media.uploaderId, userId));
     await deletePersonalRecaps(context, transaction, userId);
+    await deleteUserMessages(transaction, userId);
     await scheduleStorageDeletion(transaction, [`users/${userId}`], context.clock.getDate());
     await revokeSessions(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => Promise<unknown> };
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;

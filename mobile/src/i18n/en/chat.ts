@@ -1,1 +1,27 @@
-export const chat = {};
+export const chat = {
+  emptyTitle: 'Say hello',
+  emptyMessage: 'Everyone in this event can read and answer here.',
+  inputLabel: 'Message',
+  send: 'Send',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  you: 'You',
+  bubbleLabel: '{{sender}}: {{text}}. {{status}}',
+  pending: 'Pending',
+  failed: 'Not sent',
+  offline: 'You are offline. Messages go out when you are back.',
+  loadEarlier: 'Show earlier messages',
+  tooLong_one: '{{count, number}} character too many',
+  tooLong_other: '{{count, number}} characters too many',
+  menu: {
+    title: 'Message',
+    copy: 'Copy',
+    copied: 'Message copied.',
+    retry: 'Send again',
+    discard: 'Discard',
+    report: 'Report to the hosts',
+    block: 'Block {{name}}',
+    delete: 'Delete for everyone',
+  },
+  deletion: { title: 'Delete this message?', message: 'It disappears from the chat for everyone.' },
+};

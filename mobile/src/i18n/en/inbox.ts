@@ -1,1 +1,56 @@
-export const inbox = {};
+export const inbox = {
+  title: 'Inbox',
+  subtitle: 'What guests have asked the hosts to look at.',
+  emptyTitle: 'Nothing to decide',
+  emptyMessage: 'Reports and requests from guests appear here.',
+  heldTitle_one: '{{count, number}} item was held back',
+  heldTitle_other: '{{count, number}} items were held back',
+  heldMessage:
+    'What the safety check holds back stays hidden from everyone, unless its sender asks you to review it.',
+  entry: {
+    review: 'Review request',
+    reviewDetails: 'The safety check held this back. {{name}} asks you to let it into the album.',
+    inappropriate: 'Reported by {{name}}',
+    'shows-me': '{{name}} is in this and asks you to remove it',
+    mediaKicker: 'Sent by {{name}}',
+    messageKicker: 'Message from {{name}}',
+    note: '“{{note}}”',
+    reveal: 'Show it',
+    open: 'Open full size',
+    allow: 'Allow',
+    reject: 'Keep hidden',
+    keep: 'Keep',
+  },
+  report: {
+    mediaTitle: 'Tell the hosts',
+    messageTitle: 'Report this message',
+    explanation: 'Only the hosts see your name and note. They decide what happens.',
+    'shows-me': 'I’m in it, please remove it',
+    inappropriate: 'It’s inappropriate',
+    note: 'Note (optional)',
+    submit: 'Send to the hosts',
+    sent: 'The hosts have been told.',
+  },
+  review: {
+    action: 'Ask the hosts to review it',
+    confirmTitle: 'Show this to the hosts?',
+    confirmMessage: 'The hosts will be able to see it, and can let it into the album.',
+    confirm: 'Ask for a review',
+    requested: 'The hosts have been asked to review it.',
+    rejected: 'A host decided to keep it out of the album.',
+    allowed: 'A host let it into the album.',
+  },
+  blocks: {
+    title: 'Blocked people',
+    subtitle: 'You don’t see their photos or messages. They are not told.',
+    emptyTitle: 'Nobody is blocked',
+    emptyMessage:
+      'You can block someone from an event’s member list or from one of their messages.',
+    confirmTitle: 'Block {{name}}?',
+    confirmMessage:
+      'Their photos and messages are hidden from you in every event. They are not told, and you can undo this in Settings.',
+    confirm: 'Block',
+    unblock: 'Unblock',
+    unblockLabel: 'Unblock {{name}}',
+  },
+};

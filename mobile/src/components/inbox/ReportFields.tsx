@@ -1,0 +1,64 @@
+import { reportFormSchema, type ReportForm } from '@everyroll/contract/inbox';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { TextField } from '@/components/ui/TextField';
+import { showToast } from '@/stores/toast-store';
+
+interface ReportFieldsProps {
+  /** The first is preselected; with only one, no choice is shown. */
+  reasons: ReportForm['reason'][];
+  sendReport: (form: ReportForm) => Promise<void>;
+  onSent: () => void;
+}
+
+export function ReportFields({ reasons, sendReport, onSent }: ReportFieldsProps) {
+  const { t } = useTranslation('inbox', { keyPrefix: 'report' });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { reason: reasons[0], note: '' },
+  });
+  const { value: selectedReason, onChange: selectReason } = useController({
+    control,
+    name: 'reason',
+  }).field;
+  const report = useMutation({
+    mutationFn: sendReport,
+    meta: { showsOwnError: true },
+    onSuccess() {
+      showToast(t('sent'));
+      onSent();
+    },
+  });
+  return (
+    <>
+      {reasons.length > 1 && (
+        <View style={styles.reasons}>
+          {reasons.map((reason) => (
+            <Chip
+              key={reason}
+              label={t(reason)}
+              isSelected={reason === selectedReason}
+              onPress={() => selectReason(reason)}
+            />
+          ))}
+        </View>
+      )}
+      <TextField multiline control={control} name="note" label={t('note')} />
+      <SubmitButton
+        label={t('submit')}
+        mutation={report}
+        onSubmit={handleSubmit((form) => report.mutate(form))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
+});

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventLoader } from '@/components/events/EventLoader';
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { countInboxEntries, useInbox } from '@/hooks/use-inbox';
+import { useServices } from '@/hooks/use-runtime';
+import type { ScreenProps } from '@/navigation/root-stack';
+
+import { InboxEntries } from './InboxEntries';
+
+export function InboxScreen({ route }: ScreenProps<'Inbox'>) {
+  const { t } = useTranslation('inbox');
+  const { subscribeToLiveUpdates } = useServices();
+  const { eventId } = route.params;
+  const query = useInbox(eventId);
+  const { refetch } = query;
+  // Deleting an item closes its reports.
+  useEffect(
+    () =>
+      subscribeToLiveUpdates((update) => {
+        if (update.type === 'album.changed' && update.removedIds.length > 0) void refetch();
+      }),
+    [refetch, subscribeToLiveUpdates],
+  );
+  return (
+    <EventLoader eventId={eventId}>
+      {(event) => (
+        <QueryScreen title={t('title')} subtitle={t('subtitle')} query={query}>
+          {(inbox) => (
+            <>
+              {inbox.heldCount > 0 && (
+                <Banner
+                  icon="shield-check-outline"
+                  title={t('heldTitle', { count: inbox.heldCount })}
+                  message={t('heldMessage')}
+                />
+              )}
+              {countInboxEntries(inbox) === 0 && (
+                <EmptyState
+                  icon="inbox-outline"
+                  title={t('emptyTitle')}
+                  message={t('emptyMessage')}
+                />
+              )}
+              <InboxEntries event={event} inbox={inbox} />
+            </>
+          )}
+        </QueryScreen>
+      )}
+    </EventLoader>
+  );
+}

@@ -1,0 +1,53 @@
+import { alertEndpoints } from '@everyroll/contract/alerts';
+import { queryOptions } from '@tanstack/react-query';
+
+import type { LocalNotification } from '@/device/notifications';
+import type { ApiClient } from '@/services/api/api-client';
+import { queryKeys } from '@/services/api/query-keys';
+import { createExclusiveRunner } from '@/services/exclusive-runner';
+import type { AccountScope } from '@/services/session/account-scope';
+
+import { mergeSimilarAlerts, toNotification } from './alert-presentation';
+
+const SEEN_IDS_KEY = 'alerts:seen-ids';
+
+async function fetchAlerts(api: ApiClient, signal?: AbortSignal) {
+  return (await api.callEndpoint(alertEndpoints.listAlerts, { signal })).items;
+}
+
+export function createAlertsQuery(api: ApiClient) {
+  return queryOptions({
+    queryKey: queryKeys.alerts,
+    queryFn: () => fetchAlerts(api),
+    meta: { isPersisted: true },
+  });
+}
+
+export function createAlertFeed({ api, storage, installationId }: AccountScope) {
+  const listeners = new Set<(alert: LocalNotification) => Promise<void>>();
+  const runExclusively = createExclusiveRunner();
+  const closeController = new AbortController();
+
+  async function announceNewAlerts() {
+    const alerts = await fetchAlerts(api, closeController.signal);
+    const seenIds = JSON.parse((await storage.getItem(SEEN_IDS_KEY)) ?? '[]') as string[];
+    const newAlerts = alerts.filter(({ id, isRead }) => !isRead && !seenIds.includes(id));
+    for (const alert of mergeSimilarAlerts(newAlerts)) {
+      for (const listener of listeners) await listener(toNotification(alert));
+    }
+    await storage.setItem(SEEN_IDS_KEY, JSON.stringify(alerts.map(({ id }) => id)));
+  }
+
+  return {
+    installationId,
+    subscribe(listener: (alert: LocalNotification) => Promise<void>) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    checkForAlerts: () => runExclusively(announceNewAlerts),
+    close() {
+      closeController.abort();
+      return runExclusively(() => listeners.clear());
+    },
+  };
+}
