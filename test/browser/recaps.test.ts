@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
 import { openPhone } from '../support/browser/phone';
-import { openEvent, openEventTab } from '../support/events/navigation';
+import { openEvent } from '../support/events/navigation';
 import { createJpeg, getTestTime, type TestUser } from '../support/fixtures';
 import {
   SMALL_FILM_VARIABLES,
@@ -23,9 +23,7 @@ const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
 
 async function openRecapTab(user: TestUser) {
   const phone = await openPhone(server, { user });
-  await openEvent(phone.page);
-  await phone.page.getByRole('button', { name: 'Not now' }).click();
-  await openEventTab(phone.page, 'Recap');
+  await openEvent(phone.page, 'Beach day', 'Recap');
   return phone;
 }
 

@@ -1,16 +1,16 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { eventEndpoints } from '@everyroll/contract/events';
-import { addHours } from 'date-fns';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { updateEvent } from '../support/events/requests';
 import { createEvent, createUser } from '../support/fixtures';
 import { startProductionServer } from '../support/production-server';
 import { listMarkers } from '../support/recaps/film-inspection';
 import {
   downloadFilm,
+  getRelativeTime,
   SMALL_FILM_VARIABLES,
   uploadMarkedPhotos,
   waitUntilReady,
@@ -18,10 +18,6 @@ import {
 import { listRecapFiles } from '../support/recaps/recap-server';
 import { createServerEnvironment } from '../support/server-environment';
 import { waitUntil } from '../support/wait-until';
-
-function getRelativeTime(hourCount: number): string {
-  return addHours(new Date(), hourCount).toISOString();
-}
 
 /** The production clock cannot be moved to the time at which an interrupted write is purged. */
 async function expireStorageDeletions(databaseUrl: string) {
@@ -46,10 +42,7 @@ test('killing the worker mid-build ends in one good film and no leftovers', asyn
     endAt: getRelativeTime(1),
   });
   await uploadMarkedPhotos(host, event, ['red', 'green', 'cyan']);
-  await host.callEndpoint(eventEndpoints.updateEvent, {
-    params: { id: event.id },
-    body: { endAt: getRelativeTime(-3) },
-  });
+  await updateEvent(host, event, { endAt: getRelativeTime(-3) });
 
   await waitUntil('the worker is suspended while it encodes', async () => {
     server.subprocess.kill('SIGSTOP');

@@ -3,11 +3,12 @@ import { buffer } from 'node:stream/consumers';
 import { media } from '@everyroll/backend/db/schema/media';
 import { buildRecaps } from '@everyroll/backend/services/recaps/recap-builder';
 import { getMediaKey } from '@everyroll/backend/services/media/storage-keys';
-import { eventEndpoints, type Event } from '@everyroll/contract/events';
+import type { Event } from '@everyroll/contract/events';
 import { recapEndpoints } from '@everyroll/contract/recaps';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
+import { fetchEvent, updateEvent } from '../../support/events/requests';
 import { getTestTime, type TestUser } from '../../support/fixtures';
 import { listMarkers } from '../../support/recaps/film-inspection';
 import {
@@ -28,8 +29,8 @@ import { startSuiteServer } from '../../support/suite-server';
 
 const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
 
-async function getRecapStatus(user: TestUser, { id }: Event) {
-  return (await user.callEndpoint(eventEndpoints.getEvent, { params: { id } })).recapStatus;
+async function getRecapStatus(user: TestUser, event: Event) {
+  return (await fetchEvent(user, event)).recapStatus;
 }
 
 async function getGroupRecap(user: TestUser, event: Event) {
@@ -79,10 +80,7 @@ test('moving the end moves the recap', async () => {
   await advanceClock(server, '20:00');
   await waitUntilReady(host, event);
 
-  await host.callEndpoint(eventEndpoints.updateEvent, {
-    params: { id: event.id },
-    body: { endAt: getTestTime('21:00') },
-  });
+  await updateEvent(host, event, { endAt: getTestTime('21:00') });
   await server.runSweeps();
   await expect.poll(() => getRecapStatus(host, event)).toBe('none');
   await advanceClock(server, '23:00');

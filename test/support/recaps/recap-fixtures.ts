@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@everyroll/contract/limits';
+import { HOUR_MS, MINUTE_MS } from '@everyroll/contract/limits';
 import type { Media } from '@everyroll/contract/media';
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import { recapEndpoints, type ReadyRecap, type RecapKind } from '@everyroll/contract/recaps';
@@ -10,6 +10,11 @@ import { MARKER_COLORS, type Marker } from './film-inspection';
 
 /** The smallest and shortest films that an operator can choose, which encode fastest. */
 export const SMALL_FILM_VARIABLES = { RECAP_FILM_WIDTH: '90', RECAP_SOUNDTRACK_BPM: '130' };
+
+/** The instant `hourCount` hours from now, for servers that run on the system clock. */
+export function getRelativeTime(hourCount: number): string {
+  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
+}
 
 /** Uploads a photo captured as many minutes into the event as its index in MARKER_COLORS. */
 export async function uploadMarkedPhoto(

@@ -2,8 +2,8 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { enqueueDueRecapBuilds } from '@everyroll/backend/services/recaps/recap-schedule';
-import { eventEndpoints } from '@everyroll/contract/events';
 
+import { fetchEvent } from '../events/requests';
 import { createEventWithGuest, getTestTime, type TestUser } from '../fixtures';
 import type { TestServer } from '../test-server';
 import { waitUntil } from '../wait-until';
@@ -26,13 +26,12 @@ export async function createMarkedEvent(server: TestServer, markers: Marker[]) {
 export async function waitUntilFailed(
   server: TestServer,
   user: TestUser,
-  { id }: { id: string },
+  event: { id: string },
 ): Promise<void> {
   await waitUntil('the group recap has failed', async () => {
     server.clock.advanceTime(2000);
     await enqueueDueRecapBuilds(server.context);
-    const event = await user.callEndpoint(eventEndpoints.getEvent, { params: { id } });
-    return event.recapStatus === 'failed';
+    return (await fetchEvent(user, event)).recapStatus === 'failed';
   });
 }
 
