@@ -10,7 +10,7 @@ import { openPhone, type TestPhone } from '../../support/browser/phone';
 import { getButton } from '../../support/events/forms';
 import { openEvent } from '../../support/events/navigation';
 import { fetchEvent, getTestRange, updateEvent } from '../../support/events/requests';
-import { createEvent, createUser } from '../../support/fixtures';
+import { createEvent, createUser, joinEvent } from '../../support/fixtures';
 import { startSuiteServer } from '../../support/suite-server';
 import { waitUntil } from '../../support/wait-until';
 
@@ -91,4 +91,27 @@ test('a link joins with consent for the previewed window only', async () => {
     consentStartAt: event.startAt,
     consentEndAt: event.endAt,
   });
+});
+
+test('a link opened while signed out resumes after a restart and sign-in', async () => {
+  const { guest, event } = await createInvitation();
+  const phone = await openPhone(server, { launchUrl: event.inviteUrl });
+  const { page } = phone;
+  await page.getByText('Hosted by Hana Host').waitFor();
+  await phone.restartApp();
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(guest.email);
+  await page.getByLabel('Password', { exact: true }).fill(guest.password);
+  await getButton(page, 'Sign in').click();
+  await confirmJoin(phone);
+  expect((await fetchEvent(guest, event)).membership.role).toBe('guest');
+});
+
+test('a link opens the event directly for a member', async () => {
+  const { guest, event } = await createInvitation();
+  const membership = await joinEvent(guest, event);
+  const phone = await openPhone(server, { user: guest });
+  await phone.openLink(event.inviteUrl);
+  await phone.page.getByRole('tab', { name: 'Gallery' }).waitFor();
+  expect((await fetchEvent(guest, event)).membership.joinedAt).toBe(membership.joinedAt);
 });

@@ -1,9 +1,10 @@
 import { findWindowError } from '@everyroll/contract/rules/event-window';
 import type { TimeRange } from '@everyroll/contract/rules/time-range';
-import { gte, lt, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { media } from '../../db/schema/media';
 import { ValidationError } from '../errors';
+import { isInRange } from '../gallery/media-sources';
 
 export function toDateRange(range: TimeRange): TimeRange<Date> {
   return { startAt: new Date(range.startAt), endAt: new Date(range.endAt) };
@@ -22,6 +23,6 @@ export function mergeRangeChanges(range: TimeRange, changes: Partial<TimeRange>)
 }
 
 /** The SQL form of `containsInstant` for an item's capture time. */
-export function isCapturedIn({ startAt, endAt }: TimeRange<Date>): SQL {
-  return sql`(${gte(media.capturedAt, startAt)} and ${lt(media.capturedAt, endAt)})`;
+export function isCapturedIn(range: TimeRange<Date>): SQL {
+  return sql`(${isInRange(media.capturedAt, range)})`;
 }

@@ -34,7 +34,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'flex-end',
     borderRadius: RADII.hero,
     overflow: 'hidden',
-    backgroundColor: colors.actionBar,
+    backgroundColor: colors.placeholder,
   },
   caption: { padding: 24, gap: 16 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },

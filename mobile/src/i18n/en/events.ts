@@ -145,10 +145,9 @@ export const events = {
     hostedBy: 'Hosted by {{name}}',
     privacy: 'Joining sends nothing. You choose what to share.',
     join: 'Join',
-    alreadyMember: 'You are already a member of this event.',
     invalidTitle: 'This invite does not work',
     tryAnother: 'Try another code',
-    addEmail: 'Open Settings',
+    addEmail: 'Add your e-mail',
   },
   subEvents: {
     emptyTitle: 'No sub-events yet',

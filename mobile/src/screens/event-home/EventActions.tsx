@@ -12,6 +12,7 @@ import { EventMenu } from './EventMenu';
 export function EventActions({ event, isCompact }: { event: Event; isCompact: boolean }) {
   const { t } = useTranslation(['events', 'common']);
   const [openSheet, setOpenSheet] = useState<'invite' | 'menu' | null>(null);
+  // TODO(social): use useInboxCount(event).
   const inboxCount = 0;
   const closeSheet = () => setOpenSheet(null);
   const inviteProps = {

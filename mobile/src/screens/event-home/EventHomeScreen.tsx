@@ -30,6 +30,8 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const cover = useCoverCollapse(tab === 'chat');
+  // TODO(social): use useUnreadMessageCount(event.id).
+  const unreadMessageCount = 0;
   const tabProps = { event, onScrollOffsetChange: cover.handleScrollOffsetChange };
 
   function showCover() {
@@ -45,7 +47,11 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
           <CollapsibleCover event={event} isCollapsed={cover.isCollapsed} onExpand={showCover}>
             <EventActions event={event} isCompact={cover.isCollapsed} />
           </CollapsibleCover>
-          <EventTabBar selectedTab={tab} unreadMessageCount={0} onSelect={onSelectTab} />
+          <EventTabBar
+            selectedTab={tab}
+            unreadMessageCount={unreadMessageCount}
+            onSelect={onSelectTab}
+          />
         </View>
       </GestureDetector>
       <SafeAreaView edges={['left', 'right']} style={styles.canvas}>

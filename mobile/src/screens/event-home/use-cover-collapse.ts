@@ -50,7 +50,9 @@ export function useCoverCollapse(isCollapseForced: boolean) {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(({ velocityY }) => setIsCollapsedByUser(velocityY < 0));
+    .onUpdate(({ translationY }) => {
+      if (translationY !== 0) setIsCollapsedByUser(translationY < 0);
+    });
 
   function expandCover() {
     Keyboard.dismiss();

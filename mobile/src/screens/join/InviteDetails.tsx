@@ -1,8 +1,10 @@
 import { eventEndpoints } from '@everyroll/contract/events';
 import type { InvitePreview } from '@everyroll/contract/invites';
 import { EMAIL_REQUIRED_CODE, membershipEndpoints } from '@everyroll/contract/memberships';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { clamp, pick } from 'es-toolkit';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -23,8 +25,8 @@ export function InviteDetails({ preview }: { preview: InvitePreview }) {
   const { api, queryClient, device } = useServices();
   const navigation = useRootNavigation();
   const { height } = useWindowDimensions();
-  const joinedEvent = useEventList().data?.find((event) => event.inviteCode === preview.inviteCode);
-  const openEvent = ({ id }: { id: string }) => navigation.replace('EventHome', { eventId: id });
+  const isFocused = useIsFocused();
+  const listedEvent = useEventList().data?.find((event) => event.inviteCode === preview.inviteCode);
 
   const join = useMutation({
     meta: { showsOwnError: true },
@@ -43,29 +45,28 @@ export function InviteDetails({ preview }: { preview: InvitePreview }) {
   });
   const isEmailRequired = join.error instanceof ApiError && join.error.code === EMAIL_REQUIRED_CODE;
 
+  // A member who opens the invite again goes straight to the event, like one who has just joined.
+  const joinedEventId = (join.data ?? listedEvent)?.id;
+  useEffect(() => {
+    if (joinedEventId && isFocused) navigation.replace('EventHome', { eventId: joinedEventId });
+  }, [joinedEventId, isFocused, navigation]);
+
+  function openEmailForm() {
+    join.reset();
+    navigation.navigate('ConfirmEmail');
+  }
+
   return (
     <>
       <PageTitle title={t('join.invitedTitle')} />
       <InvitePreviewCard preview={preview} minHeight={clamp(height * 0.44, 240, 460)} />
       <ErrorBanner error={join.error} />
       {isEmailRequired && (
-        <Button
-          variant="inverse"
-          label={t('join.addEmail')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Settings' })}
-        />
+        <Button variant="inverse" label={t('join.addEmail')} onPress={openEmailForm} />
       )}
-      {joinedEvent && join.isIdle ? (
-        <Button label={t('list.open')} onPress={() => openEvent(joinedEvent)} />
-      ) : (
-        <Button
-          label={t('join.join')}
-          isLoading={join.isPending}
-          onPress={() => join.mutate(undefined, { onSuccess: openEvent })}
-        />
-      )}
+      <Button label={t('join.join')} isLoading={join.isPending} onPress={join.mutate} />
       <AppText variant="bodySmall" color="textSecondary" isCentered>
-        {t(joinedEvent && join.isIdle ? 'join.alreadyMember' : 'join.privacy')}
+        {t('join.privacy')}
       </AppText>
       {preview.isPublic && (
         <Banner icon="web" title={t('publicAlbum.title')} message={t('join.publicAlbum')} />

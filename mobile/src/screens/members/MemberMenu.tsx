@@ -19,6 +19,7 @@ export function MemberMenu({ event, member, ...sheetProps }: MemberMenuProps) {
   const { t } = useTranslation('members');
   const { updateRole, confirmRemoval } = useMemberActions(event.id);
   if (!member) return null;
+  // TODO(social): add a block/unblock item for every caller, before Remove (texts are in `members`).
   const canManage = canManageMember(event.membership.role, member.role);
   return (
     <MenuSheet

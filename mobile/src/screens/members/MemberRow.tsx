@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/use-runtime';
 export function MemberRow({ member, onPress }: { member: Member; onPress: () => void }) {
   const { t } = useTranslation('members');
   const { userId } = useServices();
+  // TODO(social): describe a blocked member with t('blockedRole', { role }).
   const role = t(`roles.${member.role}`);
   const avatar = <Avatar user={member} size={48} />;
   if (member.id === userId) {
