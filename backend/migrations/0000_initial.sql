@@ -441,5 +441,6 @@ CREATE UNIQUE INDEX "reports_media_id_reporter_id_index" ON "reports" USING btre
 CREATE UNIQUE INDEX "reports_message_id_reporter_id_index" ON "reports" USING btree ("message_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "storage_deletions_due_at_index" ON "storage_deletions" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "resumable_uploads_user_id_media_id_index" ON "resumable_uploads" USING btree ("user_id","media_id");--> statement-breakpoint
+CREATE INDEX "resumable_uploads_event_id_media_id_index" ON "resumable_uploads" USING btree ("event_id","media_id");--> statement-breakpoint
 CREATE INDEX "resumable_uploads_expires_at_index" ON "resumable_uploads" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "upload_parts_upload_id_index" ON "upload_parts" USING btree ("upload_id");

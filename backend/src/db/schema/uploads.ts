@@ -19,7 +19,11 @@ export const resumableUploads = pgTable(
     mediaId: uuid(),
     expiresAt: defineInstantColumn().notNull(),
   },
-  (table) => [index().on(table.userId, table.mediaId), index().on(table.expiresAt)],
+  (table) => [
+    index().on(table.userId, table.mediaId),
+    index().on(table.eventId, table.mediaId),
+    index().on(table.expiresAt),
+  ],
 );
 export type ResumableUploadRow = typeof resumableUploads.$inferSelect;
 

@@ -1,3 +1,6 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
 import { findMediaFormat, type MediaFormat } from '@everyroll/contract/rules/media-formats';
 import { fileTypeFromBuffer } from 'file-type';
 
@@ -19,6 +22,10 @@ const MIME_TYPE_ALIASES: Record<string, string> = {
   // Browsers label an H.264 recording as WebM, but write it with the Matroska document type.
   'video/matroska': 'video/webm',
 };
+
+export function readFileSample(filePath: string): Promise<Buffer> {
+  return buffer(createReadStream(filePath, { end: FORMAT_SAMPLE_BYTES - 1 }));
+}
 
 export async function detectMediaFormat(sample: Uint8Array): Promise<MediaFormat | undefined> {
   // The tag that makes a TIFF file a DNG can be anywhere in it, so the decoder checks for that.

@@ -1,3 +1,7 @@
+import { open } from 'node:fs/promises';
+
+import { UndecodableMediaError } from '../undecodable-media-error';
+
 /** A box of the ISO base media file format, on which MP4, MOV, HEIF and AVIF are built. */
 export interface Box {
   type: string;
@@ -6,11 +10,20 @@ export interface Box {
   content: Buffer;
 }
 
+/** A top-level box of a file that is too large to read whole. */
+export interface FileBox extends Omit<Box, 'content'> {
+  headerBytes: number;
+  /** Whether `end` is past the end of the file. */
+  isTruncated: boolean;
+}
+
 export const BOX_HEADER_BYTES = 8;
-export const LARGE_BOX_HEADER_BYTES = 16;
+const LARGE_BOX_HEADER_BYTES = 16;
+/** A fragmented recording has two boxes for each second or so. */
+const MAX_FILE_BOX_COUNT = 100_000;
 
 /** `remainingBytes` counts from the start of `header` to the end of the enclosing box or file. */
-export function parseBoxHeader(header: Buffer, remainingBytes: number) {
+function parseBoxHeader(header: Buffer, remainingBytes: number) {
   if (header.length < BOX_HEADER_BYTES) return null;
   const compactSize = header.readUInt32BE(0);
   const headerBytes = compactSize === 1 ? LARGE_BOX_HEADER_BYTES : BOX_HEADER_BYTES;
@@ -37,6 +50,40 @@ export function listBoxes(data: Buffer): Box[] {
     start = end;
   }
   return boxes;
+}
+
+export async function listFileBoxes(filePath: string): Promise<FileBox[]> {
+  const file = await open(filePath);
+  try {
+    const { size: fileBytes } = await file.stat();
+    const boxes: FileBox[] = [];
+    for (let start = 0; start < fileBytes;) {
+      if (boxes.length === MAX_FILE_BOX_COUNT) throw new UndecodableMediaError('unsupported');
+      const { buffer, bytesRead } = await file.read({
+        buffer: Buffer.alloc(LARGE_BOX_HEADER_BYTES),
+        position: start,
+      });
+      const header = parseBoxHeader(buffer.subarray(0, bytesRead), fileBytes - start);
+      if (!header) break;
+      const end = start + header.size;
+      boxes.push({ ...header, start, end, isTruncated: end > fileBytes });
+      start = end;
+    }
+    return boxes;
+  } finally {
+    await file.close();
+  }
+}
+
+/** Makes readers skip the box that starts `data`. */
+export function renameToFreeBox(data: Buffer): void {
+  data.write('free', 4, 'latin1');
+}
+
+/** Blanks one of the boxes of `data` in place, which keeps every offset in the file valid. */
+export function eraseBox(data: Buffer, box: Box): void {
+  renameToFreeBox(data.subarray(box.start));
+  box.content.fill(0);
 }
 
 export function getBoxContent(boxes: Box[], type: string): Buffer {

@@ -1,10 +1,7 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
-
 import { MAX_PHOTO_PIXELS } from '@everyroll/contract/limits';
 import sharp, { type Metadata, type SharpOptions } from 'sharp';
 
-import { detectMediaFormat, DNG_MIME_TYPE, FORMAT_SAMPLE_BYTES } from '../formats/format-detection';
+import { detectMediaFormat, DNG_MIME_TYPE, readFileSample } from '../formats/format-detection';
 import { isFileTruncated } from '../formats/truncation';
 import { UndecodableMediaError } from '../undecodable-media-error';
 import { findDngPreview } from './dng-preview';
@@ -24,8 +21,7 @@ const INPUT_OPTIONS: SharpOptions = { limitInputPixels: false };
 const FIRST_TRANSPOSED_ORIENTATION = 5;
 
 export async function detectPhotoType(filePath: string): Promise<string> {
-  const sample = await buffer(createReadStream(filePath, { end: FORMAT_SAMPLE_BYTES }));
-  const format = await detectMediaFormat(sample);
+  const format = await detectMediaFormat(await readFileSample(filePath));
   if (format?.kind !== 'photo') throw new UndecodableMediaError('unsupported');
   return format.mimeType;
 }

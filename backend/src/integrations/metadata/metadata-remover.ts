@@ -5,9 +5,10 @@ import pLimit from 'p-limit';
 
 import { readFileChunks, type Storage } from '../storage/storage';
 import { withTemporaryDirectory } from '../temporary-directories';
+import { writeCleanMp4 } from './mp4-cleaning';
 import { writeCleanPhoto } from './photo-cleaning';
 import { createTagEditor } from './tag-editor';
-import { writeCleanVideo } from './video-cleaning';
+import { writeCleanWebm } from './webm-cleaning';
 
 interface CopyRequest {
   storage: Storage;
@@ -38,7 +39,8 @@ export function createMetadataRemover(): MetadataRemover {
     outputPath: string,
   ) {
     if (kind === 'photo') return writeCleanPhoto({ filePath, mimeType }, outputPath, tagEditor);
-    await writeCleanVideo({ filePath, mimeType }, outputPath);
+    const writeCleanVideo = mimeType === 'video/webm' ? writeCleanWebm : writeCleanMp4;
+    await writeCleanVideo(filePath, outputPath);
     return true;
   }
 

@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { UndecodableMediaError } from '../undecodable-media-error';
-import { writeCleanVideo } from './video-cleaning';
+import { writeCleanMp4 } from './mp4-cleaning';
 
 /** An MP4 file starts with the 4-byte size of its `ftyp` box. */
 const BOX_SIZE_BYTES = 4;
@@ -21,7 +21,7 @@ export async function extractCleanClip(
   const outputPath = path.join(workDirectory, 'clean-clip');
   await writeFile(filePath, trailer.subarray(clipOffset));
   try {
-    await writeCleanVideo({ filePath, mimeType: 'video/mp4' }, outputPath);
+    await writeCleanMp4(filePath, outputPath);
     return await readFile(outputPath);
   } catch (error) {
     if (error instanceof UndecodableMediaError) return null;

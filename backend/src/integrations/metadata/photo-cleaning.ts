@@ -2,13 +2,13 @@ import { appendFile, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DNG_MIME_TYPE, HEIF_MIME_TYPES } from '../formats/format-detection';
-import { BOX_HEADER_BYTES, createBox, listBoxes } from '../formats/iso-boxes';
+import { BOX_HEADER_BYTES, createBox, eraseBox, listBoxes } from '../formats/iso-boxes';
 import { findJpegImages, SEGMENT_HEADER_BYTES } from '../formats/jpeg-segments';
 import { UndecodableMediaError } from '../undecodable-media-error';
 import { createContainerXmp } from './container-directory';
 import { cleanJpeg, isEssentialSegment } from './jpeg-cleaning';
 import { extractCleanClip } from './motion-clip';
-import { DNG_STRIP_ARGUMENTS, type TagEditor } from './tag-editor';
+import type { TagEditor } from './tag-editor';
 
 const PICTURE_BOX_TYPES = ['ftyp', 'meta', 'moov', 'mdat'];
 
@@ -35,9 +35,7 @@ function eraseVendorBoxes(file: Buffer): number {
   );
   const pictureEnd = pictureBoxes.at(-1)?.end ?? 0;
   for (const box of boxes) {
-    if (box.end > pictureEnd || PICTURE_BOX_TYPES.includes(box.type)) continue;
-    file.write('free', box.start + 4, 'latin1');
-    box.content.fill(0);
+    if (box.end <= pictureEnd && !PICTURE_BOX_TYPES.includes(box.type)) eraseBox(file, box);
   }
   return pictureEnd;
 }
@@ -55,15 +53,14 @@ async function writeCleanHeif({ file, mimeType, outputPath, tagEditor }: Cleanin
     xmpPath,
     createContainerXmp({ mimeType, paddingBytes: BOX_HEADER_BYTES, clipBytes: clip.length }),
   );
-  await tagEditor.stripTags(outputPath, { after: [`-XMP<=${xmpPath}`] });
+  await tagEditor.stripTags(outputPath, xmpPath);
   await appendFile(outputPath, createBox('mpvd', clip));
 }
 
 async function writeStrippedCopy({ file, mimeType, outputPath, tagEditor }: CleaningTask) {
-  const isDng = mimeType === DNG_MIME_TYPE;
-  if (isDng) eraseEmbeddedJpegMetadata(file);
+  if (mimeType === DNG_MIME_TYPE) eraseEmbeddedJpegMetadata(file);
   await writeFile(outputPath, file);
-  await tagEditor.stripTags(outputPath, { before: isDng ? DNG_STRIP_ARGUMENTS : [] });
+  await tagEditor.stripTags(outputPath);
 }
 
 /** Resolves to false if the copy at `outputPath` would not differ from the photo. */

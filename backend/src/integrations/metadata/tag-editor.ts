@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { ExifTool } from 'exiftool-vendored';
 
 import { createLimitedCommand } from '../external-programs';
+import { UndecodableMediaError } from '../undecodable-media-error';
 
 /** Everything else is removed, so a tag that nobody thought of cannot leak. */
 const KEPT_EXIF_TAGS = [
@@ -27,16 +28,16 @@ const KEPT_EXIF_TAGS = [
   '-MakerNoteApple',
 ];
 
-const STRIP_ARGUMENTS = [
-  ...['-all=', '--ICC_Profile:all'],
-  ...['-tagsFromFile', '@', ...KEPT_EXIF_TAGS, '-PNG:Gamma', '-PNG:SRGBRendering'],
-];
-
-/** A DNG's first directory also describes its image data, so `-all=` leaves it in place. */
-export const DNG_STRIP_ARGUMENTS = [
+/** A DNG's first directory also describes its image data, so `-all=` leaves these tags in it. */
+const PRIVATE_DNG_TAGS = [
   ...['CommonIFD0', 'CameraSerialNumber', 'CameraLabel', 'MakerNotes:all'],
   ...['DNGPrivateData', 'DNGAdobeData', 'OriginalRawFileData', 'OriginalRawFileName'],
-].map((name) => `-${name}=`);
+];
+
+const STRIP_ARGUMENTS = [
+  ...['-all=', '--ICC_Profile:all', ...PRIVATE_DNG_TAGS.map((name) => `-${name}=`)],
+  ...['-tagsFromFile', '@', ...KEPT_EXIF_TAGS, '-PNG:Gamma', '-PNG:SRGBRendering'],
+];
 
 const PRIVATE_TAG_ARGUMENTS = ['-ee', '-a', '-G3:1', '-location:all', '-*SerialNumber*'];
 const TASK_TIMEOUT_MS = 120_000;
@@ -65,9 +66,15 @@ export function createTagEditor() {
   const getExifTool = () => (exifTool ??= startExifTool());
 
   async function writeTags(filePath: string, writeArguments: string[]) {
-    const writeArgs = [...writeArguments, '-overwrite_original'];
+    const writeArgs = ['-n', ...writeArguments, '-overwrite_original'];
     // One tag is always set, because ExifTool refuses to create a block without any.
-    await (await getExifTool()).write(filePath, { ExifVersion: '0232' }, { writeArgs });
+    await (
+      await getExifTool()
+    )
+      .write(filePath, { ExifVersion: '0232' }, { writeArgs })
+      .catch((cause: unknown) => {
+        throw new UndecodableMediaError('damaged', { cause });
+      });
   }
 
   return {
@@ -75,17 +82,12 @@ export function createTagEditor() {
     async rebuildExif(exif: Uint8Array, workDirectory: string): Promise<Buffer> {
       const outputPath = path.join(workDirectory, 'rebuilt.exif');
       await writeFile(path.join(workDirectory, 'source.exif'), exif);
-      await writeTags(outputPath, ['-n', '-tagsFromFile', '%dsource.exif', ...KEPT_EXIF_TAGS]);
+      await writeTags(outputPath, ['-tagsFromFile', '%dsource.exif', ...KEPT_EXIF_TAGS]);
       return readFile(outputPath);
     },
-    /** Removes all but the harmless tags in place. `extraArguments` may delete or set others. */
-    stripTags: (filePath: string, extraArguments: { before?: string[]; after?: string[] } = {}) =>
-      writeTags(filePath, [
-        '-n',
-        ...(extraArguments.before ?? []),
-        ...STRIP_ARGUMENTS,
-        ...(extraArguments.after ?? []),
-      ]),
+    /** Removes all but the harmless tags in place, then embeds the XMP file at `xmpPath`. */
+    stripTags: (filePath: string, xmpPath?: string) =>
+      writeTags(filePath, xmpPath ? [...STRIP_ARGUMENTS, `-XMP<=${xmpPath}`] : STRIP_ARGUMENTS),
     /** Lists the location and serial number tags of the file and of all that it embeds. */
     async listPrivateTags(filePath: string): Promise<string[]> {
       const tags = await (

@@ -24,7 +24,12 @@ interface S3Request {
   body?: Uint8Array | AsyncIterable<Uint8Array>;
 }
 
-const xmlParser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' });
+// Keys contain no character that XML escapes.
+const xmlParser = new XMLParser({
+  processEntities: false,
+  parseTagValue: false,
+  isArray: (name) => name === 'Contents',
+});
 
 const listingSchema = z.object({
   ListBucketResult: z.object({

@@ -32,7 +32,6 @@ const probeSchema = z.object({
   streams: z.array(streamSchema),
   format: z.object({
     duration: z.coerce.number().optional(),
-    tags: z.object({ creation_time: z.iso.datetime().optional().catch(undefined) }).optional(),
   }),
 });
 
@@ -48,7 +47,6 @@ export interface VideoSource extends Size {
   inputArguments: string[];
   /** Null for a live recording, whose header was written before its length was known. */
   durationSec: number | null;
-  creationTime: string | undefined;
   videoStream: Stream;
   audioStream: Stream | undefined;
   /** Every picture and sound stream, and no cover art, subtitles or timed metadata. */
@@ -88,7 +86,6 @@ export async function probeVideo({ filePath, mimeType }: VideoFile): Promise<Vid
     ...getDisplayedSize(videoStream),
     inputArguments,
     durationSec: probe.format.duration || null,
-    creationTime: probe.format.tags?.creation_time,
     videoStream,
     audioStream: contentStreams.find((stream) => stream.codec_type === 'audio'),
     contentStreams,

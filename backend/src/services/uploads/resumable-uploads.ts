@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
 import { OFFSET_MISMATCH_CODE, type UploadFields } from '@everyroll/contract/uploads';
-import { and, eq, gt, isNull, lte, sql, sum, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { getSingleRow, runTransaction } from '../../db/database';
@@ -12,7 +12,7 @@ import { RequestError } from '../errors';
 import { scheduleStorageDeletion } from '../storage-deletions';
 import { deleteObjectsEarly, ingestMedia } from './ingest';
 import { getSupportedFormat } from './original-storage';
-import { assertWithinQuotas } from './quotas';
+import { assertReservable } from './quotas';
 import { assertUploadAllowed, assertWithinSizeLimit } from './upload-checks';
 import { EmptyFileError, throwUploadError } from './upload-errors';
 import {
@@ -47,14 +47,6 @@ async function discardUploads(context: Context, condition: SQL | undefined): Pro
   for (const { id } of uploads) await deleteObjectsEarly(context, getUploadPrefix(id));
 }
 
-async function countUnfinishedBytes({ database }: Context, caller: MemberCaller): Promise<number> {
-  const [row] = await database
-    .select({ totalBytes: sum(resumableUploads.totalBytes) })
-    .from(resumableUploads)
-    .where(and(isUploadOf(caller), isNull(resumableUploads.mediaId)));
-  return Number(row?.totalBytes ?? 0);
-}
-
 /** Replaces the caller's unfinished upload of the same asset, if there is one. */
 export async function createUpload(
   context: Context,
@@ -69,8 +61,7 @@ export async function createUpload(
     context,
     and(isUploadOf(caller), isNull(resumableUploads.mediaId), isSameAsset),
   );
-  const reservedBytes = (await countUnfinishedBytes(context, caller)) + totalBytes;
-  await assertWithinQuotas(context.database, context.settings, caller.membership, reservedBytes);
+  await assertReservable(context, caller.membership, totalBytes);
 
   return runTransaction(context.database, async (transaction) => {
     const owner = { eventId: caller.event.id, userId: caller.userId };
