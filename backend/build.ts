@@ -11,7 +11,7 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/**/threads/*.ts'],
+  entryPoints: ['src/main.ts', 'src/subprocesses/*.ts'],
   outbase: 'src',
   outdir: 'dist',
   bundle: true,

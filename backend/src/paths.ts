@@ -8,7 +8,7 @@ export function resolveBackendPath(...segments: string[]): string {
   return path.join(BACKEND_DIRECTORY, ...segments);
 }
 
-/** Resolves the worker-thread module `src/threads/<name>.ts`, or its built counterpart. */
-export function resolveThreadPath(name: string): string {
-  return path.join(import.meta.dirname, 'threads', name + path.extname(import.meta.filename));
+/** Resolves the entry point `src/subprocesses/<name>.ts`, or its built counterpart. */
+export function resolveSubprocessPath(name: string): string {
+  return path.join(import.meta.dirname, 'subprocesses', name + path.extname(import.meta.filename));
 }

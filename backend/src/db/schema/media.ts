@@ -78,6 +78,9 @@ export const media = pgTable(
     index('media_outdated_score_index')
       .on(table.state)
       .where(sql`(state = 'visible') = (quality_score is null)`),
+    index('media_blocked_index')
+      .on(table.eventId)
+      .where(sql`moderation = 'blocked'`),
     ...defineGalleryIndexes(table),
   ],
 );

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { MINUTE_MS } from '@everyroll/contract/limits';
 
-import { resolveThreadPath } from '../../paths';
+import { resolveSubprocessPath } from '../../paths';
 import { createSubprocessClient, SubprocessExitError } from '../subprocess/subprocess-client';
 import { DecoderInterruptedError } from '../undecodable-media-error';
 import type { Imaging } from './imaging';
@@ -30,7 +30,7 @@ function isCrash(error: unknown): boolean {
  * Decodes photos in a child process, which starts on first use. A decoder that crashes or hangs
  * cannot end the server, and decoding takes neither the server's thread pool nor its CPU priority.
  */
-export function createImagingProcess(modulePath = resolveThreadPath('imaging')): Imaging {
+export function createImagingProcess(modulePath = resolveSubprocessPath('imaging')): Imaging {
   const createClient = createSubprocessClient<ImagingCall, ImagingReply>;
   const sharedClient = createClient({ ...SUBPROCESS_OPTIONS, modulePath, concurrency: Infinity });
   const isolatedClient = createClient({

@@ -1,4 +1,4 @@
-import { resolveThreadPath } from '../../paths';
+import { resolveSubprocessPath } from '../../paths';
 import { createSubprocessClient } from '../subprocess/subprocess-client';
 import type { Moderator } from './moderator';
 import { getVerdict } from './verdict';
@@ -6,7 +6,7 @@ import { getVerdict } from './verdict';
 export function createModelModerator(): Moderator {
   // No idle timeout: a restart would delay the first photo after every pause.
   const { sendRequest, close } = createSubprocessClient<Uint8Array, number[]>({
-    modulePath: resolveThreadPath('moderation'),
+    modulePath: resolveSubprocessPath('moderation'),
   });
   return { classifyImage: async (pixels) => getVerdict(await sendRequest(pixels)), close };
 }

@@ -1,4 +1,4 @@
-import { resolveThreadPath } from '../../paths';
+import { resolveSubprocessPath } from '../../paths';
 import type { Settings } from '../../settings/settings';
 import { createSubprocessClient } from '../subprocess/subprocess-client';
 import type { ImageLabels, Tagger } from './tagger';
@@ -11,7 +11,7 @@ export function createModelTagger({
   SCENE_CLASSIFIER_DIR,
 }: Pick<Settings, 'SCENE_CLASSIFIER_DIR'>): Tagger {
   const { sendRequest, close } = createSubprocessClient<Uint8Array, ImageLabels>({
-    modulePath: resolveThreadPath('tagging'),
+    modulePath: resolveSubprocessPath('tagging'),
     moduleArguments: SCENE_CLASSIFIER_DIR ? [SCENE_CLASSIFIER_DIR] : [],
     idleTimeoutMs: IDLE_TIMEOUT_MS,
     niceness: NICENESS,

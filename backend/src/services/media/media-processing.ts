@@ -11,6 +11,8 @@ import {
   UndecodableMediaError,
 } from '../../integrations/undecodable-media-error';
 import type { JobAttempt } from '../../jobs/job-types';
+import { alertHosts } from '../alerts/alert-creation';
+import { recordArrivals } from '../alerts/media-arrivals';
 import { taggingQueue } from '../tagging/tagging-queue';
 import { findItemOrPurgeFiles } from './media-deletion';
 import { createRenditions, type ProcessedColumns } from './media-renditions';
@@ -66,10 +68,15 @@ function commitOutcome(
     await lockEventForItemUpdate(transaction, item.eventId);
     const isStillPending = and(eq(media.id, item.id), eq(media.moderation, 'pending'));
     const [transition] = await updateMediaState(transaction, isStillPending, outcome);
-    if (transition?.state === 'visible') {
+    if (!transition) return false;
+    if (transition.state === 'visible') {
+      await recordArrivals(transaction, [transition]);
       await context.jobQueue.enqueueJob(transaction, taggingQueue, { mediaId: item.id });
     }
-    return transition !== undefined;
+    if ('moderation' in outcome && outcome.moderation === 'blocked') {
+      await alertHosts(context, transaction, { kind: 'media-blocked', eventId: item.eventId });
+    }
+    return true;
   });
 }
 
