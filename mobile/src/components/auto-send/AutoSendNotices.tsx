@@ -17,7 +17,7 @@ import { useRootNavigation } from '@/navigation/root-stack';
 import { hasUnansweredTime } from '@/services/auto-send/consent/consent-state';
 import { toKnownEvent } from '@/services/auto-send/storage/known-events';
 import { showErrorToast } from '@/stores/toast-store';
-import { READABLE_COLUMN, SIZES } from '@/styles/metrics';
+import { SIZES } from '@/styles/metrics';
 
 import { LibraryAccessButtons } from './LibraryAccessButtons';
 import { ReviewBanner } from './ReviewBanner';
@@ -80,5 +80,5 @@ export function AutoSendNotices({ event }: { event: Event }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { ...READABLE_COLUMN, paddingHorizontal: SIZES.margin, paddingBottom: 12, gap: 12 },
+  notices: { paddingHorizontal: SIZES.margin, gap: 8 },
 });

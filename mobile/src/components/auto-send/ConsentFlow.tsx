@@ -9,6 +9,7 @@ import { useConsentState } from '@/hooks/use-auto-send';
 import { useServices } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import type { ConsentAnswer } from '@/services/auto-send/consent/consent-transitions';
+import { showErrorToast } from '@/stores/toast-store';
 
 import { ConsentSheet } from './ConsentSheet';
 import { LibraryAccessButtons } from './LibraryAccessButtons';
@@ -24,7 +25,7 @@ interface ConsentFlowProps {
 export function ConsentFlow({ event, isVisible, isEnabledAtFirst, onClose }: ConsentFlowProps) {
   const { t } = useTranslation(['autoSend', 'common']);
   const navigation = useRootNavigation();
-  const { autoSend, device } = useServices();
+  const { alerts, autoSend, device } = useServices();
   const { libraryAccess } = useConsentState();
   const [isExplainingAccess, setIsExplainingAccess] = useState(false);
   // A host's edit must not change the hours while the member is reading them.
@@ -40,6 +41,8 @@ export function ConsentFlow({ event, isVisible, isEnabledAtFirst, onClose }: Con
     },
     onSuccess(_result, { isEnabled }) {
       onClose();
+      // Alerts and reminders need the notification permission, which follows the library's.
+      alerts.registerDevice().catch(showErrorToast);
       if (!isEnabled) return;
       device.haptics?.playFeedback('success');
       if (autoSend.needsReview(event.id)) navigation.navigate('ReviewItems', { eventId: event.id });

@@ -44,11 +44,11 @@ export function ConsentSheet(props: ConsentSheetProps) {
       isVisible={isVisible}
       onDismiss={onDismiss}
       title={t('consent.title')}
-      message={t('consent.message', { title: event.title })}
+      message={t('consent.message')}
       footer={
         <>
           <Button
-            label={t('consent.confirm')}
+            label={t(isEnabled ? 'consent.confirmEnabled' : 'consent.confirmDisabled')}
             isLoading={isSaving}
             onPress={() => onAnswer({ isEnabled, isWifiOnly, overlapChoice })}
           />

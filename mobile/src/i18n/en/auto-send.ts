@@ -2,19 +2,19 @@ export const autoSend = {
   title: 'Auto-send',
   wifiOnly: {
     title: 'Wi-Fi only',
-    description: 'Wait for Wi-Fi instead of using mobile data.',
+    description: 'Never send on mobile data.',
     globalDescription: 'On for all events in Settings.',
   },
   consent: {
     title: 'Let the album fill itself',
-    message:
-      'Photos and videos you take during {{title}} can go to its album on their own. The rest of your camera roll never leaves this phone.',
-    rangeMessage: 'Only these hours. Screenshots stay private.',
+    message: 'Auto-send adds the photos and videos you take at this event to its album.',
+    rangeMessage: 'The rest of your camera roll never leaves this phone.',
     startedMessage:
-      'Only these hours. You see what you have taken so far before any of it is sent.',
+      'The rest of your camera roll never leaves this phone. You review earlier shots first.',
     enabledDescription: 'Pause or switch off at any time.',
     disabledDescription: 'You can still add photos by hand.',
-    confirm: 'Continue',
+    confirmEnabled: 'Continue with auto-send',
+    confirmDisabled: 'Continue without it',
     decline: 'Not now',
   },
   overlap: {
@@ -57,7 +57,7 @@ export const autoSend = {
       'The event has moved. This phone shares nothing until you accept its new hours.',
     pausedMessage: 'Paused. Nothing is sent on its own until you resume.',
     globallyPausedMessage: 'Paused for all events. Resuming here resumes them all.',
-    switchDescription: 'Switching off keeps unsent photos on this phone.',
+    switchDescription: 'For this event, on this phone.',
     receipt: 'See what was sent',
     pause: 'Pause',
   },

@@ -32,6 +32,7 @@ function AddMedia({ event }: { event: Event }) {
   const { selection, plan, progressFraction, isSubmitting } = batch;
   const isBusy = progressFraction !== null || isSubmitting;
   const hasSelection = selection.files.length + selection.unsupportedCount > 0;
+  const isEmpty = !hasSelection && !isBusy;
   const isEditing = hasSelection && !isBusy;
 
   if (!areUploadsOpen) {
@@ -83,7 +84,7 @@ function AddMedia({ event }: { event: Event }) {
             />
           </Card>
         )}
-        {!isBusy && !hasSelection && <PickPrompt onPick={batch.pickFiles} />}
+        {isEmpty && <PickPrompt />}
         {isEditing && (
           <>
             <BatchSummary eventId={event.id} batch={batch} />
@@ -93,6 +94,7 @@ function AddMedia({ event }: { event: Event }) {
         )}
       </ScrollView>
       <ActionFooter>
+        {isEmpty && <Button label={t('add.choose')} onPress={batch.pickFiles} />}
         {isEditing && (
           <Button
             label={t('add.send', { count: plan.newFiles.length })}

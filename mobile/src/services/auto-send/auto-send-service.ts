@@ -16,7 +16,7 @@ import { createServerSync } from './server/server-sync';
 import { createDeliberateUploads } from './sources/deliberate-uploads';
 import { openLibrarySaves } from './sources/library-saves';
 import { createScanner } from './sources/scanner';
-import { removeExpiredEvents, startFileCleanup } from './storage/cleanup';
+import { deleteRetainedFiles, removeExpiredEvents, startFileCleanup } from './storage/cleanup';
 import { getItemKey } from './storage/upload-item';
 import { raceWithSignal, runDetached } from './tasks';
 import { createFileUploader } from './transfer/file-uploader';
@@ -125,6 +125,7 @@ export async function startAutoSendService(scope: AccountScope) {
     stopController.abort();
     try {
       await Promise.all([queue.stop(), recordSessionEnd(context, reason)]);
+      if (reason === 'account-deleted') await deleteRetainedFiles(context);
     } finally {
       await context.storage.close();
     }

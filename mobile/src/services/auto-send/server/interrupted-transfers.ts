@@ -8,11 +8,12 @@ import { getDeviceAssetId, getItemKey, type UploadItem } from '../storage/upload
 import { createCoalescedTask, createDeferredCall } from '../tasks';
 import type { FileUploader } from '../transfer/file-uploader';
 
-const RECONCILIATION_DELAY_MS = 1000;
+/** Gives the server time to finish storing a request that the phone has just abandoned. */
+const RECONCILIATION_DELAY_MS = 3000;
 
 /**
- * A transfer that is stopped after its last byte can still be stored. This finds such items, so that
- * the receipt never says of a sent item that it stayed, and it discards private items' partial uploads.
+ * A transfer that is stopped after its last byte can still be stored. This finds such items, so
+ * that the receipt does not say that they stayed. It also discards private items' partial uploads.
  */
 export function startTransferReconciler(context: AutoSendContext, uploader: FileUploader) {
   const { api, device, installationId, ledger, stopSignal: signal } = context;
@@ -69,9 +70,7 @@ export function startTransferReconciler(context: AutoSendContext, uploader: File
   const scheduleRun = createDeferredCall(signal, () => void task.requestRun());
 
   const subscriptions = [
-    context.subscribeToLiveUpdates(({ type }) => {
-      if (type === 'media.changed') scheduleRun(RECONCILIATION_DELAY_MS);
-    }),
+    context.subscribeToConditions(() => scheduleRun(RECONCILIATION_DELAY_MS)),
     ledger.subscribe((key) => {
       if (ledger.getItem(key)?.state === 'private') scheduleRun(RECONCILIATION_DELAY_MS);
     }),

@@ -33,6 +33,12 @@ export async function removeExpiredEvents(context: AutoSendContext): Promise<voi
   await eventStore.updateState((events) => omit(events, [...expiredIds]));
 }
 
+export async function deleteRetainedFiles({ device, ledger }: AutoSendContext): Promise<void> {
+  for (const { file } of ledger.listItems()) {
+    if (file) await device.files.deleteFile(file);
+  }
+}
+
 /** Deletes the app's copy of a file once the server has processed it. */
 export function startFileCleanup({ device, ledger }: AutoSendContext) {
   async function releaseFile(item: UploadItem | undefined) {

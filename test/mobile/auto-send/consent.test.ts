@@ -1,0 +1,188 @@
+import { DAY_MS, MINUTE_MS } from '@everyroll/contract/limits';
+import { membershipEndpoints } from '@everyroll/contract/memberships';
+import { describe, expect, test } from 'vitest';
+
+import {
+  createGuestPhone,
+  createSendingGuest,
+  drainAndListStatuses,
+  editWindow,
+  getEntry,
+  listStatuses,
+  listStoredMedia,
+  startUnfinishedTransfer,
+} from '../../support/auto-send/fixtures';
+import { createEvent, getTestTime, joinEvent } from '../../support/fixtures';
+import { startSuiteServer } from '../../support/suite-server';
+
+const server = await startSuiteServer();
+
+describe('the consented range', () => {
+  test('a new photo is sent on the library change alone', async () => {
+    const { phone } = await createSendingGuest(server);
+    await phone.takePhoto();
+    await expect.poll(() => phone.listEntries()[0]?.status).toBe('visible');
+  });
+
+  test('the window includes its start and excludes its end', async () => {
+    const { phone, guest, event } = await createGuestPhone(server, { time: getTestTime('13:00') });
+    await phone.giveConsent(event);
+    for (const time of ['13:59:59.999', '14:00', '17:59:59.999', '18:00']) {
+      await phone.takePhoto({ capturedAt: getTestTime(time) });
+    }
+    await phone.takePhoto({ creationTime: null });
+    await phone.drainQueue();
+
+    const captureTimes = (await listStoredMedia(guest, event)).map((item) => item.capturedAt);
+    expect(captureTimes.sort()).toEqual([getTestTime('14:00'), getTestTime('17:59:59.999')]);
+    expect(phone.transfers).toHaveLength(2);
+  });
+
+  test('an installation that has not answered sends nothing, whatever the membership says', async () => {
+    const { phone } = await createGuestPhone(server);
+    await phone.takePhoto();
+    expect(await drainAndListStatuses(phone)).toEqual([]);
+  });
+
+  test("neither a wider window nor a wider range on the server widens the phone's", async () => {
+    const { phone, host, guest, event } = await createSendingGuest(server);
+    const { startAt, endAt } = await editWindow(host, event, '10:00', '22:00');
+    await guest.callEndpoint(membershipEndpoints.updateConsent, {
+      params: { id: event.id },
+      body: { startAt, endAt },
+    });
+    await phone.takePhoto({ capturedAt: getTestTime('11:00') });
+    await phone.takePhoto({ capturedAt: getTestTime('19:00') });
+    expect(await drainAndListStatuses(phone)).toEqual([]);
+  });
+
+  test('accepting added time sends its future, and puts its past under review', async () => {
+    const { phone, host, event } = await createSendingGuest(server);
+    phone.setTime(getTestTime('19:00'));
+    await phone.takePhoto({ capturedAt: getTestTime('18:30') });
+    await phone.autoSend.acceptWindow(await editWindow(host, event, '14:00', '22:00'));
+    await phone.takePhoto({ capturedAt: getTestTime('19:30') });
+    expect(await drainAndListStatuses(phone)).toEqual(['unreviewed', 'sent']);
+  });
+
+  test('a window that was narrowed while the phone was offline is applied before sending', async () => {
+    const { phone, host, event } = await createSendingGuest(server);
+    phone.setNetwork('airplane');
+    await phone.takePhoto({ capturedAt: getTestTime('17:00') });
+    await editWindow(host, event, '14:00', '16:00');
+    phone.setNetwork('wifi');
+    expect(await drainAndListStatuses(phone)).toEqual(['outside_window']);
+    expect(phone.transfers).toEqual([]);
+  });
+
+  test.each([
+    { offsetMs: -MINUTE_MS, status: 'sent' },
+    { offsetMs: 0, status: 'uploads_closed' },
+  ])(
+    '$offsetMs ms from the seven-day cut-off, an item is $status',
+    async ({ offsetMs, status }) => {
+      const { phone, event } = await createSendingGuest(server);
+      phone.setNetwork('airplane');
+      await phone.takePhoto();
+      await phone.drainQueue();
+      phone.setTime(Date.parse(event.endAt) + 7 * DAY_MS + offsetMs);
+      phone.setNetwork('wifi');
+      expect(await drainAndListStatuses(phone)).toEqual([status]);
+    },
+  );
+
+  test('joining again needs a new answer', async () => {
+    const { phone, guest, event } = await createSendingGuest(server);
+    await guest.callEndpoint(membershipEndpoints.leaveEvent, { params: { id: event.id } });
+    await joinEvent(guest, event);
+    await phone.drainQueue();
+    await phone.takePhoto();
+    expect(await drainAndListStatuses(phone)).toEqual([]);
+  });
+
+  test.each([
+    { overlapChoice: 'both', counts: [1, 1] },
+    { overlapChoice: 'this', counts: [0, 1] },
+    { overlapChoice: 'other', counts: [1, 0] },
+  ] as const)(
+    'hours shared by two events go to: $overlapChoice',
+    async ({ overlapChoice, counts }) => {
+      const { phone, host, guest, event } = await createSendingGuest(server);
+      const party = await createEvent(host, { title: 'Party', startAt: getTestTime('16:00') });
+      await joinEvent(guest, party);
+      await phone.giveConsent(party, { overlapChoice });
+      await phone.takePhoto({ capturedAt: getTestTime('17:00') });
+      await phone.drainQueue();
+
+      const albums = await Promise.all(
+        [event, party].map((album) => listStoredMedia(guest, album)),
+      );
+      expect(albums.map((items) => items.length)).toEqual(counts);
+    },
+  );
+});
+
+describe('origins', () => {
+  test.each(['screenshot', 'screen-recording', 'other-app'] as const)(
+    'an asset with origin %s stays until it is sent anyway',
+    async (origin) => {
+      const { phone } = await createSendingGuest(server);
+      const assetId = await phone.takePhoto({ origin });
+      expect(await drainAndListStatuses(phone)).toEqual([origin]);
+
+      await phone.autoSend.sendItemAnyway(getEntry(phone, assetId).key);
+      expect(await drainAndListStatuses(phone)).toEqual(['sent']);
+    },
+  );
+
+  test('a download that is saved to the library is never sent back', async () => {
+    const { phone, guest, event } = await createSendingGuest(server);
+    await phone.autoSend.runLibrarySave(async () => {
+      const assetId = await phone.takePhoto();
+      // A request gives the scanner time to list the asset before its id is known.
+      await listStoredMedia(guest, event);
+      return assetId;
+    });
+    await phone.restartApp();
+    expect(await drainAndListStatuses(phone)).toEqual([]);
+  });
+
+  test('a download whose save was cut short by a kill waits for review', async () => {
+    const { phone } = await createSendingGuest(server);
+    await phone.autoSend.runLibrarySave(async () => {
+      const assetId = await phone.takePhoto();
+      await phone.killApp();
+      return assetId;
+    });
+    phone.advanceTime(MINUTE_MS);
+    await phone.restartApp();
+    expect(await drainAndListStatuses(phone)).toEqual(['unreviewed']);
+  });
+});
+
+describe('a transfer under way stops', () => {
+  test('when auto-send is switched off', async () => {
+    const { phone, event } = await createSendingGuest(server);
+    const transfer = await startUnfinishedTransfer(phone);
+    await phone.autoSend.disableAutoSend(event.id);
+    expect(transfer.isAborted()).toBe(true);
+    expect(listStatuses(phone)).toEqual(['auto-send-off']);
+  });
+
+  test('when the host narrows the window', async () => {
+    const { phone, host, event } = await createSendingGuest(server);
+    const transfer = await startUnfinishedTransfer(phone, { capturedAt: getTestTime('17:00') });
+    await editWindow(host, event, '14:00', '16:00');
+    await expect.poll(transfer.isAborted).toBe(true);
+  });
+
+  test('when the member is removed', async () => {
+    const { phone, host, guest, event } = await createSendingGuest(server);
+    const transfer = await startUnfinishedTransfer(phone);
+    await host.callEndpoint(membershipEndpoints.removeMember, {
+      params: { id: event.id, userId: guest.id },
+    });
+    await expect.poll(transfer.isAborted).toBe(true);
+    expect(await drainAndListStatuses(phone)).toEqual(['not-member']);
+  });
+});
