@@ -13,7 +13,7 @@ const folderSchema = z.object({
   name: z.string(),
   itemCount: z.int(),
   /** The newest item. */
-  cover: mediaSchema.pick({ thumbUrl: true, thumbhash: true }).nullable(),
+  cover: mediaSchema.pick({ id: true, thumbUrl: true, thumbhash: true }).nullable(),
   /** Whether the caller may rename, delete, fill and empty the folder. */
   canEdit: z.boolean(),
 });

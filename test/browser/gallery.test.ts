@@ -2,11 +2,10 @@ import { mediaEndpoints } from '@everyroll/contract/media';
 import { expect, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
-import { openPhone } from '../support/browser/phone';
+import { VIEWPORTS } from '../support/browser/page';
 import { openEvent, selectEventMenuItem } from '../support/events/navigation';
-import { createEvent, createUser, getTestTime, uploadProcessedMedia } from '../support/fixtures';
-import { dragBy, openSmallAlbum } from '../support/gallery/album-phone';
-import { seedAlbum } from '../support/gallery/album-seeder';
+import { getTestTime, uploadProcessedMedia } from '../support/fixtures';
+import { dragBy, openLargeAlbum, openSmallAlbum } from '../support/gallery/album-phone';
 import {
   confirmDeletion,
   getSelectableTiles,
@@ -70,6 +69,19 @@ test("a guest drags to select, and deleting spares other people's items", async 
   await expect.poll(() => getTiles(page).count()).toBe(1);
 });
 
+test('dragging a selection to the bottom edge scrolls and keeps selecting', async () => {
+  const { page } = await openLargeAlbum(server);
+  await getTiles(page).first().hover();
+  await page.mouse.down();
+  await page.getByText('1 selected').waitFor();
+
+  await page.mouse.move(200, VIEWPORTS.phone.height - 10);
+
+  const readSelectedCount = async () =>
+    parseInt(await page.getByText(/^\d+ selected$/).innerText());
+  await expect.poll(readSelectedCount).toBeGreaterThan(30);
+});
+
 test("downloading a selection saves each original to the phone's library", async () => {
   const { phone, page } = await openSmallAlbum(server);
   await page.getByRole('button', { name: 'Select', exact: true }).click();
@@ -113,14 +125,12 @@ test('a folder is created from a selection, renamed, emptied and deleted', async
   await clickButton('Delete folder');
   await confirmDeletion(page);
   await page.getByRole('heading', { name: 'No folders yet' }).waitFor();
+  await clickButton('Back');
+  await expect.poll(() => getTiles(page).count()).toBe(3);
 });
 
 test('the scrubber jumps to the end of a large album, and an arrival there moves nothing', async () => {
-  const host = await createUser(server);
-  const event = await createEvent(host);
-  await seedAlbum(server.environment.variables.DATABASE_URL, event, { itemCount: 1500 });
-  const { page } = await openPhone(server, { user: host });
-  await openEvent(page);
+  const { page, host, event } = await openLargeAlbum(server);
 
   await dragBy(page, page.getByRole('slider', { name: 'Position in the album' }), { y: 800 });
   const oldestTile = page.getByRole('button', { name: 'by Zora Quist' }).first();

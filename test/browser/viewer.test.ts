@@ -12,6 +12,7 @@ import {
   getViewerPicture,
   openViewer,
 } from '../support/gallery/gallery-page';
+import { createVideo } from '../support/media/video-files';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
@@ -92,4 +93,16 @@ test('an uploader edits hashtags, and tapping one filters the gallery', async ()
 
   await page.getByRole('checkbox', { name: '#firstdance' }).waitFor();
   await expect.poll(() => getTiles(page).count()).toBe(1);
+});
+
+test('a video plays in the viewer', async () => {
+  const { page, host, event } = await openSmallAlbum(server);
+  const content = await createVideo();
+  await uploadProcessedMedia(host, event, { kind: 'video', content });
+
+  await page.getByRole('button', { name: 'Video by Hana Host' }).click();
+
+  const readPosition = () =>
+    page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+  await expect.poll(readPosition).toBeGreaterThan(0);
 });

@@ -22,7 +22,7 @@ export function setGalleryFilter<Name extends FilterName>(
   label?: string,
 ) {
   const { values, labels } = galleryFilterStore.getState()[eventId] ?? NO_FILTERS;
-  if (values[name] === value) return;
+  if (values[name] === value && labels[name] === label) return;
   galleryFilterStore.setState({
     [eventId]: { values: { ...values, [name]: value }, labels: { ...labels, [name]: label } },
   });

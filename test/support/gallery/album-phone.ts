@@ -2,8 +2,15 @@ import type { Locator, Page } from 'playwright-core';
 
 import { openPhone, type PhoneOptions } from '../browser/phone';
 import { openEvent } from '../events/navigation';
-import { createEventWithGuest, getTestTime, uploadProcessedMedia } from '../fixtures';
+import {
+  createEvent,
+  createEventWithGuest,
+  createUser,
+  getTestTime,
+  uploadProcessedMedia,
+} from '../fixtures';
 import type { TestServer } from '../test-server';
+import { seedAlbum } from './album-seeder';
 import { getTiles } from './gallery-page';
 
 /** Opens the guest's gallery with three photos: two of their own, then the host's. */
@@ -18,6 +25,15 @@ export async function openSmallAlbum(server: TestServer, options?: PhoneOptions)
   await openEvent(phone.page);
   await getTiles(phone.page).nth(2).waitFor();
   return { host, guest, event, phone, page: phone.page, newestItem, middleItem, hostItem };
+}
+
+export async function openLargeAlbum(server: TestServer) {
+  const host = await createUser(server);
+  const event = await createEvent(host);
+  await seedAlbum(server.environment.variables.DATABASE_URL, event, { itemCount: 1500 });
+  const { page } = await openPhone(server, { user: host });
+  await openEvent(page);
+  return { page, host, event };
 }
 
 /** Drags with the mouse from the centre of `target`. */

@@ -55,7 +55,7 @@ export async function listFolders(
     ownerName,
     itemCount: itemCount ?? 0,
     cover: coverId
-      ? { thumbUrl: signPath(context, caller, `/media/${coverId}/thumb`), thumbhash }
+      ? { id: coverId, thumbUrl: signPath(context, caller, `/media/${coverId}/thumb`), thumbhash }
       : null,
     canEdit: canEditFolder(caller, folder),
   }));

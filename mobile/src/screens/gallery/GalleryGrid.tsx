@@ -86,7 +86,7 @@ export function GalleryGrid({
 
   const renderRow = useCallback(
     ({ item: row }: { item: GridRow }) => {
-      if (row.type === 'notices') return <GalleryNotices event={event} />;
+      if (row.type === 'notices') return <GalleryNotices event={event} feed={feed} />;
       if (row.type === 'header') return <SectionHeader date={row.date} selection={selection} />;
       return (
         <View style={styles.tileRow}>
@@ -104,7 +104,7 @@ export function GalleryGrid({
         </View>
       );
     },
-    [event, openViewer, selection, tileSize],
+    [event, feed, openViewer, selection, tileSize],
   );
 
   return (

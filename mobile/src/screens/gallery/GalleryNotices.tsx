@@ -1,5 +1,6 @@
 import type { Event } from '@everyroll/contract/events';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AutoSendNotices } from '@/components/auto-send/AutoSendNotices';
 import { LocalItemsStrip } from '@/components/auto-send/LocalItemsStrip';
@@ -7,15 +8,17 @@ import { PhotosOfYouBanner } from '@/components/faces/PhotosOfYouBanner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useAccount } from '@/hooks/use-account';
 import { useIsOffline } from '@/hooks/use-is-offline';
+import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { replaceGalleryFilters } from '@/stores/gallery-filter-store';
 import { SIZES } from '@/styles/metrics';
 
-export function GalleryNotices({ event }: { event: Event }) {
+export function GalleryNotices({ event, feed }: { event: Event; feed: GalleryFeed }) {
   const { id: userId, displayName } = useAccount();
   const isOffline = useIsOffline();
+  const isLoaded = useStore(feed.store, (state) => state.isLoaded);
   return (
     <View style={styles.notices}>
-      {isOffline && (
+      {isOffline && isLoaded && (
         <View style={styles.margin}>
           <OfflineBanner />
         </View>

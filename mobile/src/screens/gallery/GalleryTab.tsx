@@ -8,13 +8,19 @@ import { AddMediaButtons } from '@/components/auto-send/AddMediaButtons';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/hooks/use-runtime';
 import type { EventTabProps } from '@/screens/event-home/event-tab-props';
-import { galleryFilterStore, NO_FILTERS, type ActiveFilters } from '@/stores/gallery-filter-store';
+import {
+  galleryFilterStore,
+  hasFilters,
+  NO_FILTERS,
+  type ActiveFilters,
+} from '@/stores/gallery-filter-store';
 import { SIZES, SOFT_SHADOW } from '@/styles/metrics';
 
 import { FilterBar } from './FilterBar';
 import { GalleryGrid } from './GalleryGrid';
 import { Scrubber } from './Scrubber';
 import { SelectionBar } from './SelectionBar';
+import { useFolderFilterSync } from './use-folder-filter-sync';
 import { useSelection, type Selection } from './use-selection';
 
 interface FeedViewProps extends EventTabProps {
@@ -58,6 +64,7 @@ export function GalleryTab(props: EventTabProps) {
   const insets = useSafeAreaInsets();
   const filters = useStore(galleryFilterStore, (state) => state[event.id] ?? NO_FILTERS);
   const selection = useSelection();
+  useFolderFilterSync(event.id, filters.values.folder);
   const [width, setWidth] = useState(0);
   // The server dates items in the event's zone, so a new zone needs a new feed too.
   const feedKey = JSON.stringify([filters.values, event.timeZone]);
@@ -72,7 +79,13 @@ export function GalleryTab(props: EventTabProps) {
         {selection.isActive ? (
           <SelectionBar event={event} selection={selection} folderId={filters.values.folder} />
         ) : (
-          <View style={[styles.addButtons, { marginBottom: insets.bottom + SIZES.margin }]}>
+          <View
+            style={[
+              styles.addButtons,
+              { marginBottom: insets.bottom + SIZES.margin },
+              hasFilters(filters.values) && styles.hidden,
+            ]}
+          >
             <AddMediaButtons event={event} />
           </View>
         )}
@@ -85,5 +98,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   newItemsButton: { position: 'absolute', top: 8, alignSelf: 'center', boxShadow: SOFT_SHADOW },
   bottomOverlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  // The buttons stay mounted, because they also receive dropped files.
+  hidden: { display: 'none' },
   addButtons: { alignSelf: 'flex-end', marginRight: SIZES.margin },
 });

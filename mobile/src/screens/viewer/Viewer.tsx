@@ -21,7 +21,7 @@ import { ViewerTopBar } from './ViewerTopBar';
 
 const BAR_PADDING = 12;
 /** How far a bar's gradient reaches past the bar. */
-const SHADE_OVERHANG = 56;
+const SHADE_OVERHANG = 88;
 
 interface ViewerProps extends ViewerPosition {
   counter?: { position: number; total: number };
@@ -66,6 +66,7 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
           <View style={[styles.bar, { paddingTop: insets.top + BAR_PADDING }]}>
             <LinearGradient
               colors={[shadeColor, 'transparent']}
+              locations={[0.4, 1]}
               style={[styles.shade, styles.topShade]}
             />
             <ViewerTopBar
@@ -83,7 +84,7 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
           >
             <LinearGradient
               colors={['transparent', shadeColor]}
-              locations={[0, 0.45]}
+              locations={[0, 0.55]}
               style={[styles.shade, styles.bottomShade]}
             />
             <ViewerCaption {...itemProps} />
@@ -103,7 +104,7 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'box-none',
   },
   bar: { paddingHorizontal: SIZES.margin, gap: 10, pointerEvents: 'box-none' },
-  shade: { position: 'absolute', left: 0, right: 0, opacity: 0.7, pointerEvents: 'none' },
+  shade: { position: 'absolute', left: 0, right: 0, opacity: 0.65, pointerEvents: 'none' },
   topShade: { top: 0, bottom: -SHADE_OVERHANG },
   bottomShade: { top: -SHADE_OVERHANG, bottom: 0 },
 }));

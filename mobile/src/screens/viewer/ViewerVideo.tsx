@@ -18,7 +18,10 @@ export function ViewerVideo({ videoPath }: { videoPath: string }) {
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const isFocused = useIsFocused();
 
-  useEffect(() => (isFocused ? player.play() : player.pause()), [isFocused, player]);
+  useEffect(() => {
+    if (isFocused) player.play();
+    else player.pause();
+  }, [isFocused, player]);
 
   return (
     <>

@@ -6,7 +6,7 @@ import { hasFilters } from '@/stores/gallery-filter-store';
 import { createFeedStore, removeItems } from './feed-store';
 import { EMPTY_WINDOW } from './feed-window';
 import { createGalleryFeed, type GalleryFeed } from './gallery-feed';
-import { createGalleryItemQuery, GALLERY_ITEMS_KEY } from './gallery-queries';
+import { createGalleryItemQuery, GALLERY_ITEMS_KEY, removeFolderCovers } from './gallery-queries';
 import { createOfflineWindows } from './offline-windows';
 
 /** Every place where this device keeps gallery items: open feeds, queries and cached images. */
@@ -57,6 +57,7 @@ export function createGalleryCache({ api, device, queryClient }: AccountScope) {
     for (const id of mediaIds) removedIds.add(id);
     for (const { store } of openFeeds) store.setState((state) => removeItems(state, evictedIds));
     offlineWindows.removeItems(evictedIds);
+    removeFolderCovers(queryClient, evictedIds);
     void queryClient.resetQueries({
       queryKey: GALLERY_ITEMS_KEY,
       predicate: ({ queryKey }) => evictedIds.has(String(queryKey.at(-1))),

@@ -1,4 +1,4 @@
-import { folderEndpoints } from '@everyroll/contract/folders';
+import { folderEndpoints, type Folder } from '@everyroll/contract/folders';
 import { galleryEndpoints, type Facet } from '@everyroll/contract/gallery';
 import {
   infiniteQueryOptions,
@@ -63,5 +63,15 @@ export function removeOwnItems(queryClient: QueryClient, mediaIds: Set<string>) 
           items: page.items.filter(({ id }) => !mediaIds.has(id)),
         })),
       },
+  );
+}
+
+export function removeFolderCovers(queryClient: QueryClient, mediaIds: Set<string>) {
+  queryClient.setQueriesData<Folder[]>(
+    { predicate: ({ queryKey }) => queryKey.at(-1) === 'folders' },
+    (folders) =>
+      folders?.map((folder) =>
+        folder.cover && mediaIds.has(folder.cover.id) ? { ...folder, cover: null } : folder,
+      ),
   );
 }
