@@ -1,6 +1,8 @@
 import { parseExifCaptureTime, type ExifTimeTags } from '@everyroll/contract/rules/capture-time';
-import { attempt } from 'es-toolkit';
-import ExifReader from 'exifreader';
+import { attemptAsync } from 'es-toolkit';
+import { createReader } from 'exifreader/core';
+import { avif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
+import { DateTimeOriginal, OffsetTimeOriginal } from 'exifreader/tags/exif';
 
 import type { ByteSource } from './byte-source';
 
@@ -9,11 +11,14 @@ const HEADER_BYTES = 256 * 1024;
 /** WebP, PNG and some HEIC files hold it after the pixels. */
 const MAX_READ_BYTES = 48 * 1024 ** 2;
 
+const exifReader = createReader({
+  formats: [avif, heic, jpeg, png, tiff, webp],
+  tags: [DateTimeOriginal, OffsetTimeOriginal],
+});
+
 async function readTimeTags(file: ByteSource, byteCount: number): Promise<ExifTimeTags> {
   const buffer = await file.slice(0, byteCount).arrayBuffer();
-  const [, tags] = attempt(() =>
-    ExifReader.load(buffer, { expanded: true, includeTags: { exif: true } }),
-  );
+  const [, tags] = await attemptAsync(() => exifReader.load(buffer));
   return {
     DateTimeOriginal: tags?.exif?.DateTimeOriginal?.description,
     OffsetTimeOriginal: tags?.exif?.OffsetTimeOriginal?.description,
