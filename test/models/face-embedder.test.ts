@@ -12,7 +12,7 @@ async function computeReferenceEmbedding(pixels: Float32Array): Promise<number[]
   const modelDirectory = path.dirname(
     createRequire(import.meta.url).resolve('@vladmandic/face-api/model/face_recognition_model.bin'),
   );
-  await tf.ready();
+  await tf.setBackend('cpu');
   const network = new faceApi.FaceRecognitionNet();
   await network.loadFromDisk(modelDirectory);
   const input = tf.tensor3d(pixels, [EMBEDDER_INPUT_SIZE, EMBEDDER_INPUT_SIZE, 3]);

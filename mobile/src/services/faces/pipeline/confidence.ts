@@ -4,11 +4,11 @@ import { getEmbeddingDistance, type Embedding } from './embeddings';
 import type { Face } from './face-finder';
 
 /** The distance that maps to `MIN_TAG_CONFIDENCE`. docs/faces.md describes the calibration. */
-const MATCH_DISTANCE = 0.305;
+const MATCH_DISTANCE = 0.325;
 /** The slope, at `MATCH_DISTANCE`, of the log-likelihood ratio between owner and stranger. */
-const LOGITS_PER_DISTANCE = 110;
-/** The mirror image is not worth embedding for a face that is further away than this. */
-const MAX_CANDIDATE_DISTANCE = 0.37;
+const LOGITS_PER_DISTANCE = 120;
+/** The precise embedding is not worth computing for a face that is further away than this. */
+const MAX_CANDIDATE_DISTANCE = 0.39;
 
 function convertDistanceToConfidence(distance: number): number {
   const thresholdLogit = Math.log(MIN_TAG_CONFIDENCE / (1 - MIN_TAG_CONFIDENCE));

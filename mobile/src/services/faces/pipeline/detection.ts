@@ -7,45 +7,51 @@ import { getDistance, type Region } from './geometry';
 import type { RegionSampler } from './sampling';
 
 const MIN_SCORE = 0.5;
-/** Landmarks are accurate when the face spans this much of the detector's input. */
-const MIN_ACCURATE_SIZE_FRACTION = 0.35;
-const REFINEMENT_SIZE_FRACTION = 0.46;
+/** Landmarks are accurate when the face spans at least this much of the detector's input. */
+const MIN_ACCURATE_SIZE_FRACTION = 0.3;
+const REFINEMENT_SIZE_FRACTION = 0.34;
 
-/** Finds candidates in `tiles`, then runs the detector again on each small one, enlarged. */
-export async function detectFaces(
-  runModel: ModelRunner,
-  sampleRegion: RegionSampler,
-  tiles: Region[],
-): Promise<Detection[]> {
+export function createFaceDetector(runModel: ModelRunner, sampleRegion: RegionSampler) {
   async function detectInRegion(region: Region) {
     const input = await sampleRegion('detectorSampler', region);
     return decodeDetections(region, await runModel('detector', [input]));
   }
 
-  async function refineDetection({ center, size, leftEye, rightEye }: Detection) {
+  /** Detects a face again: centred, upright, and spanning `sizeFraction` of the detector's input. */
+  async function redetectFace(
+    face: Detection,
+    sizeFraction: number,
+  ): Promise<Detection | undefined> {
+    const { center, size, leftEye, rightEye } = face;
     const detections = await detectInRegion({
       center,
-      size: size / REFINEMENT_SIZE_FRACTION,
+      size: size / sizeFraction,
       angleRadians: Math.atan2(rightEye.y - leftEye.y, rightEye.x - leftEye.x),
     });
     const getOffset = (detection: Detection) => getDistance(detection.center, center);
     return minBy(
-      detections.filter((detection) => getOffset(detection) < size / 2),
+      detections.filter((other) => other.score >= MIN_SCORE && getOffset(other) < size / 2),
       getOffset,
     );
   }
 
-  const candidates: (Detection & { tileSize: number })[] = [];
-  for (const tile of tiles) {
-    const detections = await detectInRegion(tile);
-    candidates.push(...detections.map((detection) => ({ ...detection, tileSize: tile.size })));
+  /** Finds candidates in `tiles`, then confirms each small or uncertain one with a second pass. */
+  async function detectFaces(tiles: Region[]): Promise<Detection[]> {
+    const candidates: (Detection & { tileSize: number })[] = [];
+    for (const tile of tiles) {
+      const detections = await detectInRegion(tile);
+      candidates.push(...detections.map((detection) => ({ ...detection, tileSize: tile.size })));
+    }
+
+    const faces: Detection[] = [];
+    for (const [candidate] of groupDuplicates(candidates)) {
+      const { score, size, tileSize } = candidate;
+      const isAccurate = score >= MIN_SCORE && size >= tileSize * MIN_ACCURATE_SIZE_FRACTION;
+      const face = isAccurate ? candidate : await redetectFace(candidate, REFINEMENT_SIZE_FRACTION);
+      if (face) faces.push(face);
+    }
+    return groupDuplicates(faces).map(([face]) => face);
   }
 
-  const faces: Detection[] = [];
-  for (const [candidate] of groupDuplicates(candidates)) {
-    const isAccurate = candidate.size >= candidate.tileSize * MIN_ACCURATE_SIZE_FRACTION;
-    const face = isAccurate ? candidate : await refineDetection(candidate);
-    if (face && face.score >= MIN_SCORE) faces.push(face);
-  }
-  return groupDuplicates(faces).map(([face]) => face);
+  return { detectFaces, redetectFace };
 }

@@ -3,15 +3,17 @@ import { once } from 'es-toolkit';
 
 import type { DecodedImage, ModelRunner } from '@/device/faces';
 
-import { detectFaces } from './detection';
+import { createFaceDetector } from './detection';
 import { LANDMARK_NAMES, type Detection, type Landmarks } from './detector-output';
 import { averageEmbeddings, type Embedding } from './embeddings';
-import { fitRegion, type Square } from './geometry';
-import { createRegionSampler, type RegionSampler } from './sampling';
+import { fitRegion, type Region, type Square } from './geometry';
+import { createRegionSampler } from './sampling';
 import { listTiles } from './tiling';
 
 /** In pixels. Embeddings of smaller faces do not tell people apart. */
 const MIN_FACE_SIZE = 28;
+/** Differs from the first pass's scale, so that the two passes' landmark errors partly cancel. */
+const REALIGNMENT_SIZE_FRACTION = 0.44;
 
 /** Where the embedder expects the landmarks, in pixels of its input. */
 const ALIGNED_LANDMARKS: Landmarks = {
@@ -30,40 +32,48 @@ export interface Face extends Square {
   /** The embedder's input: RGB in 0..255. */
   readAlignedPixels: () => Promise<Float32Array>;
   getCoarseEmbedding: () => Promise<Embedding>;
-  /** Averages the face and its mirror image, at the cost of a second embedder run. */
+  /** Averages two alignments of the face and their mirror images, at four times the cost. */
   getPreciseEmbedding: () => Promise<Embedding>;
 }
 
-function createFace(
-  runModel: ModelRunner,
-  sampleRegion: RegionSampler,
-  detection: Detection,
-): Face {
-  const landmarks = LANDMARK_NAMES.map((name) => detection[name]);
-  const region = fitRegion(ALIGNMENT_TEMPLATE, landmarks);
-
-  async function computeEmbedding(options: { isMirrored: boolean }) {
-    const pixels = await sampleRegion('embedderSampler', region, options);
-    return averageEmbeddings(await runModel('embedder', [pixels]));
-  }
-
-  const getCoarseEmbedding = once(() => computeEmbedding({ isMirrored: false }));
-  return {
-    center: detection.center,
-    size: detection.size,
-    readAlignedPixels: () => sampleRegion('embedderSampler', region),
-    getCoarseEmbedding,
-    getPreciseEmbedding: once(async () =>
-      averageEmbeddings([await getCoarseEmbedding(), await computeEmbedding({ isMirrored: true })]),
-    ),
-  };
+function alignFace(landmarks: Landmarks): Region {
+  return fitRegion(
+    ALIGNMENT_TEMPLATE,
+    LANDMARK_NAMES.map((name) => landmarks[name]),
+  );
 }
 
 /** Tiles the image, detects its faces and aligns each for the embedder. */
 export async function findFaces(runModel: ModelRunner, image: DecodedImage): Promise<Face[]> {
   const sampleRegion = createRegionSampler(runModel, image);
-  const detections = await detectFaces(runModel, sampleRegion, listTiles(image));
-  return detections
-    .filter(({ size }) => size >= MIN_FACE_SIZE)
-    .map((detection) => createFace(runModel, sampleRegion, detection));
+  const detector = createFaceDetector(runModel, sampleRegion);
+
+  async function embedFace(landmarks: Landmarks, options: { isMirrored: boolean }) {
+    const pixels = await sampleRegion('embedderSampler', alignFace(landmarks), options);
+    return averageEmbeddings(await runModel('embedder', [pixels]));
+  }
+
+  function createFace(detection: Detection): Face {
+    const getCoarseEmbedding = once(() => embedFace(detection, { isMirrored: false }));
+    const getPreciseEmbedding = once(async () => {
+      const secondDetection =
+        (await detector.redetectFace(detection, REALIGNMENT_SIZE_FRACTION)) ?? detection;
+      return averageEmbeddings([
+        await getCoarseEmbedding(),
+        await embedFace(detection, { isMirrored: true }),
+        await embedFace(secondDetection, { isMirrored: false }),
+        await embedFace(secondDetection, { isMirrored: true }),
+      ]);
+    });
+    return {
+      center: detection.center,
+      size: detection.size,
+      readAlignedPixels: () => sampleRegion('embedderSampler', alignFace(detection)),
+      getCoarseEmbedding,
+      getPreciseEmbedding,
+    };
+  }
+
+  const detections = await detector.detectFaces(listTiles(image));
+  return detections.filter(({ size }) => size >= MIN_FACE_SIZE).map(createFace);
 }

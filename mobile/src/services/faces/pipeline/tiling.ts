@@ -7,6 +7,8 @@ const TILE_WIDTH_FRACTION = 0.42;
 const MIN_OVERLAP_FRACTION = 0.2;
 /** Smaller tiles would only add faces with too few pixels to recognise. */
 const MIN_TILE_SIZE = 280;
+/** The detector often misses a face that spans half of its input, as in a selfie. */
+const CLOSE_UP_SCALE = 1.5;
 
 function listTileCenters(length: number, tileSize: number): number[] {
   if (length <= tileSize) return [length / 2];
@@ -16,15 +18,19 @@ function listTileCenters(length: number, tileSize: number): number[] {
   );
 }
 
-/** Lists the whole image, for large faces, and then overlapping tiles, for small ones. */
+/** Lists the whole image at two scales, for large faces, and then overlapping tiles, for small ones. */
 export function listTiles({ width, height }: { width: number; height: number }): Region[] {
   const longSide = Math.max(width, height);
-  const wholeImage = { center: { x: width / 2, y: height / 2 }, size: longSide, angleRadians: 0 };
+  const wholeImages = [CLOSE_UP_SCALE, 1].map((scale) => ({
+    center: { x: width / 2, y: height / 2 },
+    size: longSide * scale,
+    angleRadians: 0,
+  }));
   const size = Math.max(MIN_TILE_SIZE, width * TILE_WIDTH_FRACTION);
-  if (size >= longSide) return [wholeImage];
+  if (size >= longSide) return wholeImages;
 
   const tiles = listTileCenters(height, size).flatMap((y) =>
     listTileCenters(width, size).map((x) => ({ center: { x, y }, size, angleRadians: 0 })),
   );
-  return [wholeImage, ...tiles];
+  return [...wholeImages, ...tiles];
 }
