@@ -1,0 +1,131 @@
+import { sendDueBatches } from '@everyroll/backend/services/alerts/alert-batches';
+import { alertEndpoints } from '@everyroll/contract/alerts';
+import { blockEndpoints } from '@everyroll/contract/blocks';
+import { mediaEndpoints } from '@everyroll/contract/media';
+import { membershipEndpoints } from '@everyroll/contract/memberships';
+import { beforeEach, expect, test } from 'vitest';
+
+import { listAlerts } from '../support/alerts/alert-feed';
+import { removeMember, updateEvent } from '../support/events/requests';
+import { createEventWithGuest, getTestTime, uploadProcessedMedia } from '../support/fixtures';
+import { startSuiteServer } from '../support/suite-server';
+
+const server = await startSuiteServer();
+let host, guest, event;
+
+beforeEach(async () => {
+  ({ host, guest, event } = await createEventWithGuest(server));
+});
+
+async function uploadAndSweep(user) {
+  const item = await uploadProcessedMedia(user, event);
+  await sendDueBatches(server.context);
+  return item;
+}
+
+/** Runs several sweeps at once, as several workers do. */
+async function sweepAt(timeOfDay) {
+  server.clock.setTime(getTestTime(timeOfDay));
+  await Promise.all([1, 2, 3].map(() => sendDueBatches(server.context)));
+}
+
+async function listBatchSizes(user) {
+  return (await listAlerts(user, 'new-media')).map((alert) => alert.itemCount);
+}
+
+function muteEvent(user) {
+  return user.callEndpoint(membershipEndpoints.updateMembership, {
+    params: { id: event.id },
+    body: { muted: true },
+  });
+}
+
+test('the first arrival alerts the other members', async () => {
+  await uploadAndSweep(guest);
+
+  expect(await listAlerts(host, 'new-media')).toMatchObject([
+    { eventTitle: 'Beach day', itemCount: 1 },
+  ]);
+});
+
+test('nobody is alerted of their own upload', async () => {
+  await uploadAndSweep(guest);
+
+  expect(await listBatchSizes(guest)).toEqual([]);
+});
+
+test('no second alert is sent within 15 minutes', async () => {
+  await uploadAndSweep(guest);
+  await uploadAndSweep(guest);
+
+  await sweepAt('15:14');
+
+  expect(await listBatchSizes(host)).toEqual([1]);
+});
+
+test('one later alert counts what arrived in between', async () => {
+  for (let index = 0; index < 3; index++) await uploadAndSweep(guest);
+
+  await sweepAt('15:20');
+
+  expect(await listBatchSizes(host)).toEqual([1, 2]);
+});
+
+test('an item deleted before its batch is not counted', async () => {
+  await uploadAndSweep(guest);
+  const { id } = await uploadAndSweep(guest);
+  await guest.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
+
+  await sweepAt('15:20');
+
+  expect(await listBatchSizes(host)).toEqual([1]);
+});
+
+test('a muted event sends no new-media alert', async () => {
+  await muteEvent(host);
+
+  await uploadAndSweep(guest);
+
+  expect(await listBatchSizes(host)).toEqual([]);
+});
+
+test("a blocked person's uploads send no alert", async () => {
+  await host.callEndpoint(blockEndpoints.blockUser, { params: { id: guest.id } });
+
+  await uploadAndSweep(guest);
+
+  expect(await listBatchSizes(host)).toEqual([]);
+});
+
+test('a moderation alert reaches hosts despite batching and muting', async () => {
+  await uploadAndSweep(guest);
+  await muteEvent(host);
+  server.moderator.verdict = 'blocked';
+
+  await uploadProcessedMedia(guest, event);
+
+  expect(await listAlerts(host, 'media-blocked')).toHaveLength(1);
+});
+
+test('members are told when the album goes public', async () => {
+  await updateEvent(host, event, { isPublic: true });
+
+  expect(await listAlerts(guest, 'album-public')).toHaveLength(1);
+});
+
+test('a removed member no longer sees the alerts of that event', async () => {
+  await uploadAndSweep(host);
+
+  await removeMember(host, event, guest);
+
+  expect(await listBatchSizes(guest)).toEqual([]);
+});
+
+test('an alert can be marked as read', async () => {
+  await uploadAndSweep(guest);
+  const [{ id }] = await listAlerts(host, 'new-media');
+
+  await host.callEndpoint(alertEndpoints.markAlertsRead, { body: { ids: [id] } });
+
+  expect(await listAlerts(host, 'new-media')).toMatchObject([{ isRead: true }]);
+});

@@ -1,0 +1,57 @@
+import { blockEndpoints } from '@everyroll/contract/blocks';
+import { beforeEach, expect, test } from 'vitest';
+
+import { listMessageTexts, openChat, postMessage } from '../support/chat/chat-client';
+import { createEventWithGuest, createUser, uploadProcessedMedia } from '../support/fixtures';
+import { startSuiteServer } from '../support/suite-server';
+
+const server = await startSuiteServer();
+let host, guest, event;
+
+beforeEach(async () => {
+  ({ host, guest, event } = await createEventWithGuest(server));
+  await guest.callEndpoint(blockEndpoints.blockUser, { params: { id: host.id } });
+});
+
+test("a block hides the person's media", async () => {
+  const item = await uploadProcessedMedia(host, event);
+
+  expect((await guest.fetchPath(item.thumbPath)).status).toBe(404);
+});
+
+test("a block hides the person's messages in the history", async () => {
+  await postMessage(host, event, 'Hidden');
+
+  expect(await listMessageTexts(guest, event)).toEqual([]);
+});
+
+test("a block hides the person's messages on the socket", async () => {
+  const chat = await openChat(guest, event);
+
+  await postMessage(host, event, 'Hidden');
+  await chat.sendMessage('Own');
+
+  expect(await chat.waitForText('Own')).toEqual(['Own']);
+});
+
+test('a block works in one direction only', async () => {
+  await postMessage(guest, event, 'Shown');
+
+  expect(await listMessageTexts(host, event)).toEqual(['Shown']);
+});
+
+test('unblocking shows the messages again', async () => {
+  await postMessage(host, event, 'Shown');
+
+  await guest.callEndpoint(blockEndpoints.unblockUser, { params: { id: host.id } });
+
+  expect(await listMessageTexts(guest, event)).toEqual(['Shown']);
+});
+
+test('a stranger cannot be blocked, which would reveal their name', async () => {
+  const { id } = await createUser(server);
+
+  await expect(
+    guest.callEndpoint(blockEndpoints.blockUser, { params: { id } }),
+  ).rejects.toMatchObject({ status: 404 });
+});

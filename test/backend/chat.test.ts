@@ -1,0 +1,156 @@
+import { chatEndpoints } from '@everyroll/contract/chat';
+import { SOCKET_CLOSE_CODES } from '@everyroll/contract/live';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
+
+import { listMessageTexts, openChat, postMessage } from '../support/chat/chat-client';
+import { removeMember } from '../support/events/requests';
+import { createEventWithGuest } from '../support/fixtures';
+import { startSuiteServer } from '../support/suite-server';
+import { startTestServer } from '../support/test-server';
+
+const server = await startSuiteServer();
+let host, guest, event, params;
+
+beforeEach(async () => {
+  ({ host, guest, event } = await createEventWithGuest(server));
+  params = { id: event.id };
+});
+
+function deleteMessage(user, messageId) {
+  return user.callEndpoint(chatEndpoints.deleteMessage, { params: { ...params, messageId } });
+}
+
+test('a message reaches another member with its sender and time', async () => {
+  const hostChat = await openChat(host, event);
+
+  const id = await postMessage(guest, event, 'Hello');
+
+  expect(await hostChat.waitForFrame('message')).toMatchObject({
+    id,
+    senderId: guest.id,
+    text: 'Hello',
+    sentAt: expect.stringContaining('2030-06-15T15:'),
+  });
+});
+
+test('a resend with the same clientId is acknowledged and stored once', async () => {
+  const chat = await openChat(guest, event);
+  const firstAck = await chat.sendMessage('Hello', 'client-1');
+
+  const secondAck = await chat.sendMessage('Hello', 'client-1');
+
+  expect(secondAck).toEqual(firstAck);
+  expect(await listMessageTexts(host, event)).toEqual(['Hello']);
+});
+
+test('two senders may use the same clientId', async () => {
+  await (await openChat(guest, event)).sendMessage('From the guest', '1');
+  await (await openChat(host, event)).sendMessage('From the host', '1');
+
+  expect(await listMessageTexts(host, event)).toHaveLength(2);
+});
+
+test('members on two servers see concurrent messages in the order of the history', async () => {
+  const secondServer = await startTestServer({ environment: server.environment });
+  onTestFinished(secondServer.stop);
+  const chats = [
+    await openChat(host, event),
+    await openChat({ ...guest, serverUrl: secondServer.url }, event),
+  ];
+
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) => chats[index % 2].sendMessage(`Message ${index}`)),
+  );
+
+  const expectedTexts = await listMessageTexts(host, event);
+  expect(expectedTexts).toHaveLength(20);
+  for (const chat of chats)
+    expect(await chat.waitForText(expectedTexts.at(-1))).toEqual(expectedTexts);
+});
+
+test('a socket replays the messages after a sequence', async () => {
+  const { message } = await (await openChat(guest, event)).sendMessage('Seen');
+  await postMessage(guest, event, 'Missed');
+
+  const chat = await openChat(host, event, `?after=${message.sequence}`);
+
+  expect(await chat.waitForText('Missed')).toEqual(['Missed']);
+});
+
+test('the history pages backwards without gaps', async () => {
+  const chat = await openChat(guest, event);
+  for (const text of ['1', '2', '3']) await chat.sendMessage(text);
+
+  const firstPage = await host.callEndpoint(chatEndpoints.listMessages, {
+    params,
+    query: { limit: 2 },
+  });
+  const secondPage = await host.callEndpoint(chatEndpoints.listMessages, {
+    params,
+    query: { limit: 2, before: firstPage.nextBefore },
+  });
+
+  expect([...firstPage.items, ...secondPage.items].map(({ text }) => text)).toEqual([
+    '3',
+    '2',
+    '1',
+  ]);
+  expect(secondPage.nextBefore).toBeNull();
+});
+
+test('text keeps its markup and line breaks, and loses control characters', async () => {
+  await postMessage(guest, event, " <b>Hi</b>\r\n'; --\0 ");
+
+  expect(await listMessageTexts(host, event)).toEqual(["<b>Hi</b>\n'; --"]);
+});
+
+test.each([
+  ['2,000 emoji', '🎉'.repeat(2000), 'ack'],
+  ['2,001 letters', 'x'.repeat(2001), 'error'],
+  ['only spaces', '  ', 'error'],
+])('a message of %s is answered by clientId', async (_description, text, expectedType) => {
+  const answer = await (await openChat(guest, event)).sendMessage(text);
+
+  expect(answer.type).toBe(expectedType);
+});
+
+test('a malformed frame gets an error and leaves the socket usable', async () => {
+  const chat = await openChat(guest, event);
+
+  chat.sendFrame(['not', 'a', 'frame']);
+
+  await chat.waitForFrame('error');
+  expect(await chat.sendMessage('Still here')).toMatchObject({ type: 'ack' });
+});
+
+test("the unread count covers others' messages after the read position", async () => {
+  const { message } = await (await openChat(guest, event)).sendMessage('Read');
+  await postMessage(guest, event, 'Unread');
+  await postMessage(host, event, 'Own');
+
+  await host.callEndpoint(chatEndpoints.markMessagesRead, {
+    params,
+    body: { sequence: message.sequence },
+  });
+
+  expect(await host.callEndpoint(chatEndpoints.getUnreadCount, { params })).toEqual({
+    unreadCount: 1,
+  });
+});
+
+test('a resend does not bring a deleted message back', async () => {
+  const chat = await openChat(guest, event);
+  await deleteMessage(host, (await chat.sendMessage('Oops', 'client-1')).id);
+
+  await chat.sendMessage('Oops', 'client-1');
+
+  expect(await listMessageTexts(guest, event)).toEqual([]);
+});
+
+test("a removed member's open socket closes", async () => {
+  const chat = await openChat(guest, event);
+
+  await removeMember(host, event, guest);
+
+  expect(await chat.closeCode).toBe(SOCKET_CLOSE_CODES.accessRevoked);
+});

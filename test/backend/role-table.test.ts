@@ -1,0 +1,89 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+
+import { buildApi } from '@everyroll/backend/api/api';
+import { expect, test } from 'vitest';
+
+import { createFileForm } from '../support/access/resources';
+import { ROLE_TABLE } from '../support/access/role-table';
+import { CALLER_NAMES, createScenario, RESOURCE_FACTORIES } from '../support/access/scenario';
+import { SMALL_FILM_VARIABLES } from '../support/recaps/recap-fixtures';
+import { startSuiteServer } from '../support/suite-server';
+import { openTestSocket } from '../support/test-socket';
+
+const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
+
+const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+
+async function prepareTarget(pathTemplate, ownerName = 'otherGuest') {
+  const scenario = await createScenario(server);
+  let path = pathTemplate;
+  for (const [placeholder, name] of pathTemplate.matchAll(PLACEHOLDER_PATTERN)) {
+    path = path.replace(placeholder, await RESOURCE_FACTORIES[name](scenario, scenario[ownerName]));
+  }
+  return { scenario, path };
+}
+
+async function attemptHandshake(caller, path) {
+  try {
+    (await openTestSocket(caller, path)).close();
+    return 'ok';
+  } catch (error) {
+    return Number(/\d{3}/.exec(error.message));
+  }
+}
+
+async function sendRequest(caller, method, path, { json, form, text, headers }) {
+  if (method === 'WS') return attemptHandshake(caller, path);
+  const response = await caller.fetchPath(path, {
+    method,
+    redirect: 'manual',
+    headers: json ? { 'content-type': 'application/json' } : headers,
+    body: form ? await createFileForm(form) : (text ?? JSON.stringify(json)),
+  });
+  await response.body?.cancel();
+  return response.status < 400 ? 'ok' : response.status;
+}
+
+function normalizeRoute(route) {
+  return route
+    .replace(/^WS/, 'GET')
+    .replace(/\?.*/, '')
+    .replace(/\{\w+\}|:\w+|\*/g, '{}');
+}
+
+/** Lists what Fastify registers, apart from CORS preflight and the HEAD twin of each GET route. */
+async function listServerRoutes() {
+  const routes = [];
+  const recordRoutes = ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
+  subscribe('fastify.initialization', recordRoutes);
+  await (await buildApi(server.context)).close();
+  unsubscribe('fastify.initialization', recordRoutes);
+  const isHeadTwin = (route) =>
+    route.startsWith('HEAD') && routes.includes(route.replace('HEAD', 'GET'));
+  return routes.filter((route) => route !== 'OPTIONS *' && !isHeadTwin(route));
+}
+
+test.each(ROLE_TABLE)('%s answers %j', async (request, expectedOutcomes, options = {}) => {
+  const [method, pathTemplate] = request.split(' ');
+  const isReadOnly = ['GET', 'HEAD', 'WS'].includes(method);
+  const outcomes = [];
+  let target;
+
+  for (const callerName of CALLER_NAMES) {
+    // A write that succeeded has changed the scenario, so the next caller gets a new one.
+    if (!target || (!isReadOnly && outcomes.at(-1) === 'ok'))
+      target = await prepareTarget(pathTemplate, options.owner);
+    outcomes.push(await sendRequest(target.scenario[callerName], method, target.path, options));
+  }
+
+  expect(outcomes).toEqual(expectedOutcomes);
+});
+
+test('the table has a row for every route, and for no other', async () => {
+  const serverRoutes = (await listServerRoutes()).map(normalizeRoute);
+
+  expect(new Set(ROLE_TABLE.map(([request]) => normalizeRoute(request)))).toEqual(
+    new Set(serverRoutes),
+  );
+});

@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+
+import { buildTimeline } from '@/services/chat/chat-timeline';
+
+function createMessage(sequence, fields = {}) {
+  return {
+    eventId: 'event',
+    senderId: 'user',
+    clientId: `client-${sequence}`,
+    sequence,
+    text: `Message ${sequence}`,
+    sentAt: 0,
+    ...fields,
+  };
+}
+
+function listTexts(sources) {
+  const defaults = {
+    eventId: 'event',
+    userId: 'user',
+    historyPages: [],
+    receivedMessages: [],
+    pendingMessages: [],
+  };
+  return buildTimeline({ ...defaults, ...sources }).map((entry) => entry.text);
+}
+
+test('orders the history, then received messages, then pending ones', () => {
+  const texts = listTexts({
+    historyPages: [{ items: [createMessage(2), createMessage(1)], lastSequence: 2 }],
+    receivedMessages: [createMessage(4), createMessage(3), createMessage(2)],
+    pendingMessages: [{ eventId: 'event', clientId: 'new', text: 'Pending' }],
+  });
+
+  expect(texts).toEqual(['Message 1', 'Message 2', 'Message 3', 'Message 4', 'Pending']);
+});
+
+test('drops a received message that a later history leaves out', () => {
+  expect(
+    listTexts({
+      historyPages: [{ items: [], lastSequence: 1 }],
+      receivedMessages: [createMessage(1)],
+    }),
+  ).toEqual([]);
+});
+
+test('shows a message once while its acknowledgement is outstanding', () => {
+  const message = createMessage(1);
+
+  expect(listTexts({ receivedMessages: [message], pendingMessages: [message] })).toHaveLength(1);
+});
+
+test("ignores other events' messages", () => {
+  const message = createMessage(1, { eventId: 'other' });
+
+  expect(listTexts({ receivedMessages: [message], pendingMessages: [message] })).toEqual([]);
+});
