@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { assertProgramsInstalled } from '@everyroll/backend/integrations/external-programs';
 import { createIntegrations } from '@everyroll/backend/integrations/integrations';
 import { startServer } from '@everyroll/backend/server';
 import { parseSettings } from '@everyroll/backend/settings/settings';
@@ -12,7 +13,8 @@ import { createAdjustableClock } from './adjustable-clock';
 import { startControlServer } from './control-server';
 import { DATA_DIRECTORY, prepareDevData, writeDevState } from './dev-data';
 import { findFreePort, LOOPBACK_ADDRESS, startBundler, startMailInbox } from './dev-services';
-import { checkCommands, checkLanAddress } from './prerequisites';
+import { copyFaceAssets } from './face-assets';
+import { checkLanAddress } from './lan-address';
 import { listPhotoPaths } from './seed/sample-media';
 import { seedServer } from './seed/seed';
 
@@ -65,7 +67,7 @@ The app is compiled on its first load. For fresh sample data, run: npm run dev -
 }
 
 await runEntryPoint(async () => {
-  await checkCommands();
+  assertProgramsInstalled();
   if (DEV_LAN_ADDRESS) checkLanAddress(DEV_LAN_ADDRESS);
   const photoPaths = DEV_PHOTOS_DIR ? await listPhotoPaths(DEV_PHOTOS_DIR) : [];
   const data = await prepareDevData({ shouldReset: process.argv.includes('--reset') });
@@ -90,6 +92,7 @@ await runEntryPoint(async () => {
     clock: backend.clock,
     onClockChange: (clockOffsetMs) => writeDevState({ ...state, clockOffsetMs }),
   });
+  await copyFaceAssets();
   const bundler = startBundler(urls.appUrl, controlServer.url);
   await bundler.waitUntilReady();
 

@@ -28,6 +28,21 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: '';
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 4px solid #2563eb33;
+        border-top-color: #2563eb;
+        border-radius: 50%;
+        animation: spin 0.9s linear infinite;
+      }
+      @keyframes spin {
+        to {
+          transform: rotate(1turn);
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #020617;

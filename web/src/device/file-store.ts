@@ -7,7 +7,6 @@ import type { FileStore, LocalFile } from '@/device/files';
 const MAX_STORED_BYTES = 4 * 1024 ** 3;
 /** The rest of the quota stays free for the upload queue's own records. */
 const MAX_QUOTA_FRACTION = 0.8;
-const COPY_SEPARATOR = '#';
 
 export interface BrowserFileStore extends FileStore {
   /** Registers a file that the user selected. It stays readable until the page unloads. */
@@ -25,10 +24,7 @@ async function hasCapacity(byteCount: number): Promise<boolean> {
   return usage + byteCount <= Math.min(quota * MAX_QUOTA_FRACTION, MAX_STORED_BYTES);
 }
 
-/**
- * Retains files in IndexedDB. A file that does not fit stays readable until the page unloads, and
- * becomes readable again when the user selects it again, because its URI names its source.
- */
+/** Retains files in IndexedDB. One that does not fit stays readable until the page unloads. */
 export function createBrowserFileStore(databaseName: string): BrowserFileStore {
   const store = createStore(databaseName, 'files');
   const selectedFiles = new Map<string, File>();
@@ -37,8 +33,7 @@ export function createBrowserFileStore(databaseName: string): BrowserFileStore {
   const writeMutex = new Mutex();
 
   async function findBlob({ uri }: LocalFile): Promise<Blob | undefined> {
-    const [sourceUri = uri] = uri.split(COPY_SEPARATOR);
-    return temporaryBlobs.get(uri) ?? (await get<Blob>(uri, store)) ?? selectedFiles.get(sourceUri);
+    return selectedFiles.get(uri) ?? temporaryBlobs.get(uri) ?? (await get<Blob>(uri, store));
   }
 
   async function readBlob(file: LocalFile): Promise<Blob> {
@@ -75,7 +70,7 @@ export function createBrowserFileStore(databaseName: string): BrowserFileStore {
     },
     async retainFile(file) {
       const blob = await readBlob(file);
-      const uri = file.uri + COPY_SEPARATOR + createUuid();
+      const uri = `retained:${createUuid()}`;
       if (!(await storeBlob(uri, blob))) temporaryBlobs.set(uri, blob);
       return { uri, bytes: blob.size };
     },

@@ -1,17 +1,6 @@
 import { networkInterfaces } from 'node:os';
 
 import { StartupError } from '@everyroll/backend/startup-error';
-import which from 'which';
-
-const PACKAGES_BY_COMMAND = { ffmpeg: 'ffmpeg', ffprobe: 'ffmpeg', perl: 'Perl' };
-
-export async function checkCommands() {
-  for (const [command, packageName] of Object.entries(PACKAGES_BY_COMMAND)) {
-    if (!(await which(command, { nothrow: true }))) {
-      throw new StartupError(`${command} was not found on PATH: install ${packageName}.`);
-    }
-  }
-}
 
 export function checkLanAddress(lanAddress: string) {
   const addresses = Object.values(networkInterfaces())
