@@ -1,3 +1,5 @@
+import { alertEndpoints } from '@everyroll/contract/alerts';
+import { blockEndpoints } from '@everyroll/contract/blocks';
 import { eventEndpoints } from '@everyroll/contract/events';
 import { mediaEndpoints } from '@everyroll/contract/media';
 import { getConsentedRange } from '@everyroll/contract/rules/eligibility';
@@ -59,6 +61,16 @@ describe('fields', () => {
     const { publicSlug } = await updateEvent(user, event, { isPublic: true });
     expect(publicSlug).toHaveLength(22);
     expect(publicSlug).not.toBe(event.publicSlug);
+  });
+
+  test('the other members get one alert when the album goes public', async () => {
+    const { host, guest, event } = await createEventWithGuest(server);
+    await updateEvent(host, event, { isPublic: true });
+    await updateEvent(host, event, { isPublic: true });
+    expect((await guest.callEndpoint(alertEndpoints.listAlerts)).items).toMatchObject([
+      { kind: 'album-public' },
+    ]);
+    expect((await host.callEndpoint(alertEndpoints.listAlerts)).items).toEqual([]);
   });
 
   test('saving a public album as public keeps its slug', async () => {
@@ -133,6 +145,13 @@ describe('featured photo', () => {
     expect((await fetchEvent(user, event)).featuredPhoto?.id).toBe(id);
     await user.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
     expect((await fetchEvent(user, event)).featuredPhoto).toBeNull();
+  });
+
+  test('a photo is not featured for a member who blocked its uploader', async () => {
+    const { host, guest, event } = await createEventWithGuest(server);
+    await uploadProcessedMedia(host, event);
+    await guest.callEndpoint(blockEndpoints.blockUser, { params: { id: host.id } });
+    expect((await fetchEvent(guest, event)).featuredPhoto).toBeNull();
   });
 
   test('a blocked photo is never featured', async () => {

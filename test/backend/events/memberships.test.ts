@@ -3,6 +3,7 @@ import { removeUserFromEvents } from '@everyroll/backend/services/events/leaving
 import type { EndpointInput } from '@everyroll/contract/endpoint';
 import type { Event } from '@everyroll/contract/events';
 import { inviteEndpoints } from '@everyroll/contract/invites';
+import { SOCKET_CLOSE_CODES } from '@everyroll/contract/live';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { getConsentedRange } from '@everyroll/contract/rules/eligibility';
 import { countBy, range } from 'es-toolkit';
@@ -177,6 +178,13 @@ describe('removal', () => {
     await removeMember(host, event, guest);
     expect(await socket.waitForFrame('membership.ended')).toMatchObject({ eventId: event.id });
     socket.close();
+  });
+
+  test("a removed member's chat socket closes", async () => {
+    const event = await createJoinedEvent();
+    const socket = await openTestSocket(guest, `/events/${event.id}/chat`);
+    await removeMember(host, event, guest);
+    expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.accessRevoked);
   });
 
   test('a removed account cannot join again', async () => {

@@ -71,6 +71,21 @@ test('a host promotes a member, then removes them and renews the invite', async 
     .not.toBe(event.inviteCode);
 });
 
+test('a guest blocks and unblocks another member', async () => {
+  const { guest } = await createEventWithGuest(server);
+  const { page } = await openPhone(server, { user: guest });
+  await openEvent(page);
+  await selectEventMenuItem(page, 'Members');
+  const memberRow = page.getByRole('button', { name: 'Hana Host' });
+  await memberRow.click();
+  await page.getByRole('button', { name: 'Hides their photos' }).click();
+  await getButton(page, 'Block').click();
+  await expect.poll(() => memberRow.textContent()).toContain('Blocked');
+  await memberRow.click();
+  await page.getByRole('button', { name: 'Unblock' }).click();
+  await expect.poll(() => memberRow.textContent()).not.toContain('Blocked');
+});
+
 test('an open event becomes unavailable when its member is removed', async () => {
   const { host, guest, event } = await createEventWithGuest(server);
   const { page } = await openPhone(server, { user: guest });

@@ -8,6 +8,7 @@ import type { Transaction } from '../../db/database';
 import { events, memberships, type EventRow } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import type { MemberCaller } from '../access';
+import { alertMembers } from '../alerts/alert-creation';
 import { publishResourceChange } from '../live-updates';
 import { isVisible, updateMediaState } from '../media/media-state';
 import { requestRecapUpdate } from '../recaps/recap-schedule';
@@ -53,6 +54,10 @@ export async function updateEvent(
       .set({ ...changes, ...window, publicSlug: resolvePublicSlug(event, isPublic) })
       .where(eq(events.id, event.id));
     if (!isEqual(window, toDateRange(event))) await applyWindow(transaction, caller, window);
+    if (isPublic && event.publicSlug === null) {
+      const subject = { kind: 'album-public', eventId: event.id } as const;
+      await alertMembers(context, transaction, subject, ne(memberships.userId, caller.userId));
+    }
     await requestRecapUpdate(transaction, event.id);
     if (changes.timeZone) await publishResourceChange(transaction, event.id, 'filters');
     await publishResourceChange(transaction, event.id, 'details');

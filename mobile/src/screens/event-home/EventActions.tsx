@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InviteSheet } from '@/components/events/InviteSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useInboxCount } from '@/hooks/use-inbox';
 
 import { EventMenu } from './EventMenu';
 
@@ -12,8 +13,7 @@ import { EventMenu } from './EventMenu';
 export function EventActions({ event, isCompact }: { event: Event; isCompact: boolean }) {
   const { t } = useTranslation(['events', 'common']);
   const [openSheet, setOpenSheet] = useState<'invite' | 'menu' | null>(null);
-  // TODO(social): use useInboxCount(event).
-  const inboxCount = 0;
+  const inboxCount = useInboxCount(event);
   const closeSheet = () => setOpenSheet(null);
   const inviteProps = {
     variant: 'primary',

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ConsentGate } from '@/components/auto-send/ConsentGate';
 import { EventLoader } from '@/components/events/EventLoader';
+import { useUnreadMessageCount } from '@/hooks/use-chat';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { ChatTab } from '@/screens/chat/ChatTab';
 import { GalleryTab } from '@/screens/gallery/GalleryTab';
@@ -30,8 +31,7 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const cover = useCoverCollapse(tab === 'chat');
-  // TODO(social): use useUnreadMessageCount(event.id).
-  const unreadMessageCount = 0;
+  const unreadMessageCount = useUnreadMessageCount(event.id);
   const tabProps = { event, onScrollOffsetChange: cover.handleScrollOffsetChange };
 
   function showCover() {

@@ -4,6 +4,7 @@ import { canManageMember } from '@everyroll/contract/rules/roles';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/components/ui/MenuSheet';
+import { useBlocks } from '@/hooks/use-blocks';
 
 import { useMemberActions } from './use-member-actions';
 
@@ -18,8 +19,8 @@ interface MemberMenuProps {
 export function MemberMenu({ event, member, ...sheetProps }: MemberMenuProps) {
   const { t } = useTranslation('members');
   const { updateRole, confirmRemoval } = useMemberActions(event.id);
+  const { isBlocked, blockUser, unblockUser } = useBlocks();
   if (!member) return null;
-  // TODO(social): add a block/unblock item for every caller, before Remove (texts are in `members`).
   const canManage = canManageMember(event.membership.role, member.role);
   return (
     <MenuSheet
@@ -40,6 +41,19 @@ export function MemberMenu({ event, member, ...sheetProps }: MemberMenuProps) {
             description: t('demoteDescription'),
             onPress: () => updateRole({ member, role: 'guest' }),
           },
+        isBlocked(member.id)
+          ? {
+              icon: 'eye-outline',
+              title: t('unblock'),
+              description: t('unblockDescription'),
+              onPress: () => unblockUser(member.id),
+            }
+          : {
+              icon: 'cancel',
+              title: t('block'),
+              description: t('blockDescription'),
+              onPress: () => blockUser(member),
+            },
         canManage && {
           icon: 'account-remove-outline',
           tone: 'danger',
