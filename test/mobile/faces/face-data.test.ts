@@ -23,7 +23,12 @@ async function createScenario() {
   const embeddings = await phone.enrollOwner();
   await phone.waitUntilIdle();
   return {
-    ...{ host, guest, event, item, phone, embeddings },
+    host,
+    guest,
+    event,
+    item,
+    phone,
+    embeddings,
     readKey: () => phone.device.secrets.readSecret(getFaceKeyName(guest.id)),
     getProfile: () => phone.getServices().faces.profileStore.getState().profile,
   };

@@ -1,16 +1,19 @@
 import type { Media } from '@everyroll/contract/media';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { useFaceStatus, usePersonTags } from '@/hooks/use-faces';
 import { useServices } from '@/hooks/use-runtime';
+import { RADII, SIZES } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
 
 /** Names the people tagged on an item, on the viewer's black stage. */
 export function PersonTags({ item }: { item: Media }) {
   const { t } = useTranslation('faces');
+  const styles = useStyles();
   const { userId } = useServices();
   const { isEnabled } = useFaceStatus();
   const { tags, ownTagMutation } = usePersonTags(item);
@@ -20,7 +23,7 @@ export function PersonTags({ item }: { item: Media }) {
   const otherNames = tags.filter((tag) => tag.userId !== userId).map((tag) => tag.displayName);
   const names = isTagged ? [t('tags.you'), ...otherNames] : otherNames;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, names.length > 0 && styles.rowWithNames]}>
       {names.length > 0 && (
         <>
           <Icon name="account-outline" size={18} color="onMediaSecondary" />
@@ -43,7 +46,16 @@ export function PersonTags({ item }: { item: Media }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'box-none' },
-  names: { flexShrink: 1, marginRight: 6 },
-});
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: SIZES.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.banner,
+    backgroundColor: colors.glass,
+  },
+  rowWithNames: { marginLeft: -10, paddingLeft: 10 },
+  names: { flexShrink: 1, marginLeft: 6, marginRight: 14, marginVertical: 4 },
+}));

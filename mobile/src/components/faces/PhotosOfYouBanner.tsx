@@ -34,15 +34,12 @@ export function PhotosOfYouBanner({ event, onShowPhotos }: PhotosOfYouBannerProp
   );
 
   if (progress && progress.pendingCount >= MIN_ANNOUNCED_PENDING_COUNT) {
-    const status = t(`progress.${progress.status}`);
     return (
       <View style={styles.banner}>
         <View style={styles.content}>
           <Icon name="face-recognition" color="accentText" />
           <View style={styles.text}>
-            <AppText variant="label">
-              {progress.status === 'matching' ? status : t('progress.summary', { status })}
-            </AppText>
+            <AppText variant="label">{t(`progress.${progress.status}`)}</AppText>
             <AppText variant="caption" color="textSecondary">
               {t('progress.remaining', { count: progress.pendingCount })}
             </AppText>

@@ -1,13 +1,16 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 
 import { SIZES } from '@/styles/metrics';
 import { useColors } from '@/styles/theme';
 
-const MAX_DIAMETER = 400;
-const MAX_HEIGHT_FRACTION = 0.4;
+const MIN_DIAMETER = 160;
+const MAX_DIAMETER = 360;
+/** The height of the header, text and buttons, which should fit without scrolling. */
+const RESERVED_HEIGHT = 370;
 /** The following are in units of the 100x100 view box. */
 const RING_RADIUS = 48.5;
 const OPENING_RADIUS = 45;
@@ -29,7 +32,9 @@ export function SelfieViewfinder({
 }: SelfieViewfinderProps) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
-  const diameter = Math.min(MAX_DIAMETER, width - 2 * SIZES.margin, height * MAX_HEIGHT_FRACTION);
+  const { top, bottom } = useSafeAreaInsets();
+  const availableSize = Math.min(width - 2 * SIZES.margin, height - top - bottom - RESERVED_HEIGHT);
+  const diameter = clamp(availableSize, MIN_DIAMETER, MAX_DIAMETER);
   const circumference = 2 * Math.PI * RING_RADIUS;
   const startDegrees = -90 + (180 * SEGMENT_GAP) / circumference;
   return (

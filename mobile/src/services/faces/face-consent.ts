@@ -1,8 +1,8 @@
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
-import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Cipher } from '@/device/faces';
+import { createExclusiveRunner } from '@/services/exclusive-runner';
 import type { AccountScope } from '@/services/session/account-scope';
 
 import type { FacePreferences } from './face-preferences';
@@ -18,13 +18,8 @@ export function createFaceConsent(
   const { api, device } = scope;
   const profileStore = createStore<{ profile: FaceProfile | null }>(() => ({ profile: null }));
   const getPendingChange = () => preferences.store.getState().pendingChange;
-  const mutex = new Mutex();
-
-  /** Orders the calls to the server. Off and Erase act on this device without waiting for it. */
-  async function runExclusively(operation: () => Promise<unknown>): Promise<void> {
-    await mutex.acquire();
-    await operation().finally(() => mutex.release());
-  }
+  // Orders the calls to the server. Off and Erase act on this device without waiting for them.
+  const runExclusively = createExclusiveRunner();
 
   async function loadProfile() {
     if (!device.faces || profileStore.getState().profile) return;

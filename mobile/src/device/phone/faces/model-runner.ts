@@ -4,11 +4,11 @@ import embedderSampler from '@everyroll/models/dist/face-embedder-sampler.tflite
 import embedder from '@everyroll/models/dist/face-embedder.tflite';
 import type { FaceModelName } from '@everyroll/models/faces/specification';
 import type { TensorData } from '@everyroll/models/tflite/graph';
-import { Mutex } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
 
 import type { ModelRunner } from '@/device/faces';
+import { createExclusiveRunner } from '@/services/exclusive-runner';
 
 const MODEL_ASSETS = { detectorSampler, detector, embedderSampler, embedder };
 
@@ -27,18 +27,14 @@ function getExactBuffer(data: TensorData): ArrayBuffer {
 export function createTfliteModelRunner(): ModelRunner {
   const models = new Map<FaceModelName, TfliteModel>();
   // An interpreter is not thread-safe, and enrolment can overlap with matching.
-  const mutex = new Mutex();
+  const runExclusively = createExclusiveRunner();
 
-  return async (name, inputs) => {
-    await mutex.acquire();
-    try {
+  return (name, inputs) =>
+    runExclusively(async () => {
       const model = models.get(name) ?? (await loadModel(name));
       models.set(name, model);
       const outputs = await model.run(inputs.map(getExactBuffer));
       // The library overwrites its output buffers in the next run.
       return outputs.map((buffer) => new Float32Array(buffer).slice());
-    } finally {
-      mutex.release();
-    }
-  };
+    });
 }

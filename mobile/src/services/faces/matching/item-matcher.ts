@@ -17,7 +17,7 @@ import type { FaceProfile } from '../profile-storage';
 /** Statuses that concern one preview. Any other would recur for the next item. */
 const ITEM_FAILURE_STATUSES = [404, 500];
 
-function isFinalRefusal(error: unknown): boolean {
+function isRejectedByOwner(error: unknown): boolean {
   return error instanceof ApiError && error.code === TAG_ERROR_CODES.rejected;
 }
 
@@ -70,7 +70,7 @@ export function createItemMatcher(
       });
     } catch (error) {
       if (error instanceof ApiError && error.status === 404) return 'unreadable';
-      if (!isFinalRefusal(error)) throw error;
+      if (!isRejectedByOwner(error)) throw error;
     }
     return 'checked';
   };

@@ -111,12 +111,18 @@ export function startMatchQueue(options: MatchQueueOptions) {
   const requestRun = () => void task.requestRun();
 
   function handleLiveUpdate(update: LiveUpdate) {
-    if (update.type === 'album.changed') findAlbum(update.eventId)?.applyAlbumChange(update);
-    else if (update.type === 'album.reset') findAlbum(update.eventId)?.requestListing('full');
-    else if (update.type === 'membership.ended') removeAlbum(update.eventId);
-    else if (update.type === 'membership.started') needsEventList = true;
-    else return;
-    if (update.type !== 'membership.ended' && !findAlbum(update.eventId)) needsEventList = true;
+    if (update.type === 'album.changed' || update.type === 'album.reset') {
+      const album = findAlbum(update.eventId);
+      if (!album) needsEventList = true;
+      else if (update.type === 'album.changed') album.applyAlbumChange(update);
+      else album.requestListing('full');
+    } else if (update.type === 'membership.started') {
+      needsEventList = true;
+    } else if (update.type === 'membership.ended') {
+      removeAlbum(update.eventId);
+    } else {
+      return;
+    }
     requestRun();
   }
 
