@@ -15,7 +15,7 @@ export async function insertNameOnlyUser({ context, url, clock }: TestServer) {
     .returning()
     .then(getSingleRow);
   const { token } = await createSession(context, context.database, user);
-  return { ...createTestClient(url, token), id: user.id };
+  return { ...createTestClient(url, token), id: user.id, token };
 }
 
 /** Lists the keys below `prefix` that remain after a day's purges. */
