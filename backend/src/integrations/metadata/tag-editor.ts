@@ -51,7 +51,7 @@ async function startExifTool(): Promise<ExifTool> {
   return new ExifTool({
     exiftoolPath: program,
     exiftoolArgs: programArguments,
-    exiftoolEnv: { PATH: process.env.PATH },
+    exiftoolEnv: { ...process.env },
     ignoreShebang: false,
     useMWG: false,
     maxProcs: MAX_PROCESS_COUNT,

@@ -3,7 +3,6 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { users } from '../../db/schema/accounts';
 import { events, memberships, subEvents } from '../../db/schema/events';
 import { media, type MediaRow } from '../../db/schema/media';
 import type { MemberCaller } from '../access';
@@ -18,20 +17,16 @@ export type FileColumns = Pick<
   'id' | 'kind' | 'mimeType' | 'contentHash' | 'bytes' | 'width' | 'height' | 'durationSec'
 >;
 
-/**
- * Reads the event and membership again, and blocks changes to them until the commit. The rows are
- * locked in the order in which deleting an account takes them: user, event, membership.
- */
+/** Reads the event and membership again, and blocks changes to them until the commit. */
 async function lockMembership(
   transaction: Transaction,
   caller: MemberCaller,
 ): Promise<MemberCaller> {
   const [row] = await transaction
     .select({ event: events, membership: memberships })
-    .from(users)
-    .innerJoin(events, eq(events.id, caller.event.id))
+    .from(events)
     .innerJoin(memberships, isMembershipOf(caller.event.id, caller.userId))
-    .where(eq(users.id, caller.userId))
+    .where(eq(events.id, caller.event.id))
     .for('share');
   if (!row) throw new NotFoundError('This event is no longer available.');
   return { ...caller, ...row };
