@@ -3,13 +3,16 @@ import { buffer } from 'node:stream/consumers';
 import { media } from '@everyroll/backend/db/schema/media';
 import { buildRecaps } from '@everyroll/backend/services/recaps/recap-builder';
 import { getMediaKey } from '@everyroll/backend/services/media/storage-keys';
+import { enqueueDueRecapBuilds } from '@everyroll/backend/services/recaps/recap-schedule';
+import { encodeSegmentBatch } from '@everyroll/backend/services/recaps/segment-batch';
+import { alertEndpoints } from '@everyroll/contract/alerts';
 import type { Event } from '@everyroll/contract/events';
 import { recapEndpoints } from '@everyroll/contract/recaps';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
-import { fetchEvent, updateEvent } from '../../support/events/requests';
-import { getTestTime, type TestUser } from '../../support/fixtures';
+import { deleteEvent, fetchEvent, updateEvent } from '../../support/events/requests';
+import { getTestTime, uploadMedia, type TestUser } from '../../support/fixtures';
 import { listMarkers } from '../../support/recaps/film-inspection';
 import {
   downloadFilm,
@@ -34,7 +37,7 @@ async function getRecapStatus(user: TestUser, event: Event) {
 }
 
 async function getGroupRecap(user: TestUser, event: Event) {
-  await server.runSweeps();
+  await enqueueDueRecapBuilds(server.context);
   return (await getRecaps(user, event)).group;
 }
 
@@ -140,6 +143,44 @@ test('a film that nobody watches is purged, and joined again with the same bytes
 
   expect(response.status).toBe(206);
   expect(film.subarray(100).equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+});
+
+test('members are alerted to the first film, and not to a rebuild', async () => {
+  const { host, guest, event } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+  const firstRecap = await waitUntilReady(guest, event);
+
+  await updateEvent(host, event, { title: `"Sam's": 100% %{pts} <b>& 🎉 婚礼` });
+  await server.runSweeps();
+  await advanceClock(server, '20:10');
+  await expect.poll(() => getGroupRecap(guest, event)).not.toEqual(firstRecap);
+
+  const alerts = await guest.callEndpoint(alertEndpoints.listAlerts);
+  expect(alerts.items.filter((alert) => alert.kind === 'recap-ready')).toHaveLength(1);
+});
+
+test('a segment whose file is lost is encoded again', async () => {
+  const { guest, event } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+  const recap = await waitUntilReady(guest, event);
+  await advanceClock(server, '20:10');
+
+  await server.context.storage.deleteObjects(`events/${event.id}/recap-segments`);
+
+  await expect.poll(async () => (await requestFilm(guest, recap)).status).toBe(200);
+});
+
+test('a batch encodes only one segment while a photo waits to be processed', async () => {
+  const { host, guest, event } = await createMarkedEvent(server, []);
+  server.moderator.verdict = 'unavailable';
+  await uploadMedia(guest, event);
+  onTestFinished(() => deleteEvent(host, event));
+  const content = { type: 'soundtrack', beatCount: 4, filePath: null } as const;
+  const segments = ['first', 'second'].map((hash) => ({ hash, content }));
+
+  await encodeSegmentBatch(server.context, event.id, segments, new AbortController().signal);
+
+  expect(await listRecapFiles(server, event, 'segments')).toHaveLength(1);
 });
 
 test('only a host can retry a failed film', async () => {

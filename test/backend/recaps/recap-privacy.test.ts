@@ -1,12 +1,15 @@
 import { users } from '@everyroll/backend/db/schema/accounts';
 import { hasPublicRecap } from '@everyroll/backend/services/recaps/public-recap';
+import { alertEndpoints } from '@everyroll/contract/alerts';
 import { mediaEndpoints } from '@everyroll/contract/media';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import { eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
+import { leaveEvent } from '../../support/events/requests';
+import { createUser, joinEvent } from '../../support/fixtures';
 import { listMarkers } from '../../support/recaps/film-inspection';
 import {
   downloadFilm,
@@ -41,26 +44,47 @@ describe('a personal recap', () => {
     return { host, guest, event, items, recap: await waitUntilReady(guest, event, 'personal') };
   }
 
-  test("shows only its owner's items, and only to its owner", async () => {
-    const { host, guest, recap } = await createPersonalRecap();
-
-    expect(await listMarkers(await downloadFilm(guest, recap))).toEqual(['red', 'yellow', 'cyan']);
-    expect((await host.fetchPath(recap.videoPath)).status).toBe(404);
-  });
-
-  test('needs three tagged items, and then reuses the stored segments', async () => {
-    const { host, event, items } = await createPersonalRecap();
-    const segmentFiles = await listRecapFiles(server, event, 'segments');
-
-    await tagItems(host, items.slice(0, 2));
-    expect((await getRecaps(host, event)).personal).toEqual({
-      status: 'not_enough_photos',
-      itemCount: 2,
+  describe('that is ready', () => {
+    let personal: Awaited<ReturnType<typeof createPersonalRecap>>;
+    beforeEach(async () => {
+      personal ??= await createPersonalRecap();
+      await advanceClock(server, '20:10');
     });
-    await tagItems(host, items.slice(2));
-    await waitUntilReady(host, event, 'personal');
 
-    expect(await listRecapFiles(server, event, 'segments')).toEqual(segmentFiles);
+    test("shows only its owner's items", async () => {
+      const film = await downloadFilm(personal.guest, personal.recap);
+
+      expect(await listMarkers(film)).toEqual(['red', 'yellow', 'cyan']);
+    });
+
+    test('cannot be fetched even by the host', async () => {
+      expect((await personal.host.fetchPath(personal.recap.videoPath)).status).toBe(404);
+    });
+
+    test('is announced to its owner only', async () => {
+      const { host, guest } = personal;
+      const alert = expect.objectContaining({ kind: 'personal-recap-ready' });
+
+      expect((await guest.callEndpoint(alertEndpoints.listAlerts)).items).toContainEqual(alert);
+      expect((await host.callEndpoint(alertEndpoints.listAlerts)).items).not.toContainEqual(alert);
+    });
+
+    test("shares its segments with another member's, from their third tag", async () => {
+      const { event, items } = personal;
+      const segmentFiles = await listRecapFiles(server, event, 'segments');
+      const member = await createUser(server);
+      await joinEvent(member, event);
+
+      await tagItems(member, items.slice(0, 2));
+      expect((await getRecaps(member, event)).personal).toEqual({
+        status: 'not_enough_photos',
+        itemCount: 2,
+      });
+      await tagItems(member, items.slice(2));
+      await waitUntilReady(member, event, 'personal');
+
+      expect(await listRecapFiles(server, event, 'segments')).toEqual(segmentFiles);
+    });
   });
 
   test('is withdrawn at once when a tag is removed', async () => {
@@ -142,7 +166,7 @@ describe('the group recap', () => {
   test('is not public once an uploader has left', async () => {
     const { guest, event } = await createGroupRecap();
 
-    await guest.callEndpoint(membershipEndpoints.leaveEvent, { params: { id: event.id } });
+    await leaveEvent(guest, event);
 
     expect(await hasPublicRecap(server.context.database, event.id)).toBe(false);
   });

@@ -1,6 +1,4 @@
-import { readdir } from 'node:fs/promises';
-import path from 'node:path';
-
+import { createDiskStorage } from '@everyroll/backend/integrations/storage/disk-storage';
 import { enqueueDueRecapBuilds } from '@everyroll/backend/services/recaps/recap-schedule';
 
 import { fetchEvent } from '../events/requests';
@@ -40,9 +38,9 @@ export async function listRecapFiles(
   event: { id: string },
   collection: 'segments' | 'films',
 ): Promise<string[]> {
-  const prefix = path.join('events', event.id, `recap-${collection}`);
-  const filePaths = await readdir(environment.variables.MEDIA_DIR, { recursive: true });
-  return filePaths
-    .filter((filePath) => filePath.startsWith(prefix) && filePath.includes('.mp4'))
-    .sort();
+  const storage = createDiskStorage(environment.variables.MEDIA_DIR);
+  const keys = [];
+  for await (const key of storage.listKeys(`events/${event.id}/recap-${collection}`))
+    keys.push(key);
+  return keys.sort();
 }

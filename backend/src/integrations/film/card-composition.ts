@@ -7,7 +7,7 @@ import type { Composition, Layer, PhotoScene, Rectangle, SceneSources, VideoScen
 
 /** The backdrop is blurred at this size, which is far cheaper than at the film's. */
 const BLUR_SIZE = { width: 90, height: 160 };
-const SCRIM_COLOR = 'rgba(6, 12, 32, 0.62)';
+const SCRIM_COLOR = 'rgba(4, 12, 38, 0.66)';
 const UNCOMPRESSED = { compressionLevel: 0 };
 
 /** sharp converts an embedded profile, such as Display P3, to sRGB, whose primaries are BT.709's. */
@@ -20,7 +20,7 @@ async function renderBackdrop(preview: Buffer, format: FilmFormat): Promise<Buff
   const blurredImage = await sharp(preview)
     .resize(BLUR_SIZE)
     .blur(7)
-    .modulate({ saturation: 1.7 })
+    .modulate({ saturation: 2 })
     .composite([{ input: { create: { ...BLUR_SIZE, channels: 4, background: SCRIM_COLOR } } }])
     .removeAlpha()
     .png(UNCOMPRESSED)

@@ -1,9 +1,10 @@
+import { BRAND_MARK } from '@everyroll/contract/brand';
 import { compact, range, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { DESIGN_SIZE, scaleLength, type FilmFormat } from './film-format';
 import type { Composition, Layer, PlateScene } from './scenes';
-import { renderText, type TextStyle } from './text-image';
+import { renderText, type TextImage, type TextStyle } from './text-image';
 
 const BLUE_THEME = {
   background: '#2563EB',
@@ -15,7 +16,7 @@ const INK_THEME = { background: '#0B1222', tile: '#141D31', kicker: '#60A5FA', c
 type Theme = typeof BLUE_THEME;
 
 const TEXT_MARGIN = 96;
-const TEXT_GAP = 56;
+const TEXT_GAP = 64;
 const STAGGER_FRAME_COUNT = 3;
 /** Whole chroma samples, so that scrolling needs no resampling. */
 const SCROLL_PIXELS_PER_FRAME = 2;
@@ -41,6 +42,18 @@ function renderBackdrop(theme: Theme, format: FilmFormat, height: number): Promi
     .toBuffer();
 }
 
+async function renderBrandMark(format: FilmFormat): Promise<TextImage> {
+  const { path, strokeWidth, tileRadius, tileColor, strokeColor } = BRAND_MARK;
+  const size = scaleLength(format, 168);
+  // The colours are swapped, because the plate has the tile's own colour.
+  const svg = `<svg width="${size}" height="${size}" viewBox="0 0 100 100">
+    <rect width="100" height="100" rx="${tileRadius}" fill="${strokeColor}"/>
+    <path d="${path}" fill="none" stroke="${tileColor}" stroke-width="${strokeWidth}"
+      stroke-linecap="round" stroke-linejoin="round"/>
+  </svg>`;
+  return { image: await sharp(Buffer.from(svg)).png().toBuffer(), width: size, height: size };
+}
+
 function renderLines(scene: PlateScene, theme: Theme, format: FilmFormat) {
   function renderLine(text: string, style: TextStyle, maxHeight: number) {
     const width = scaleLength(format, DESIGN_SIZE.width - 2 * TEXT_MARGIN);
@@ -53,6 +66,7 @@ function renderLines(scene: PlateScene, theme: Theme, format: FilmFormat) {
   }
   const { kicker, heading, caption } = scene;
   return Promise.all([
+    scene.variant === 'end' ? renderBrandMark(format) : null,
     renderLine(
       kicker.toUpperCase(),
       { weight: 'black', fontSize: 40, letterSpacing: 0.14, color: theme.kicker },

@@ -3,10 +3,10 @@ import type { Composition, Layer } from './scenes';
 
 const ZOOM_FRACTION = 0.05;
 const SLIDE_DISTANCE = 200;
-const ENTRANCE_SLIDE_FRAME_COUNT = 14;
-const ENTRANCE_FADE_FRAME_COUNT = 6;
-const EXIT_SLIDE_FRAME_COUNT = 9;
-const EXIT_FADE_FRAME_COUNT = 5;
+const ENTRANCE_SLIDE_FRAME_COUNT = 16;
+const ENTRANCE_FADE_FRAME_COUNT = 8;
+const EXIT_SLIDE_FRAME_COUNT = 11;
+const EXIT_FADE_FRAME_COUNT = 7;
 
 /** Without these options, ffmpeg converts RGB with the BT.601 matrix. */
 const BT709_OPTIONS = 'out_color_matrix=bt709:out_range=tv:flags=bicubic+accurate_rnd';

@@ -7,7 +7,7 @@ import { joinFilm } from '../../integrations/film/film-joiner';
 import { NotFoundError } from '../errors';
 import { scheduleStorageDeletion } from '../storage-deletions';
 import { getFilmLocation } from './recap-keys';
-import { findSegmentKeys } from './segment-cache';
+import { findSegmentKeys, invalidateLostSegments } from './segment-cache';
 
 const RETENTION_HOURS = 12;
 const limitJoins = pLimit(2);
@@ -17,13 +17,16 @@ async function writeFilmObject(context: Context, eventId: string, film: Film, ke
   const [soundtrackKey, ...sceneKeys] = film.segmentHashes.flatMap(
     (hash) => keysByHash.get(hash) ?? [],
   );
-  // The film was replaced, and its segments purged, while this request was waiting.
+  // The film was withdrawn while this request waited, or a lost segment is being encoded again.
   if (!soundtrackKey || sceneKeys.length + 1 < film.segmentHashes.length) throw new NotFoundError();
   await joinFilm({
     soundtrackKey,
     sceneKeys,
     readSegment: (segmentKey) => context.storage.readObject(segmentKey),
     consumeFilm: (body) => context.storage.writeObject(key, body),
+  }).catch(async (error: unknown) => {
+    await invalidateLostSegments(context, eventId);
+    throw error;
   });
 }
 

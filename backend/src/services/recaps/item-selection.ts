@@ -13,10 +13,14 @@ export function getRankingScore(item: RecapItem): number {
   return item.qualityScore ?? -1;
 }
 
-/** Returns the best items in order of capture. Ties are settled by id, so the result is stable. */
+/** Sorts the best item first. Ties are settled by id, so the order is stable. */
+export function rankItems(items: RecapItem[]): RecapItem[] {
+  return orderBy(items, [getRankingScore, 'id'], ['desc', 'asc']);
+}
+
+/** Returns the best items in order of capture. */
 export function selectItems(items: RecapItem[]): RecapItem[] {
-  const rankedItems = orderBy(items, [getRankingScore, 'id'], ['desc', 'asc']);
-  return sortBy(rankedItems.slice(0, MAX_RECAP_ITEM_COUNT), [
+  return sortBy(rankItems(items).slice(0, MAX_RECAP_ITEM_COUNT), [
     (item) => item.capturedAt.getTime(),
     'id',
   ]);

@@ -3,14 +3,9 @@ import { isEqual, partition, uniq, uniqBy } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import { getBuildStartTime, getScoreCheckTime } from './build-timing';
+import { publishFilm } from './film-publication';
 import { loadRecapSources, planRecaps, type RecapSources, type Segment } from './recap-plans';
-import {
-  hasFailed,
-  publishFilm,
-  reconcileRecaps,
-  recordFailures,
-  type RecapBuild,
-} from './recap-records';
+import { hasFailed, reconcileRecaps, recordFailures, type RecapBuild } from './recap-records';
 import { enqueueRecapBuild, markChangesApplied, scheduleRecapBuild } from './recap-schedule';
 import { encodeSegmentBatch } from './segment-batch';
 import { findSegmentKeys } from './segment-cache';
@@ -24,13 +19,25 @@ const NEVER = Infinity;
 
 type PendingBuild = RecapBuild & { missingSegments: Segment[] };
 
-async function findMissingSegments(context: Context, eventId: string, builds: RecapBuild[]) {
+function isUpToDate({ recap, missingSegments }: PendingBuild): boolean {
+  return (
+    missingSegments.length === 0 && isEqual(recap.film?.segmentHashes, recap.plannedSegmentHashes)
+  );
+}
+
+async function listPendingBuilds(
+  context: Context,
+  eventId: string,
+  builds: RecapBuild[],
+): Promise<PendingBuild[]> {
   const hashes = uniq(builds.flatMap(({ plan }) => plan.film.segmentHashes));
   const storedKeys = await findSegmentKeys(context.database, eventId, hashes);
-  return builds.map((build): PendingBuild => ({
-    ...build,
-    missingSegments: build.plan.segments.filter(({ hash }) => !storedKeys.has(hash)),
-  }));
+  return builds
+    .map((build) => ({
+      ...build,
+      missingSegments: build.plan.segments.filter(({ hash }) => !storedKeys.has(hash)),
+    }))
+    .filter((build) => !hasFailed(build.recap) && !isUpToDate(build));
 }
 
 async function encodeMissingSegments(
@@ -67,16 +74,13 @@ async function runBuildStep(
     return event.endAt.getTime();
   }
 
-  const outdatedBuilds = (await reconcileRecaps(context, event, planRecaps(sources))).filter(
-    ({ recap }) =>
-      !hasFailed(recap) && !isEqual(recap.film?.segmentHashes, recap.plannedSegmentHashes),
-  );
+  const builds = await reconcileRecaps(context, event, planRecaps(sources));
   const [startedBuilds, delayedBuilds] = partition(
-    outdatedBuilds,
+    await listPendingBuilds(context, event.id, builds),
     ({ recap }) => getBuildStartTime(sources, recap) <= now,
   );
   const [completeBuilds, incompleteBuilds] = partition(
-    await findMissingSegments(context, event.id, startedBuilds),
+    startedBuilds,
     (build) => build.missingSegments.length === 0,
   );
 

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import { MIN_PERSONAL_RECAP_ITEM_COUNT } from '@everyroll/contract/rules/recaps';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { compact, keyBy, maxBy, sumBy } from 'es-toolkit';
+import { compact, keyBy, sumBy } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
@@ -13,7 +13,7 @@ import { recapSchedules, type Film } from '../../db/schema/recaps';
 import { createFilmFormat, getDurationSec } from '../../integrations/film/film-format';
 import type { Scene } from '../../integrations/film/scenes';
 import type { Soundtrack } from '../../integrations/film/soundtrack-encoder';
-import { getRankingScore, selectItems, type RecapItem } from './item-selection';
+import { rankItems, selectItems, type RecapItem } from './item-selection';
 import { createStoryboard } from './storyboard';
 
 export interface Segment {
@@ -87,7 +87,9 @@ function planRecap(
   eligibleItems: RecapItem[],
 ): RecapPlan | null {
   const items = selectItems(eligibleItems);
-  const posterItem = maxBy(items, getRankingScore);
+  const [bestItem, secondBestItem] = rankItems(items);
+  // The best item is often the event's cover already, just above the poster.
+  const posterItem = userId ? bestItem : (secondBestItem ?? bestItem);
   if (!posterItem || (userId && items.length < MIN_PERSONAL_RECAP_ITEM_COUNT)) return null;
 
   const scenes = createStoryboard(sources, items, userId ? 'personal' : 'group');

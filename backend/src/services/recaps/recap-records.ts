@@ -5,7 +5,6 @@ import { isEqual, uniq } from 'es-toolkit';
 import type { Context } from '../../context';
 import { getSingleRow, runTransaction, type Executor, type Transaction } from '../../db/database';
 import { events, type EventRow } from '../../db/schema/events';
-import { personTags } from '../../db/schema/person-tags';
 import { recaps, type RecapRow } from '../../db/schema/recaps';
 import { lockEvent } from '../events/event-lock';
 import { publishResourceChange } from '../live-updates';
@@ -30,7 +29,7 @@ function getRecapStatus(recap: RecapRow | undefined): EventRow['recapStatus'] {
   return hasFailed(recap) ? 'failed' : 'pending';
 }
 
-async function updateEventStatus(
+export async function updateEventStatus(
   transaction: Transaction,
   eventId: string,
   groupRecap: RecapRow | undefined,
@@ -105,45 +104,6 @@ export function reconcileRecaps(
     await deleteUnusedSegments(context, transaction, event.id, uniq(usedHashes));
     await updateEventStatus(transaction, event.id, builds.find(({ plan }) => !plan.userId)?.recap);
     return builds;
-  });
-}
-
-/** Locks the tags until commit. A tag that is being erased counts as missing. */
-async function lockTags(
-  transaction: Transaction,
-  userId: string,
-  mediaIds: string[],
-): Promise<boolean> {
-  const tags = await transaction
-    .select({ mediaId: personTags.mediaId })
-    .from(personTags)
-    .where(and(eq(personTags.userId, userId), inArray(personTags.mediaId, mediaIds)))
-    .for('key share', { skipLocked: true });
-  return tags.length === mediaIds.length;
-}
-
-/** Makes the planned film, whose segments must all be stored, the recap's current one. */
-export function publishFilm(
-  context: Context,
-  event: EventRow,
-  { recap, plan }: RecapBuild,
-): Promise<void> {
-  return runTransaction(context.database, async (transaction) => {
-    await lockEvent(transaction, event.id);
-    if (recap.userId && !(await lockTags(transaction, recap.userId, plan.film.mediaIds))) return;
-    const film = {
-      ...plan.film,
-      id: crypto.randomUUID(),
-      createdAt: context.clock.getDate().toISOString(),
-    };
-    const [publishedRecap] = await transaction
-      .update(recaps)
-      .set({ film, previousFilm: recap.film, isAnnounced: true })
-      .where(eq(recaps.id, recap.id))
-      .returning();
-    if (!publishedRecap) return;
-    await releaseFilms(context, transaction, recap, [recap.previousFilm]);
-    if (!recap.userId) await updateEventStatus(transaction, event.id, publishedRecap);
   });
 }
 

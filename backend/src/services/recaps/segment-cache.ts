@@ -14,6 +14,7 @@ import { getMediaKey } from '../media/storage-keys';
 import { cancelStorageDeletion, scheduleStorageDeletion } from '../storage-deletions';
 import { getSegmentLocation } from './recap-keys';
 import type { Segment } from './recap-plans';
+import { enqueueRecapBuild } from './recap-schedule';
 
 const WRITE_TIMEOUT_MINUTES = 10;
 
@@ -62,6 +63,22 @@ export async function findSegmentKeys(
     .from(recapSegments)
     .where(and(eq(recapSegments.eventId, eventId), inArray(recapSegments.hash, hashes)));
   return new Map(rows.map(({ id, hash }) => [hash, getSegmentLocation(eventId, id).key]));
+}
+
+/** Has segments whose files are lost, as after restoring an older backup, encoded again. */
+export async function invalidateLostSegments(context: Context, eventId: string): Promise<void> {
+  const { database, storage } = context;
+  const rows = await database
+    .select()
+    .from(recapSegments)
+    .where(eq(recapSegments.eventId, eventId));
+  for (const { id } of rows) {
+    if ((await storage.getObjectSize(getSegmentLocation(eventId, id).key)) !== null) continue;
+    await runTransaction(database, async (transaction) => {
+      await transaction.delete(recapSegments).where(eq(recapSegments.id, id));
+      await enqueueRecapBuild(context, transaction, eventId);
+    });
+  }
 }
 
 export async function deleteUnusedSegments(

@@ -10,19 +10,21 @@ import {
   type PlateScene,
   type Scene,
 } from '../../integrations/film/scenes';
-import { getRankingScore, type RecapItem } from './item-selection';
+import { getRankingScore, rankItems, type RecapItem } from './item-selection';
 
 const MONTAGE_ITEM_COUNT = 3;
 const ITEMS_PER_MONTAGE = 8;
 /** Leaves two single items between montages. */
 const MIN_MONTAGE_DISTANCE = MONTAGE_ITEM_COUNT + 2;
+/** This many of the best items are never put in a montage. */
+const FEATURED_ITEM_COUNT = 3;
 const PLATE_LOCALE = 'en';
 
 const END_PLATE: PlateScene = {
   type: 'plate',
   variant: 'end',
   beatCount: CLOSING_BEAT_COUNT,
-  kicker: 'The end',
+  kicker: '',
   heading: 'Thanks for being there.',
   caption: 'Made with Everyroll',
 };
@@ -82,11 +84,10 @@ function canShareMontage(items: RecapItem[]): boolean {
 
 /** The weakest neighbours share the screen, so that the best items have it to themselves. */
 function selectMontageIndexes(items: RecapItem[]): number[] {
-  const candidates = windowed(items, MONTAGE_ITEM_COUNT).flatMap((group, index) =>
-    index > 0 && canShareMontage(group)
-      ? [{ index, score: Math.max(...group.map(getRankingScore)) }]
-      : [],
-  );
+  const maxScore = Math.max(...rankItems(items).slice(FEATURED_ITEM_COUNT).map(getRankingScore));
+  const candidates = windowed(items, MONTAGE_ITEM_COUNT)
+    .map((group, index) => ({ group, index, score: Math.max(...group.map(getRankingScore)) }))
+    .filter(({ group, index, score }) => index > 0 && score <= maxScore && canShareMontage(group));
   const indexes: number[] = [];
   for (const { index } of sortBy(candidates, ['score', 'index'])) {
     if (indexes.every((other) => Math.abs(other - index) >= MIN_MONTAGE_DISTANCE))

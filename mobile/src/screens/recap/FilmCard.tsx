@@ -85,7 +85,7 @@ export function FilmCard({ event, kind, film }: FilmProps) {
 const useStyles = createStylesHook((colors) => ({
   container: { gap: 10 },
   poster: {
-    minHeight: 340,
+    minHeight: 280,
     justifyContent: 'flex-end',
     borderRadius: RADII.card,
     overflow: 'hidden',
