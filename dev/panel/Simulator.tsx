@@ -31,7 +31,7 @@ function createSetups(status: SimulatorStatus): PhoneSetup[] {
     initialCredentials,
     initialState: {
       clockOffsetMs: status.clockOffsetMs,
-      permissions: createPermissions('undetermined'),
+      permissions: { ...createPermissions('undetermined'), notifications: 'granted' },
       promptAnswer: 'ask',
     },
   }));

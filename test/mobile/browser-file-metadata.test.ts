@@ -121,7 +121,7 @@ test.skipIf(!hasSharedData)(
     for (const { file, kind, captureTime, offset } of manifest) {
       const content = readFileSync(resolveSharedPath('media', file));
       const localTime = captureTime?.replace(/^(\d+):(\d+):(\d+) /, '$1-$2-$3T');
-      // A camera whose clock was never set writes a time that is not a date.
+      // A camera whose clock was never set writes a blank time.
       const expectedTime = Date.parse(`${localTime}${offset ?? 'Z'}`);
       expect.soft(await readFileMetadata(new File([content], file), 'UTC'), file).toMatchObject({
         kind,

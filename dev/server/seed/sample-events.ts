@@ -50,7 +50,7 @@ const ENDED_EVENT: SampleEvent = {
       ],
       hashtags: '#lake #dolomites',
       messages: [
-        ['Jonas', 'The cabin key is under the red boot. Canoes are ours from noon.'],
+        ['Jonas', 'The cabin key is under the red boot. Canoes are ours all day.'],
         ['Priya', 'For the record, the water is not “refreshing”. It is ice.'],
       ],
     },
@@ -115,7 +115,7 @@ const LIVE_EVENT: SampleEvent = {
       ],
       hashtags: '#coast #boattrip',
       messages: [
-        ['Theo', 'Welcome, everyone! The boat leaves the harbour at noon.'],
+        ['Theo', 'Welcome, everyone! The boat leaves the harbour at two.'],
         ['Aiko', 'This village cannot be real'],
       ],
     },

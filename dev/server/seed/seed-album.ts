@@ -49,6 +49,11 @@ async function seedSubEvent(context: AlbumContext, subEvent: SampleSubEvent): Pr
     body: { name: subEvent.name, ...range },
   });
 
+  for (const [index, [sender, text]] of subEvent.messages.entries()) {
+    clock.setTime(interpolateTime(range, index, subEvent.messages.length));
+    await context.clients[sender].sendChatMessage(params, text);
+  }
+
   clock.setTime(range.endAt);
   const uploads = subEvent.shots.map(async (shot, index, shots) => {
     const uploader = members[index % members.length] ?? host;

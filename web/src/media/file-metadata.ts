@@ -1,11 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 
+import { readPhotoCaptureTime } from '@/device/file-metadata/photo-capture-time';
+import { readVideoCaptureTime } from '@/device/file-metadata/video-capture-time';
 import type { PickedFile } from '@/device/picker';
 
 import { detectMediaKind } from './media-kind';
-import { readPhotoCaptureTime } from './photo-capture-time';
-import { readVideoCaptureTime } from './video-capture-time';
 
 const FINGERPRINT_RANGE_BYTES = 16 * 1024;
 
