@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as waitForTick } from 'node:timers/promises';
 
+import type { Session } from '@everyroll/contract/accounts';
 import type { Event } from '@everyroll/contract/events';
+import type { Media } from '@everyroll/contract/media';
 import { containsInstant, type TimeRange } from '@everyroll/contract/rules/time-range';
 
 import type { FileTransfer } from '@/device/files';
@@ -18,6 +20,13 @@ export const TRANSFER_FAULTS = [
   'lost-response',
 ] as const;
 
+/** Records from the real server, so that the responses match the contract. */
+export interface ResponseTemplate {
+  session: Session;
+  event: Event;
+  media: Media;
+}
+
 function createResponse(status: number, body: unknown) {
   return { status, headers: {}, body: JSON.stringify(body) };
 }
@@ -27,7 +36,7 @@ function createResponse(status: number, body: unknown) {
  * a seed replays exactly. It enforces no consent rule: `onBytes` sees whatever the phone sends.
  */
 export function createFakeUploadServer(
-  template: { event: Event; media: object },
+  template: ResponseTemplate,
   onBytes: (assetId: string, phase: 'first' | 'last') => void,
 ) {
   const event = structuredClone(template.event);
@@ -38,6 +47,7 @@ export function createFakeUploadServer(
 
   function answerRequest(url: string) {
     const { pathname } = new URL(url);
+    if (pathname === '/me') return createResponse(200, template.session.user);
     if (pathname === '/events') return createResponse(200, { items: [event] });
     if (pathname.includes('/membership')) return createResponse(200, event.membership);
     return createResponse(503, { code: 'unavailable', message: 'Not part of the fake server.' });

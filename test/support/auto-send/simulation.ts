@@ -1,7 +1,5 @@
 import { setImmediate as waitForTick } from 'node:timers/promises';
 
-import type { Session } from '@everyroll/contract/accounts';
-import type { Event } from '@everyroll/contract/events';
 import { MINUTE_MS } from '@everyroll/contract/limits';
 import { partition } from 'es-toolkit';
 
@@ -12,7 +10,11 @@ import type { NetworkCondition } from '../../../dev/stand-ins/phone-state';
 import { getTestTime } from '../fixtures';
 import { startHeadlessPhone } from '../phone/headless-phone';
 import { ConsentOracle, type PauseScope } from './consent-oracle';
-import { createFakeUploadServer, type TRANSFER_FAULTS } from './fake-upload-server';
+import {
+  createFakeUploadServer,
+  type ResponseTemplate,
+  type TRANSFER_FAULTS,
+} from './fake-upload-server';
 
 const FIRST_MINUTE = 10;
 const LONGEST_BACKOFF_MINUTES = 30;
@@ -25,7 +27,7 @@ const getKeys = (entries: QueueEntry[]) => entries.map(({ key }) => key);
 const getAssetIds = (entries: QueueEntry[]) => entries.map(({ item }) => item.assetId);
 
 /** Runs the real app against the fake server, and checks each transfer against the oracle. */
-export async function startSimulation(template: { session: Session; event: Event; media: object }) {
+export async function startSimulation(template: ResponseTemplate) {
   const oracle = new ConsentOracle(FIRST_MINUTE);
   const violations: string[] = [];
   const server = createFakeUploadServer(template, (assetId, phase) => {
@@ -126,6 +128,8 @@ export async function startSimulation(template: { session: Session; event: Event
 
   /** Few ticks leave the scan or transfer that the action started unfinished. */
   async function runStep(action: () => unknown, tickCount: number) {
+    // A tap or a socket frame always starts its own task, never between two microtasks.
+    await waitForTick();
     advanceClock(1);
     await action();
     for (let tick = 0; tick < tickCount; tick++) await waitForTick();

@@ -144,8 +144,8 @@ export async function startHeadlessPhone(options: HeadlessPhoneOptions) {
     interceptTransfers(nextInterceptor: TransferInterceptor | null) {
       interceptor = nextInterceptor;
     },
-    /** Runs a background window without a time limit: it scans and sends all that is ready. */
-    drainQueue: () => appProcess.runtime.runBackgroundWindow(new AbortController().signal),
+    /** Runs auto-send's background work without a time limit: a scan, then all that is ready. */
+    drainQueue: () => getServices().autoSend.runBackgroundWork(new AbortController().signal),
     listEntries: () => getServices().autoSend.queueStore.getState().entries,
   };
 }

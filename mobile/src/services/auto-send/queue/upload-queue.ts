@@ -54,8 +54,9 @@ export function startUploadQueue(
 
   async function runTransfer(key: string, item: UploadItem, signal: AbortSignal) {
     async function recheckEligibility() {
-      await serverSync.waitUntilCurrent();
       await context.refreshNetwork();
+      // Last, so that no window edit can be announced between this wait and the request.
+      await serverSync.waitUntilCurrent();
       abortUnlessReady(key);
     }
 
