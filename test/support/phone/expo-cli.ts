@@ -7,7 +7,7 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const MOBILE_DIRECTORY = fileURLToPath(new URL('../../../mobile/', import.meta.url));
 
 /** Runs the Expo CLI in mobile/, offline and without a developer's .env. Resolves to its stdout. */
-export async function runExpoCli(args: string[], serverUrl: string | undefined): Promise<string> {
+export async function runExpoCli(args: string[], serverUrl: string): Promise<string> {
   const { stdout } = await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: MOBILE_DIRECTORY,
     env: {

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationTarget, Notifier } from '@/device/notifications';
+import type { Permission } from '@/device/system';
 import { i18n } from '@/i18n/i18n';
 
 import { toPermission } from './expo-results';
@@ -25,8 +26,10 @@ function createTrigger(scheduledAt = 0): Notifications.NotificationTriggerInput 
   return { type, date: scheduledAt, channelId: CHANNEL_ID };
 }
 
-async function getPermission() {
-  return toPermission(await Notifications.getPermissionsAsync());
+async function getPermission(): Promise<Permission> {
+  const { status, canAskAgain } = toPermission(await Notifications.getPermissionsAsync());
+  // Android reports `denied` before it has ever asked.
+  return { status: status === 'denied' && canAskAgain ? 'undetermined' : status, canAskAgain };
 }
 
 function subscribeToTaps(listener: (target: NotificationTarget) => void) {
