@@ -1,3 +1,6 @@
+import { availableParallelism } from 'node:os';
+
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { createFailureReply, type ImagingCall } from '../integrations/imaging/imaging-messages';
@@ -5,14 +8,17 @@ import { renderImage, renderPhoto } from '../integrations/imaging/photo-renderin
 import { inspectPhoto } from '../integrations/imaging/photo-source';
 import { serveRequests } from '../integrations/subprocess/subprocess-server';
 
+/** More photos at once would only take more memory. */
+const limitToCoreCount = pLimit(availableParallelism());
+
 function runCall(call: ImagingCall): Promise<unknown> {
   switch (call.operation) {
     case 'inspectPhoto':
       return inspectPhoto(call.filePath);
     case 'renderPhoto':
-      return renderPhoto(call.filePath);
+      return limitToCoreCount(renderPhoto, call.filePath);
     case 'renderImage':
-      return renderImage(call.filePath, call.size);
+      return limitToCoreCount(renderImage, call.filePath, call.size);
   }
 }
 

@@ -199,3 +199,12 @@ test('an image of a given size is converted to sRGB', async () => {
   });
   expect(await measureColorError(image.jpeg)).toBeLessThan(MAX_COLOR_ERROR);
 });
+
+test('a photo of 200 megapixels is rendered', async () => {
+  const create = { width: 16_320, height: 12_240, channels: 3, background: 'red' } as const;
+  const content = await sharp({ create }).jpeg({ optimiseCoding: false }).toBuffer();
+
+  const { preview } = await withFile(content, renderPhoto);
+
+  expect(await sharp(preview).metadata()).toMatchObject({ width: 1600, height: 1200 });
+});

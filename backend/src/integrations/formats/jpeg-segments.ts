@@ -6,6 +6,8 @@ const FIRST_FRAME_MARKER = 0xc0;
 const COMMENT = 0xfe;
 export const MARKER_BYTES = 2;
 export const SEGMENT_HEADER_BYTES = 4;
+/** A frame header and a table precede the first scan. */
+const MIN_HEADER_SEGMENT_COUNT = 2;
 /** Bounds the memory that a file of empty segments can take. */
 const MAX_SEGMENT_COUNT = 10_000;
 
@@ -25,7 +27,6 @@ const SEGMENT_TYPES = {
 export type SegmentType = keyof typeof SEGMENT_TYPES;
 
 export interface JpegImage {
-  start: number;
   end: number;
   /** Views of all that is between the start and end markers. A scan includes its coded data. */
   segments: Buffer[];
@@ -43,45 +44,45 @@ function findScanEnd(file: Buffer, scanStart: number): number {
   return file.length;
 }
 
-/** Parses the image whose start marker is at `start`. Returns null if it has no end marker. */
-export function parseJpegImage(file: Buffer, start = 0): JpegImage | null {
+/** Follows the segments from the start marker at `start`, as far as they are well formed. */
+function readSegments(file: Buffer, start: number, { skipsPadding }: { skipsPadding: boolean }) {
   const segments: Buffer[] = [];
   let offset = start + MARKER_BYTES;
   while (offset < file.length && segments.length < MAX_SEGMENT_COUNT) {
     const marker = file[offset + 1] ?? 0;
-    // Decoders skip padding between segments, and some cameras write it.
     if (file[offset] !== MARKER_PREFIX || marker === MARKER_PREFIX || marker === 0) {
+      if (!skipsPadding) break;
       offset++;
       continue;
     }
-    if (marker === END_OF_IMAGE) return { start, end: offset + MARKER_BYTES, segments };
-    if (marker < FIRST_FRAME_MARKER || offset + SEGMENT_HEADER_BYTES > file.length) return null;
+    if (marker === END_OF_IMAGE) return { end: offset + MARKER_BYTES, segments, isComplete: true };
+    if (marker < FIRST_FRAME_MARKER || offset + SEGMENT_HEADER_BYTES > file.length) break;
+    if (marker === START_OF_SCAN && segments.length < MIN_HEADER_SEGMENT_COUNT) break;
     const headerEnd = offset + MARKER_BYTES + file.readUInt16BE(offset + MARKER_BYTES);
     const end = marker === START_OF_SCAN ? findScanEnd(file, headerEnd) : headerEnd;
     segments.push(file.subarray(offset, end));
     offset = end;
   }
-  return null;
+  return { end: offset, segments, isComplete: false };
 }
 
-/** Unrelated data can contain the signature, but not a gapless chain of segments with a scan. */
-function isGaplessImage({ start, end, segments }: JpegImage): boolean {
-  const segmentBytes = segments.reduce((total, segment) => total + segment.length, 0);
-  const hasScan = segments.some((segment) => segment[1] === START_OF_SCAN);
-  return hasScan && segmentBytes + 2 * MARKER_BYTES === end - start;
+/** Parses the image at the start of `file`. Returns null if it has no end marker. */
+export function parseJpegImage(file: Buffer): JpegImage | null {
+  // Decoders skip padding between segments, and some cameras write it.
+  const image = readSegments(file, 0, { skipsPadding: true });
+  return image.isComplete ? image : null;
 }
 
-/** Finds the complete JPEG images that are embedded anywhere in `data`. */
-export function findJpegImages(data: Buffer): JpegImage[] {
-  const images: JpegImage[] = [];
+/** Finds the complete JPEG images that are embedded anywhere in `data`, in linear time. */
+export function* findJpegImages(data: Buffer): Generator<JpegImage> {
   let offset = data.indexOf(JPEG_SIGNATURE);
   while (offset !== -1) {
-    const image = parseJpegImage(data, offset);
-    const isImage = image !== null && isGaplessImage(image);
-    if (isImage) images.push(image);
-    offset = data.indexOf(JPEG_SIGNATURE, isImage ? image.end : offset + 1);
+    const image = readSegments(data, offset, { skipsPadding: false });
+    // Unrelated data can contain the signature, but not a chain of segments after it.
+    const isJpeg = image.segments.length > MIN_HEADER_SEGMENT_COUNT;
+    if (isJpeg && image.isComplete) yield image;
+    offset = data.indexOf(JPEG_SIGNATURE, isJpeg ? image.end : offset + 1);
   }
-  return images;
 }
 
 export function isMetadataSegment([, marker = 0]: Buffer): boolean {

@@ -1,4 +1,6 @@
+import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 
 import { readFileSample } from './format-detection';
 import { listFileBoxes } from './iso-boxes';
@@ -6,12 +8,24 @@ import { parseJpegImage } from './jpeg-segments';
 
 const INDEX_BOX_TYPES = ['meta', 'moov'];
 const ESSENTIAL_BOX_TYPES = [...INDEX_BOX_TYPES, 'moof', 'mdat'];
+const JPEG_END = Buffer.of(0xff, 0xd9);
 const PNG_END_CHUNK = Buffer.from('0000000049454e44ae426082', 'hex');
 /** The terminator of the last data block, then the trailer. */
 const GIF_END = Buffer.of(0x00, 0x3b);
 const GIF_END_SEARCH_BYTES = 32;
 const RIFF_HEADER_BYTES = 8;
 const MATROSKA_SEGMENT_ID = Buffer.of(0x18, 0x53, 0x80, 0x67);
+
+async function readFileEnd(filePath: string, byteCount: number): Promise<Buffer> {
+  const { size } = await stat(filePath);
+  return buffer(createReadStream(filePath, { start: Math.max(0, size - byteCount) }));
+}
+
+async function isJpegTruncated(filePath: string): Promise<boolean> {
+  // Only a file with a trailer, such as a motion clip, has to be read whole.
+  if (JPEG_END.equals(await readFileEnd(filePath, JPEG_END.length))) return false;
+  return parseJpegImage(await readFile(filePath)) === null;
+}
 
 async function isBoxFileTruncated(filePath: string): Promise<boolean> {
   const boxes = await listFileBoxes(filePath);
@@ -42,11 +56,11 @@ async function isWebpTruncated(filePath: string): Promise<boolean> {
 export async function isFileTruncated(filePath: string, mimeType: string): Promise<boolean> {
   switch (mimeType) {
     case 'image/jpeg':
-      return parseJpegImage(await readFile(filePath)) === null;
+      return isJpegTruncated(filePath);
     case 'image/png':
       return (await readFile(filePath)).lastIndexOf(PNG_END_CHUNK) === -1;
     case 'image/gif':
-      return !(await readFile(filePath)).subarray(-GIF_END_SEARCH_BYTES).includes(GIF_END);
+      return !(await readFileEnd(filePath, GIF_END_SEARCH_BYTES)).includes(GIF_END);
     case 'image/webp':
       return isWebpTruncated(filePath);
     case 'image/x-adobe-dng':

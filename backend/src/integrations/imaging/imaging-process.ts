@@ -14,9 +14,10 @@ const SUBPROCESS_OPTIONS = {
   niceness: 5,
   environmentVariables: {
     // sharp occupies a pool thread per photo, and inspections must not wait behind those.
-    UV_THREADPOOL_SIZE: String(2 * availableParallelism() + 2),
-    // glibc otherwise keeps the freed memory of every thread in an arena of its own.
+    UV_THREADPOOL_SIZE: String(availableParallelism() + 2),
+    // glibc otherwise keeps freed pixel buffers, in an arena for each thread.
     MALLOC_ARENA_MAX: '2',
+    MALLOC_MMAP_THRESHOLD_: String(512 * 1024),
   },
 };
 const ISOLATED_IDLE_TIMEOUT_MS = 1000;

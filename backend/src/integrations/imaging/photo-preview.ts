@@ -8,8 +8,8 @@ import { decodeHeif } from './heif-decoder';
 import { fitInside } from './imaging';
 import { detectPhotoType, openPhoto, type PhotoSource } from './photo-source';
 
-/** Tiled, progressive and interlaced files are held whole in memory, so large ones take turns. */
-const LARGE_PHOTO_PIXELS = 40_000_000;
+/** Photos above this size take turns if their decoder holds them whole in memory. */
+const LARGE_PHOTO_PIXELS = 64_000_000;
 const MAX_KEPT_PROFILE_BYTES = 16_384;
 /** Other decoder warnings concern harmless deviations, which many cameras have. */
 const DATA_LOSS_WARNING_PATTERN = /premature end|bad Huffman code|instead of RST/i;
@@ -80,7 +80,9 @@ function encodePreview(source: PhotoSource, options: PreviewOptions): Promise<Bu
 /** Converts a photo of any supported format to an upright JPEG with at most an ICC profile. */
 export async function createPreview(filePath: string, options: PreviewOptions): Promise<Buffer> {
   const source = await openPhoto(filePath, await detectPhotoType(filePath));
-  return source.metadata.width * source.metadata.height > LARGE_PHOTO_PIXELS
+  const { width, height, isProgressive } = source.metadata;
+  const isDecodedByRows = source.mimeType === 'image/jpeg' && !isProgressive;
+  return width * height > LARGE_PHOTO_PIXELS && !isDecodedByRows
     ? runExclusively(encodePreview, source, options)
     : encodePreview(source, options);
 }

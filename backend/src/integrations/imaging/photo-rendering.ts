@@ -30,7 +30,7 @@ const MODERATION_SIZE = { width: MODERATION_INPUT_SIZE, height: MODERATION_INPUT
 
 async function resizePreview(preview: Buffer, size: ResizeOptions, quality: number) {
   const { data: jpeg, info } = await sharp(preview)
-    .resize(size)
+    .resize({ ...size, kernel: 'cubic' })
     .jpeg({ quality })
     .toBuffer({ resolveWithObject: true });
   const moderationPixels = await sharp(jpeg)

@@ -21,8 +21,10 @@ interface CleaningTask {
 
 /** An embedded preview has EXIF of its own. Zeroing it keeps every offset in the file valid. */
 function eraseEmbeddedJpegMetadata(file: Buffer): void {
-  for (const segment of findJpegImages(file).flatMap((image) => image.segments)) {
-    if (!isEssentialSegment(segment)) segment.fill(0, SEGMENT_HEADER_BYTES);
+  for (const { segments } of findJpegImages(file)) {
+    for (const segment of segments) {
+      if (!isEssentialSegment(segment)) segment.fill(0, SEGMENT_HEADER_BYTES);
+    }
   }
 }
 
