@@ -1,8 +1,10 @@
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
 import manifest from './package.json' with { type: 'json' };
+import { bundlePageAssets } from './src/pages/asset-bundler';
+import { ASSET_BUNDLE_FILE_NAME } from './src/pages/assets';
 
 // Workspace packages ship TypeScript sources, so they are bundled; the rest load from node_modules.
 const externalPackages = Object.keys(manifest.dependencies).filter(
@@ -20,5 +22,6 @@ await build({
   platform: 'node',
   target: 'node20',
   sourcemap: true,
-  external: [...externalPackages, '@litertjs/core'],
+  external: [...externalPackages, '@litertjs/core', 'esbuild'],
 });
+await writeFile(`dist/${ASSET_BUNDLE_FILE_NAME}`, JSON.stringify(await bundlePageAssets()));

@@ -313,6 +313,21 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "album_exports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"scope" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "walls" (
+	"event_id" uuid PRIMARY KEY NOT NULL,
+	"slug" text NOT NULL,
+	"shows_invite" boolean NOT NULL,
+	CONSTRAINT "walls_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
 CREATE TABLE "server_secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -396,6 +411,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_event_id_events_id_fk" FOREIGN KEY
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_chat_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."chat_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "album_exports" ADD CONSTRAINT "album_exports_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "album_exports" ADD CONSTRAINT "album_exports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "walls" ADD CONSTRAINT "walls_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resumable_uploads" ADD CONSTRAINT "resumable_uploads_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resumable_uploads" ADD CONSTRAINT "resumable_uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_parts" ADD CONSTRAINT "upload_parts_upload_id_resumable_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."resumable_uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -440,6 +458,7 @@ CREATE INDEX "recaps_user_id_index" ON "recaps" USING btree ("user_id");--> stat
 CREATE INDEX "reports_event_id_index" ON "reports" USING btree ("event_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_media_id_reporter_id_index" ON "reports" USING btree ("media_id","reporter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_message_id_reporter_id_index" ON "reports" USING btree ("message_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "album_exports_expires_at_index" ON "album_exports" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "storage_deletions_due_at_index" ON "storage_deletions" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "resumable_uploads_user_id_media_id_index" ON "resumable_uploads" USING btree ("user_id","media_id");--> statement-breakpoint
 CREATE INDEX "resumable_uploads_event_id_media_id_index" ON "resumable_uploads" USING btree ("event_id","media_id");--> statement-breakpoint

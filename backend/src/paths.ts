@@ -12,3 +12,8 @@ export function resolveBackendPath(...segments: string[]): string {
 export function resolveSubprocessPath(name: string): string {
   return path.join(import.meta.dirname, 'subprocesses', name + path.extname(import.meta.filename));
 }
+
+/** Resolves a file beside the running entry point: in `dist/` when built, else in `src/`. */
+export function resolveEntrySiblingPath(fileName: string): string {
+  return path.join(import.meta.dirname, fileName);
+}

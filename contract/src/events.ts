@@ -35,6 +35,8 @@ export const eventSchema = z.object({
   hostId: idSchema,
   isPublic: z.boolean(),
   publicSlug: z.string().nullable(),
+  /** Whether a live wall shows the album's photos, which it can while the album is private. */
+  hasWall: z.boolean(),
   inviteCode: z.string(),
   inviteUrl: z.string(),
   allowsNameOnlyGuests: z.boolean(),

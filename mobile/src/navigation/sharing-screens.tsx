@@ -1,4 +1,13 @@
-// TODO(pages): register these screens as <RootStack.Screen> elements.
+import { DownloadAlbumScreen } from '@/screens/sharing/DownloadAlbumScreen';
+import { ShareAlbumScreen } from '@/screens/sharing/ShareAlbumScreen';
+
+import { RootStack } from './root-stack';
+
 export type SharingRoutes = { ShareAlbum: { eventId: string }; DownloadAlbum: { eventId: string } };
 
-export const sharingScreens = <></>;
+export const sharingScreens = (
+  <>
+    <RootStack.Screen name="ShareAlbum" component={ShareAlbumScreen} />
+    <RootStack.Screen name="DownloadAlbum" component={DownloadAlbumScreen} />
+  </>
+);

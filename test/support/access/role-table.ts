@@ -39,6 +39,7 @@ const PRIVATE_TO_OWNER: Outcomes = [404, 404, 'ok', 404, 401];
 /** Sign-in routes ignore the session, so every caller gets the same refusal of wrong input. */
 const WRONG_CREDENTIALS: Outcomes = [401, 401, 401, 401, 401];
 const INVALID_INPUT: Outcomes = [422, 422, 422, 422, 422];
+const NOT_CONFIGURED: Outcomes = [404, 404, 404, 404, 404];
 
 const range = getTestRange('14:00', '15:00');
 const proof = { email: 'nobody@example.com', code: '000000', password: 'a long password' };
@@ -179,4 +180,29 @@ export const ROLE_TABLE: RoleTableRow[] = [
   ['POST /events/{event}/recaps/retry', HOSTS],
   ['POST /events/{event}/recaps/personal/retry', MEMBERS],
   ['GET /events/{event}/recaps/films/{film}', MEMBERS],
+
+  ['POST /events/{filledEvent}/exports', MEMBERS, { json: {} }],
+  ['GET /events/{filledEvent}/exports/{export}', PRIVATE_TO_OWNER, { owner }],
+  ['GET /events/{event}/wall', HOSTS],
+  ['PUT /events/{event}/wall', HOSTS, { json: { showsInvite: true } }],
+  ['DELETE /events/{event}/wall', HOSTS],
+  ['GET /w/{wall}', ANYONE],
+  ['GET /walls/{wall}/playlist', ANYONE],
+  ['GET /walls/{wall}/photos/{item}', ANYONE],
+  ['GET /p/{slug}', ANYONE],
+  ['GET /p/{slug}/tiles', ANYONE],
+  ['GET /public/{slug}/media', ANYONE],
+  ['GET /public/{slug}/media/{item}/thumb', ANYONE],
+  ['GET /public/{slug}/media/{item}/preview', ANYONE],
+  ['GET /public/{slug}/media/{video}/video', ANYONE],
+  ['GET /public/{slug}/covers/{cover}', ANYONE],
+  ['GET /public/{slug}/recap?film={film}', ANYONE],
+  ['GET /j/{code}', ANYONE],
+  ['GET /card/{code}', ANYONE],
+  ['GET /assets/{asset}', ANYONE],
+  ['GET /.well-known/apple-app-site-association', NOT_CONFIGURED],
+  ['GET /.well-known/assetlinks.json', NOT_CONFIGURED],
+  ['GET /', ANYONE],
+  ['GET /app', ANYONE],
+  ['GET /app/{screen}', ANYONE],
 ];

@@ -1,3 +1,4 @@
+import { loadPageAssets } from '@everyroll/backend/pages/assets';
 import { inboxEndpoints } from '@everyroll/contract/inbox';
 
 import { createTestClient } from '../api-client';
@@ -13,6 +14,7 @@ import {
 } from '../fixtures';
 import { createVideo } from '../media/video-files';
 import { tagItems, waitUntilReady } from '../recaps/recap-fixtures';
+import { createExport, saveWall } from '../sharing/requests';
 import type { TestServer } from '../test-server';
 import {
   createAvatar,
@@ -90,6 +92,14 @@ export const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     });
     return getLastSegment((await waitUntilReady(host, event)).videoUrl);
   },
+  async filledEvent(scenario, owner) {
+    await createItem(scenario, owner);
+    return scenario.event.id;
+  },
+  export: async ({ event }, owner) => getLastSegment((await createExport(owner, event)).url),
+  wall: async ({ host, event }) => (await saveWall(host, event)).slug,
+  asset: async () => getLastSegment((await loadPageAssets()).urls.styles),
+  screen: () => 'sign-in',
   subEvent: async ({ host, event }) => (await createSubEvent(host, event)).id,
   cover: ({ host, event }) => createCover(host, event),
   avatar: (_scenario, owner) => createAvatar(owner),

@@ -9,6 +9,7 @@ import type { Context } from '../../context';
 import { events, memberships, type EventRow } from '../../db/schema/events';
 import { imageSubmissions } from '../../db/schema/images';
 import { albums, media } from '../../db/schema/media';
+import { walls } from '../../db/schema/sharing';
 import type { Caller } from '../access';
 import { NotFoundError } from '../errors';
 import { signPath } from '../signed-links';
@@ -42,6 +43,7 @@ export async function listEvents(
       membership: memberships,
       coverModeration: imageSubmissions.moderation,
       photo: { id: featured.id, thumbhash: featured.thumbhash },
+      hasWall: sql<boolean>`exists (select from ${walls} where ${walls.eventId} = ${events.id})`,
       mediaCount: albums.visibleCount,
       memberCount: sql<number>`(select count(*)::int from ${memberships} member where member.event_id = ${events.id})`,
     })
@@ -52,9 +54,9 @@ export async function listEvents(
     .leftJoinLateral(featured, sql`true`)
     .where(and(eq(memberships.userId, caller.userId), condition))
     .orderBy(desc(events.startAt), events.id);
-  return rows.map(({ event, membership, coverModeration, photo, ...counts }) => ({
+  return rows.map(({ event, membership, coverModeration, photo, ...summary }) => ({
     ...event,
-    ...counts,
+    ...summary,
     startAt: event.startAt.toISOString(),
     endAt: event.endAt.toISOString(),
     isPublic: event.publicSlug !== null,

@@ -16,7 +16,7 @@ const CANDIDATE_COUNT = 100;
 /** A subquery for the most loved and best-scored items that match `condition`. */
 export function selectFeaturedItems(
   executor: Executor,
-  caller: Caller,
+  caller: Pick<Caller, 'userId'>,
   condition: SQL | undefined,
   itemCount: number,
 ) {

@@ -71,8 +71,17 @@ export const events = {
     prompt: 'Choose whether your items are in it.',
     message:
       'Anyone with its link can see the photos and videos. Names, tags and the chat stay private.',
+    messageWithWall:
+      'Anyone with its link can see the photos and videos, and a live wall shows the photos. Names, tags and the chat stay private.',
     exclude: 'Keep my items out',
     excludeDescription: 'Members of the event still see them.',
+  },
+  liveWall: {
+    chip: 'Live wall',
+    title: 'Photos show on a live wall',
+    prompt: 'Choose whether yours are on it.',
+    message:
+      'The hosts show new photos on a big screen, and anyone with its link can watch. Names, tags and the chat stay private.',
   },
   form: {
     createTitle: 'New event',

@@ -1,1 +1,56 @@
-export const sharing = {};
+export const sharing = {
+  title: 'Share album',
+  link: {
+    open: 'Open',
+    openLabel: 'Open {{name}}',
+    copy: 'Copy link',
+    copyLabel: 'Copy link to {{name}}',
+    share: 'Share',
+    shareLabel: 'Share {{name}}',
+    copied: 'Link copied',
+  },
+  publicAlbum: {
+    title: 'Public album',
+    linkName: 'the public album',
+    description:
+      'Anyone with the link can see and save the photos and videos, with no account. Names, tags and the chat stay private, and each member can keep their items out.',
+    endTitle: 'Make the album private?',
+    endMessage: 'Its link stops working at once. Making it public again gives it a new link.',
+    endConfirm: 'Make private',
+  },
+  wall: {
+    title: 'Live wall',
+    linkName: 'the live wall',
+    description:
+      'Open its link on a projector or TV, and new photos appear within seconds, without names. Members are told, and can keep theirs off it.',
+    showsInvite: 'Show the join QR',
+    showsInviteDescription: 'Anyone who sees the wall can join.',
+    endTitle: 'End the live wall?',
+    endMessage: 'Every screen that shows it stops. Starting it again gives it a new link.',
+    endConfirm: 'End wall',
+  },
+  card: {
+    title: 'Table card',
+    linkName: 'the table card',
+    description: 'A page to print, with the invite’s QR code. Guests scan it and install nothing.',
+  },
+  download: {
+    title: 'Download album',
+    subtitle: 'One ZIP of full-quality originals, in folders by sub-event.',
+    everything: 'Download everything',
+    photosOfYou: 'Photos of you',
+    subEvents: 'Sub-events',
+    folders: 'Folders',
+    privacy: 'Other people’s files come without their location.',
+    emptyTitle: 'Nothing to download yet',
+    emptyMessage: 'Once photos and videos arrive, you can save them all from here.',
+    emptyAction: 'Back to the album',
+    megabytes: '{{size, number}} MB',
+    gigabytes: '{{size, number}} GB',
+    largeTitle: 'Download about {{size}}?',
+    largeMessage: 'Use Wi-Fi if you can, and check that this device has the space.',
+    largeConfirm: 'Download',
+    started_one: 'Your browser is downloading {{count, number}} item',
+    started_other: 'Your browser is downloading {{count, number}} items',
+  },
+};

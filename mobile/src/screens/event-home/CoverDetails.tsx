@@ -61,7 +61,7 @@ export function CoverDetails({ event }: { event: Event }) {
       </View>
       <View style={[styles.row, styles.wrapping]}>
         <AutoSendChip event={event} />
-        {event.isPublic && <PublicAlbumChip event={event} />}
+        {(event.isPublic || event.hasWall) && <PublicAlbumChip event={event} />}
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { READABLE_COLUMN, SIZES } from '@/styles/metrics';
 
+import { getExposure } from './exposure';
 import { PublicAlbumSheet } from './PublicAlbumSheet';
 import { usePublicNotice } from './use-public-notice';
 
@@ -17,6 +18,7 @@ export function EventNotices({ event }: { event: Event }) {
   const navigation = useRootNavigation();
   const publicNotice = usePublicNotice(event);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { icon, textKey } = getExposure(event);
   const hasBanner = publicNotice.isUnread || event.coverModeration !== null;
 
   function closeSheet() {
@@ -29,9 +31,9 @@ export function EventNotices({ event }: { event: Event }) {
       {publicNotice.isUnread && (
         <Banner
           tone="accent"
-          icon="web"
-          title={t('publicAlbum.title')}
-          message={t('publicAlbum.prompt')}
+          icon={icon}
+          title={t(`${textKey}.title`)}
+          message={t(`${textKey}.prompt`)}
           onPress={() => setIsSheetVisible(true)}
         />
       )}

@@ -6,6 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useMembershipUpdate } from '@/hooks/use-event-mutations';
 
+import { getExposure } from './exposure';
+
 interface PublicAlbumSheetProps {
   event: Event;
   isVisible: boolean;
@@ -16,11 +18,14 @@ export function PublicAlbumSheet({ event, ...sheetProps }: PublicAlbumSheetProps
   const { t } = useTranslation(['events', 'common']);
   const update = useMembershipUpdate(event.id);
   const pendingValue = update.isPending ? update.variables.excludedFromPublic : undefined;
+  const { textKey } = getExposure(event);
   return (
     <Sheet
       {...sheetProps}
-      title={t('publicAlbum.title')}
-      message={t('publicAlbum.message')}
+      title={t(`${textKey}.title`)}
+      message={t(
+        event.isPublic && event.hasWall ? 'publicAlbum.messageWithWall' : `${textKey}.message`,
+      )}
       footer={
         <Button
           variant="inverse"

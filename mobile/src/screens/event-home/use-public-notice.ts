@@ -5,18 +5,18 @@ import { useServices } from '@/hooks/use-runtime';
 import { queryKeys } from '@/services/api/query-keys';
 
 /** The slug changes whenever the album goes public, so each time the notice is unread again. */
-export function usePublicNotice({ id: eventId, publicSlug }: Event) {
+export function usePublicNotice({ id: eventId, publicSlug, hasWall }: Event) {
+  const noticeId = publicSlug ?? (hasWall ? 'wall' : null);
   const { storage } = useServices();
   const storageKey = `public-notice:${eventId}`;
-  const readSlugQuery = useQuery({
+  const readIdQuery = useQuery({
     queryKey: [...queryKeys.getEventKey(eventId), 'publicNotice'],
     queryFn: () => storage.getItem(storageKey),
   });
   const { mutate: markAsRead } = useMutation({
-    mutationFn: () => storage.setItem(storageKey, publicSlug ?? ''),
-    onSuccess: () => readSlugQuery.refetch(),
+    mutationFn: () => storage.setItem(storageKey, noticeId ?? ''),
+    onSuccess: () => readIdQuery.refetch(),
   });
-  const isUnread =
-    publicSlug !== null && readSlugQuery.isSuccess && readSlugQuery.data !== publicSlug;
+  const isUnread = noticeId !== null && readIdQuery.isSuccess && readIdQuery.data !== noticeId;
   return { isUnread, markAsRead };
 }

@@ -1,0 +1,3 @@
+import { getElement } from '../dom';
+
+getElement('print').addEventListener('click', () => window.print());

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useDevice } from '@/hooks/use-runtime';
+import { showErrorToast, showToast } from '@/stores/toast-store';
+import { SIZES } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
+
+type LinkKind = 'publicAlbum' | 'wall' | 'card';
+
+function LinkButtons({ kind, url }: { kind: LinkKind; url: string }) {
+  const { t } = useTranslation('sharing');
+  const styles = useStyles();
+  const { links, sharing } = useDevice();
+  const { copyText, shareText } = sharing;
+  const name = t(`${kind}.linkName`);
+
+  function copyLink() {
+    copyText(url).then(() => showToast(t('link.copied')), showErrorToast);
+  }
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        isCompact
+        label={t('link.open')}
+        accessibilityLabel={t('link.openLabel', { name })}
+        onPress={() => void links.openUrl(url).catch(showErrorToast)}
+        style={styles.button}
+      />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('link.copy')}
+        accessibilityLabel={t('link.copyLabel', { name })}
+        onPress={copyLink}
+        style={[styles.button, styles.secondaryButton]}
+      />
+      {shareText && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('link.share')}
+          accessibilityLabel={t('link.shareLabel', { name })}
+          onPress={() => void shareText(url).catch(showErrorToast)}
+          style={[styles.button, styles.secondaryButton]}
+        />
+      )}
+    </View>
+  );
+}
+
+interface LinkCardProps {
+  kind: LinkKind;
+  /** Null while the link is switched off. */
+  url: string | null;
+  header: ReactNode;
+  /** Options of the link. */
+  children?: ReactNode;
+}
+
+export function LinkCard({ kind, url, header, children }: LinkCardProps) {
+  const { t } = useTranslation('sharing');
+  return (
+    <Card style={useStyles().card}>
+      {header}
+      <AppText variant="bodySmall" color="textSecondary">
+        {t(`${kind}.description`)}
+      </AppText>
+      {children}
+      {url !== null && <LinkButtons kind={kind} url={url} />}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { paddingTop: 8, paddingHorizontal: SIZES.margin, gap: 0 },
+  buttons: { marginTop: 16, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+  secondaryButton: { backgroundColor: colors.canvas },
+}));
