@@ -17,7 +17,7 @@ export const MAX_LOOKUP_ID_COUNT = 100;
 const MAX_OFFSET = 10_000_000;
 
 /** The filters whose values come from the album's content. */
-export const FACETS = ['person', 'subEvent', 'date', 'hashtag', 'uploader'] as const;
+const FACETS = ['person', 'subEvent', 'date', 'hashtag', 'uploader'] as const;
 export type Facet = (typeof FACETS)[number];
 
 const galleryItemSchema = mediaSchema.extend({

@@ -69,13 +69,25 @@ test("a guest drags to select, and deleting spares other people's items", async 
   await expect.poll(() => getTiles(page).count()).toBe(1);
 });
 
+test('scrolling past the loaded tiles loads the next ones', async () => {
+  const { page } = await openLargeAlbum(server);
+  await getTiles(page).first().hover();
+
+  async function scrollAndReadPosition() {
+    await page.mouse.wheel(0, 20_000);
+    return Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
+  }
+
+  await expect.poll(scrollAndReadPosition).toBeGreaterThan(300);
+});
+
 test('dragging a selection to the bottom edge scrolls and keeps selecting', async () => {
   const { page } = await openLargeAlbum(server);
   await getTiles(page).first().hover();
   await page.mouse.down();
   await page.getByText('1 selected').waitFor();
 
-  await page.mouse.move(200, VIEWPORTS.phone.height - 10);
+  await page.mouse.move(200, VIEWPORTS.phone.height - 10, { steps: 10 });
 
   const readSelectedCount = async () =>
     parseInt(await page.getByText(/^\d+ selected$/).innerText());

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
 import { VIEWPORTS } from '../support/browser/page';
+import { uploadProcessedMedia } from '../support/fixtures';
 import { dragBy, openSmallAlbum } from '../support/gallery/album-phone';
 import {
   closeViewer,

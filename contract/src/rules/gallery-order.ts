@@ -3,7 +3,7 @@ import type { GalleryFilters } from '../gallery';
 import { toTimestamp, type Instant } from './time-range';
 
 /** The fields that determine an item's position in the gallery. */
-export interface SortKey<T extends Instant = Instant> {
+interface SortKey<T extends Instant = Instant> {
   id: string;
   capturedAt: T;
   heartCount: number;

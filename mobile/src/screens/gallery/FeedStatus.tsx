@@ -59,7 +59,7 @@ export function FeedStatus({ event, feed, width }: FeedStatusProps) {
   const { columnCount, tileSize } = getGridMetrics(width);
   return (
     <Skeleton
-      blockCount={columnCount * SKELETON_ROW_COUNT}
+      blockCount={columnCount * (isEmpty ? SKELETON_ROW_COUNT : 1)}
       style={styles.skeleton}
       blockStyle={[styles.block, { width: Math.floor(tileSize), height: tileSize }]}
     />

@@ -58,8 +58,12 @@ export function GalleryGrid({
 
   // While the viewer covers the grid, the viewer sets the anchor.
   function updateAnchor() {
-    if (!listRef.current || !navigation.isFocused()) return;
-    const firstItem = findFirstItem(rows, listRef.current.getFirstVisibleIndex());
+    const list = listRef.current;
+    if (!list || !navigation.isFocused()) return;
+    const rowIndex = list.getFirstVisibleIndex();
+    // No row is visible when a fling has outrun the loaded rows and only the footer is on screen.
+    const isPastRows = rowIndex < 0 && list.getAbsoluteLastScrollOffset() > 0;
+    const firstItem = findFirstItem(rows, isPastRows ? rows.length - 1 : rowIndex);
     if (firstItem) feed.setAnchor(firstItem);
   }
 
@@ -116,6 +120,7 @@ export function GalleryGrid({
           renderItem={renderRow}
           keyExtractor={getRowKey}
           getItemType={getRowType}
+          drawDistance={2 * tileSize}
           initialScrollIndex={initialRowIndex}
           ListFooterComponent={<FeedStatus event={event} feed={feed} width={width} />}
           contentContainerStyle={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}

@@ -1,6 +1,6 @@
 import type { GalleryItem } from '@everyroll/contract/gallery';
 import { noop } from 'es-toolkit';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { MediaThumbnail } from '@/components/gallery/MediaThumbnail';
@@ -45,6 +45,8 @@ export const GalleryTile = memo(function GalleryTile({
 }: GalleryTileProps) {
   const styles = useStyles();
   const label = useItemLabel(item, timeZone);
+  // Images mount in a second, interruptible render, which keeps a screenful out of one long task.
+  const isImageMounted = useDeferredValue(true, false);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -56,10 +58,12 @@ export const GalleryTile = memo(function GalleryTile({
       delayLongPress={LONG_PRESS_DURATION_MS}
       style={[{ width: size, height: Math.round(size) }, isSelected && styles.selectedTile]}
     >
-      <MediaThumbnail
-        item={item}
-        style={[styles.thumbnail, isSelected && styles.selectedThumbnail]}
-      />
+      {isImageMounted && (
+        <MediaThumbnail
+          item={item}
+          style={[styles.thumbnail, isSelected && styles.selectedThumbnail]}
+        />
+      )}
       {item.heartCount > 0 && !isSelected && <HeartBadge count={item.heartCount} />}
       {isSelected !== undefined && (
         <View style={[styles.checkmark, isSelected && styles.selectedCheckmark]}>

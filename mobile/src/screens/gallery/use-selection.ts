@@ -3,7 +3,7 @@ import type { Media } from '@everyroll/contract/media';
 import { useFocusEffect } from '@react-navigation/native';
 import { unionBy, xorBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 const getId = (item: Media) => item.id;
 
@@ -15,7 +15,7 @@ export function useSelection() {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isActive) return;
+      if (!isActive || Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         setItems(null);
         return true;

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { PermissionDeniedError } from '@/device/files';
 import { NetworkError } from '@/services/api/api-error';
 
-export interface BatchStep {
+interface BatchStep {
   signal: AbortSignal;
   /** Reports the progress of this step, from 0 to 1. */
   onProgress: (fraction: number) => void;
@@ -16,7 +16,7 @@ export interface BatchOperation<Item> {
   processItems: (items: Item[], step: BatchStep) => Promise<Item[] | void>;
 }
 
-export interface BatchResult<Item> {
+interface BatchResult<Item> {
   /** The items that failed or, after a cancellation or a fatal error, were not reached. */
   remainingItems: Item[];
   error: unknown;

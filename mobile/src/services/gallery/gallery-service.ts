@@ -41,6 +41,7 @@ export function startGalleryService(scope: AccountScope) {
     const feeds = 'eventId' in update ? cache.listFeeds(update.eventId) : [...cache.openFeeds];
     switch (update.type) {
       case 'ready':
+      case 'membership.started':
       case 'album.reset':
         // Hidden items may have returned without being announced.
         cache.removedIds.clear();

@@ -1,7 +1,7 @@
 import type { GalleryItem } from '@everyroll/contract/gallery';
 import { chunk, groupBy } from 'es-toolkit';
 
-export interface TileRow {
+interface TileRow {
   type: 'tiles';
   key: string;
   items: GalleryItem[];
@@ -13,7 +13,7 @@ export interface TileRow {
 export type GridRow =
   { type: 'notices'; key: string } | { type: 'header'; key: string; date: string | null } | TileRow;
 
-export interface GridContent {
+interface GridContent {
   items: GalleryItem[];
   columnCount: number;
   hasPrevious: boolean;
