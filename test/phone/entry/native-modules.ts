@@ -61,6 +61,12 @@ jest.mock('react-native-fast-tflite', () => ({}));
 jest.mock('react-native-nitro-image', () => ({}));
 
 AppState.currentState = 'active';
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 Object.assign(NativeModules.RNCNetInfo, {
   configure() {},
   addListener() {},
