@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -98,6 +98,11 @@ export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (props.isVisible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [props.isVisible]);
 
   function dismissSheet() {
     Keyboard.dismiss();

@@ -6,5 +6,5 @@ import { useColors } from '@/styles/theme';
 
 export function Spinner({ color = 'accent' }: { color?: ColorName }) {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} color={useColors()[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} color={useColors()[color]} />;
 }

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -10,6 +11,10 @@ const TOAST_DURATION_MS = 5000;
 /** Shows the message that `showToast` sets. Mounted once, by <App>. */
 export function Toast() {
   const { id, message, isVisible } = useStore(toastStore);
+  // The snackbar is a live region, which iOS does not have.
+  useEffect(() => {
+    if (isVisible && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [id, isVisible, message]);
   return (
     <Snackbar
       key={id}
