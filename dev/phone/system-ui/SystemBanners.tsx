@@ -66,11 +66,13 @@ function completeRequest({ type, value }: SystemRequest) {
 /** Shows the latest notification, and the latest thing that the app handed to the system. */
 export function SystemBanners({ phone: { store, controls } }: { phone: SimulatedPhone }) {
   const notification = usePolledValue(() => controls.listNotifications().at(-1));
+  // A notification from before a reload has already had its banner.
+  const [notificationAtMount] = useState(notification);
   const requests = useStore(store, (state) => state.systemRequests);
   const request = requests.at(-1);
   return (
     <>
-      {notification && (
+      {notification && notification !== notificationAtMount && (
         <Banner
           key={notification.id + notification.body}
           icon="bell-outline"
