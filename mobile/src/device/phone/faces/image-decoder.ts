@@ -1,9 +1,9 @@
 import { BYTES_PER_PIXEL, MAX_IMAGE_SIZE } from '@everyroll/models/faces/specification';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Images } from 'react-native-nitro-image';
 
 import type { DecodedImage, ImageDecoder } from '@/device/faces';
+
+import { saveResizedJpeg } from '../image-resizing';
 
 /** Keeps the height within `MAX_IMAGE_SIZE` for aspect ratios up to 1:2.5. */
 const SELFIE_WIDTH = MAX_IMAGE_SIZE / 2.5;
@@ -32,20 +32,11 @@ async function decodeJpeg(buffer: ArrayBuffer): Promise<DecodedImage> {
   }
 }
 
-/** Writes an upright, reduced copy of a photo. `decodeJpeg` ignores EXIF orientation. */
-async function saveUprightCopy(uri: string): Promise<File> {
-  const context = ImageManipulator.manipulate(uri).resize({ width: SELFIE_WIDTH });
-  const image = await context.renderAsync().finally(() => context.release());
-  const result = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: 0.95 })
-    .finally(() => image.release());
-  return new File(result.uri);
-}
-
 export const nativeImageDecoder: ImageDecoder = {
   decodePreview: decodeJpeg,
   async decodeSelfie({ uri }) {
-    const copy = await saveUprightCopy(uri);
+    // The copy is upright, which matters because `decodeJpeg` ignores EXIF orientation.
+    const copy = await saveResizedJpeg(uri, { width: SELFIE_WIDTH });
     return decodeJpeg(await copy.arrayBuffer().finally(() => copy.delete()));
   },
 };

@@ -35,14 +35,18 @@ export function createItemMatcher(
 
   async function loadPreview(mediaId: string) {
     const path = buildPath(mediaEndpoints.getPreview.path, { id: mediaId });
-    const { status, headers, data } = await axios.get<ArrayBuffer>(api.resolveUrl(path), {
-      adapter: device.httpAdapter,
-      headers: api.authHeaders,
-      responseType: 'arraybuffer',
-      timeout: MINUTE_MS,
-      validateStatus: null,
-      signal,
-    });
+    const { status, headers, data } = await axios
+      .get<ArrayBuffer>(api.resolveUrl(path), {
+        adapter: device.httpAdapter,
+        headers: api.authHeaders,
+        responseType: 'arraybuffer',
+        timeout: MINUTE_MS,
+        validateStatus: null,
+        signal,
+      })
+      .catch((cause: unknown) => {
+        throw new NetworkError(`GET ${path} received no response`, { cause });
+      });
     if (ITEM_FAILURE_STATUSES.includes(status)) return null;
     const contentType = headers['content-type'];
     if (status !== 200 || typeof contentType !== 'string' || !contentType.startsWith('image/')) {
