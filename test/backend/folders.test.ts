@@ -51,10 +51,10 @@ test('every member sees a folder with its count and its newest item as the cover
 
 test("a guest cannot change another guest's folder", async () => {
   const { params, olderId } = await createFilledFolder();
-  const body = { name: 'Mine', mediaIds: [olderId] };
+  const request = { params, body: { name: 'Mine', mediaIds: [olderId] } };
 
   for (const endpoint of [renameFolder, addFolderItems, removeFolderItems, deleteFolder]) {
-    await expect(otherGuest.callEndpoint(endpoint, { params, body })).rejects.toMatchObject({
+    await expect(otherGuest.callEndpoint(endpoint, request)).rejects.toMatchObject({
       status: 403,
     });
   }

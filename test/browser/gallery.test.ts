@@ -1,4 +1,5 @@
 import { mediaEndpoints } from '@everyroll/contract/media';
+import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
@@ -15,6 +16,13 @@ import {
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
+
+async function downloadTwoTiles(page: Page) {
+  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await getSelectableTiles(page).nth(0).click();
+  await getSelectableTiles(page).nth(2).click();
+  await page.getByRole('button', { name: 'Download' }).click();
+}
 
 test('arrivals and deletions show without a refresh, and the result opens offline', async () => {
   const { phone, page, host, event, hostItem } = await openSmallAlbum(server);
@@ -94,16 +102,25 @@ test('dragging a selection to the bottom edge scrolls and keeps selecting', asyn
   await expect.poll(readSelectedCount).toBeGreaterThan(30);
 });
 
-test("downloading a selection saves each original to the phone's library", async () => {
+test('a refused download keeps the selection, and the retry saves it to the library', async () => {
   const { phone, page } = await openSmallAlbum(server);
-  await page.getByRole('button', { name: 'Select', exact: true }).click();
-  await getSelectableTiles(page).nth(0).click();
-  await getSelectableTiles(page).nth(2).click();
+  await phone.setPermission('library', 'denied');
+  await downloadTwoTiles(page);
+  await page.getByText('Allow Everyroll to add to your photos').waitFor();
 
+  await phone.setPermission('library', 'granted');
   await page.getByRole('button', { name: 'Download' }).click();
 
   await page.getByText('Saved 2 originals').waitFor();
   expect(await phone.listLibrary()).toHaveLength(2);
+});
+
+test('a browser downloads a selection as one ZIP', async () => {
+  const { page } = await openSmallAlbum(server, { isBrowser: true });
+
+  const [download] = await Promise.all([page.waitForEvent('download'), downloadTwoTiles(page)]);
+
+  expect(download.suggestedFilename()).toMatch(/\.zip$/);
 });
 
 test('a folder is created from a selection, renamed, emptied and deleted', async () => {

@@ -15,6 +15,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMediaActions } from '@/hooks/use-media-actions';
 import { useServices } from '@/hooks/use-runtime';
+import { useZipDownload } from '@/hooks/use-zip-download';
 import { createFoldersQuery } from '@/services/gallery/gallery-queries';
 import { showToast } from '@/stores/toast-store';
 import { RADII, READABLE_COLUMN, SIZES } from '@/styles/metrics';
@@ -34,18 +35,30 @@ export function SelectionBar({ event, selection, folderId }: SelectionBarProps) 
   const { t } = useTranslation('gallery');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { api, device } = useServices();
   const actions = useMediaActions();
+  const zipDownload = useZipDownload(event.id);
   const [isPickingFolder, setIsPickingFolder] = useState(false);
-  const { data: folders } = useQuery(createFoldersQuery(useServices().api, event.id));
+  const { data: folders } = useQuery(createFoldersQuery(api, event.id));
   const editableFolder = folders?.find((folder) => folder.id === folderId && folder.canEdit);
   const { items } = selection;
-  const isDisabled = items.length === 0;
+  const isDisabled = items.length === 0 || zipDownload.isPending;
 
   /** What an action did not complete stays selected, ready for another try. */
   async function finishAction(action: Promise<Media[]>) {
     const remainingItems = await action;
     if (remainingItems.length === 0) selection.endSelection();
     else selection.setItems(remainingItems);
+  }
+
+  function downloadSelection() {
+    if (device.library || items.length === 1) {
+      void finishAction(actions.downloadItems(items, event.timeZone));
+      return;
+    }
+    // Browsers block a series of downloads, so they get one ZIP.
+    const mediaIds = items.map(({ id }) => id);
+    zipDownload.mutate({ mediaIds }, { onSuccess: selection.endSelection });
   }
 
   async function deleteSelection(): Promise<Media[]> {
@@ -103,7 +116,7 @@ export function SelectionBar({ event, selection, folderId }: SelectionBarProps) 
               icon="tray-arrow-down"
               label={t('actions.download')}
               isDisabled={isDisabled}
-              onPress={() => void finishAction(actions.downloadItems(items, event.timeZone))}
+              onPress={downloadSelection}
             />
             <SelectionAction
               icon="trash-can-outline"
