@@ -19,7 +19,7 @@ type Controls = SimulatedPhone['controls'];
 type PhoneServer = Pick<TestServer, 'url' | 'clock'>;
 type AssetOptions = Omit<CaptureOptions, 'content'> & { content?: Uint8Array };
 
-export interface PhoneOptions extends BrowserContextOptions {
+export interface PhoneOptions extends Omit<BrowserContextOptions, 'permissions'> {
   /** A fixture user to start signed in as. */
   user?: { session: Session };
   timeZone?: string;

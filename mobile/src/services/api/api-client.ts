@@ -73,8 +73,9 @@ export function createApiClient(
     return result?.data as EndpointResponse<E>;
   }
 
-  function throwNetworkError(endpoint: Endpoint, cause: unknown): never {
-    throw new NetworkError(`${endpoint.method} ${endpoint.path} received no response`, { cause });
+  // An axios error holds the Authorization header, so only its text is kept for logs.
+  function throwNetworkError(endpoint: Endpoint, error: unknown): never {
+    throw new NetworkError(`${endpoint.method} ${endpoint.path} failed: ${String(error)}`);
   }
 
   async function callEndpoint<E extends Endpoint>(
