@@ -99,6 +99,7 @@ describe.each(Object.entries(FILE_FACTORIES))('a geotagged %s', (_format, create
   beforeAll(async () => {
     file = await shareFile(await createFile());
     expect(file.content.includes(SECRET)).toBe(true);
+    expect(await inspector.listPrivateTags(file.content)).not.toEqual([]);
   });
 
   test('is downloaded by its uploader byte for byte', async () => {

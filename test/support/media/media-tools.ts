@@ -51,7 +51,7 @@ export async function listContentPacketHashes(video: Uint8Array): Promise<string
   return contentPackets.map((packet) => packet.data_hash).sort();
 }
 
-const PRIVATE_TAG_PATTERN = /gps|location|city|country|serial|mccdata/i;
+const PRIVATE_TAG_PATTERN = /GPS|[Ll]ocation|City|Country|Serial|MCCData/;
 
 /** Reads and writes tags through an ExifTool process that is independent of the server's. */
 export function createTagInspector() {

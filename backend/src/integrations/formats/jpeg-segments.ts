@@ -26,7 +26,7 @@ const SEGMENT_TYPES = {
 
 export type SegmentType = keyof typeof SEGMENT_TYPES;
 
-export interface JpegImage {
+interface JpegImage {
   end: number;
   /** Views of all that is between the start and end markers. A scan includes its coded data. */
   segments: Buffer[];

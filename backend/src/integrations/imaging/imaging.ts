@@ -24,15 +24,12 @@ export interface RenderedPhoto {
   moderationPixels: Uint8Array;
 }
 
-/** Each takes any supported photo format, and rejects other content with UndecodableMediaError. */
-export interface ImagingOperations {
+/** Takes any supported photo format, and rejects other content with UndecodableMediaError. */
+export interface Imaging {
   /** Checks the file's structure without decoding it, and resolves to the size as displayed. */
   inspectPhoto: (filePath: string) => Promise<Size>;
   renderPhoto: (filePath: string) => Promise<RenderedPhoto>;
   renderImage: (filePath: string, size: TargetSize) => Promise<RenderedImage>;
-}
-
-export interface Imaging extends ImagingOperations {
   close: () => Promise<void>;
 }
 

@@ -9,7 +9,6 @@ import {
   isMetadataSegment,
   MARKER_BYTES,
   parseJpegImage,
-  type JpegImage,
   type SegmentType,
 } from '../formats/jpeg-segments';
 import { UndecodableMediaError } from '../undecodable-media-error';
