@@ -441,6 +441,7 @@ CREATE UNIQUE INDEX "media_event_id_content_hash_index" ON "media" USING btree (
 CREATE INDEX "media_processing_index" ON "media" USING btree ("kind","uploader_id") WHERE state = 'processing';--> statement-breakpoint
 CREATE INDEX "media_outdated_score_index" ON "media" USING btree ("state") WHERE (state = 'visible') = (quality_score is null);--> statement-breakpoint
 CREATE INDEX "media_blocked_index" ON "media" USING btree ("event_id") WHERE moderation = 'blocked';--> statement-breakpoint
+CREATE INDEX "media_arrival_index" ON "media" USING btree ("event_id","created_at") WHERE state = 'visible';--> statement-breakpoint
 CREATE INDEX "media_gallery_index" ON "media" USING btree ("event_id","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
 CREATE INDEX "media_uploader_index" ON "media" USING btree ("event_id","uploader_id","captured_at","id") WHERE state = 'visible';--> statement-breakpoint
 CREATE INDEX "media_sub_event_index" ON "media" USING btree ("event_id","sub_event_id","captured_at","id") WHERE state = 'visible' and sub_event_id is not null;--> statement-breakpoint

@@ -81,6 +81,9 @@ export const media = pgTable(
     index('media_blocked_index')
       .on(table.eventId)
       .where(sql`moderation = 'blocked'`),
+    index('media_arrival_index')
+      .on(table.eventId, table.createdAt)
+      .where(sql`state = 'visible'`),
     ...defineGalleryIndexes(table),
   ],
 );
