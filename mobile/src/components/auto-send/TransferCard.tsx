@@ -7,36 +7,35 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useKnownEvents } from '@/hooks/use-auto-send';
+import { useKnownEvents, useQueueEntries } from '@/hooks/use-auto-send';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useServices } from '@/hooks/use-runtime';
-import type { QueueEntry } from '@/services/auto-send/queue/queue-entries';
+import { getRunProgress, type QueueRun } from '@/services/auto-send/queue/run-progress';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
 import { ItemThumbnail } from './ItemThumbnail';
 
-/** Finds the oldest transfer under way. Between two transfers it gives a queued item instead. */
-function useCurrentTransfer(entries: QueueEntry[]) {
-  const transfers = useStore(useServices().autoSend.transferStore);
-  const readyItems = useMemo(
-    () =>
-      new Map(
-        entries.filter(({ status }) => status === 'ready').map(({ key, item }) => [key, item]),
-      ),
-    [entries],
-  );
-  const [firstReadyKey = ''] = readyItems.keys();
-  const key =
-    Object.keys(transfers).find((candidate) => readyItems.has(candidate)) ?? firstReadyKey;
-  return { item: readyItems.get(key), progress: transfers[key], readyCount: readyItems.size };
+const REFRESH_INTERVAL_MS = 1000;
+
+/** The item of the oldest transfer. It follows the entries, which change slowly enough to see. */
+function useCurrentItem() {
+  const { transferStore } = useServices().autoSend;
+  const entries = useQueueEntries();
+  return useMemo(() => {
+    const [oldestKey] = Object.keys(transferStore.getState());
+    const readyEntries = entries.filter(({ status }) => status === 'ready');
+    return (readyEntries.find(({ key }) => key === oldestKey) ?? readyEntries[0])?.item;
+  }, [entries, transferStore]);
 }
 
-/** Renders nothing unless one of `entries` is being sent. */
-export function TransferCard({ entries }: { entries: QueueEntry[] }) {
+export function TransferCard({ run }: { run: QueueRun }) {
   const { t } = useTranslation('uploads');
   const styles = useStyles();
-  const { item, progress, readyCount } = useCurrentTransfer(entries);
+  const transfers = useStore(useServices().autoSend.transferStore);
+  const now = useCurrentTime(REFRESH_INTERVAL_MS);
+  const item = useCurrentItem();
   const event = useKnownEvents()[item?.eventId ?? ''];
   const { formatTime } = useFormatters(event?.timeZone);
   if (!item) return null;
@@ -47,7 +46,7 @@ export function TransferCard({ entries }: { entries: QueueEntry[] }) {
       : t('transfer.minutesLeft', { count: Math.round(remainingMs / MINUTE_MS) });
   }
 
-  const { fraction = 0, remainingMs = null } = progress ?? {};
+  const { fraction, remainingMs } = getRunProgress(run, Object.values(transfers), now);
   return (
     <Card>
       <View style={styles.row}>
@@ -68,7 +67,7 @@ export function TransferCard({ entries }: { entries: QueueEntry[] }) {
         <ProgressBar fraction={fraction} label={t('transfer.progress')} />
       </View>
       <View style={styles.row}>
-        <AppText variant="label">{t('transfer.remainingItems', { count: readyCount })}</AppText>
+        <AppText variant="label">{t('transfer.remainingItems', { count: run.readyCount })}</AppText>
         <AppText variant="label" color="accentText">
           {t('transfer.percentage', { percentage: Math.floor(fraction * 100) })}
         </AppText>

@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { QueueBanners } from '@/components/auto-send/QueueBanners';
 import { ReviewBanner } from '@/components/auto-send/ReviewBanner';
@@ -9,6 +10,7 @@ import { useReceiptSummary } from '@/components/auto-send/use-receipt-summary';
 import { Chip } from '@/components/ui/Chip';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Section } from '@/components/ui/Section';
+import { useServices } from '@/hooks/use-runtime';
 import type { QueueEntry } from '@/services/auto-send/queue/queue-entries';
 import { READABLE_COLUMN, SIZES } from '@/styles/metrics';
 
@@ -22,6 +24,7 @@ interface ReceiptHeaderProps {
 
 export function ReceiptHeader({ entries, selectedFilter, onSelectFilter }: ReceiptHeaderProps) {
   const { t } = useTranslation('uploads');
+  const { run } = useStore(useServices().autoSend.queueStore);
   const summary = useReceiptSummary(entries);
   const reviewCounts = countBy(
     entries.filter(({ group }) => group === 'review'),
@@ -35,7 +38,7 @@ export function ReceiptHeader({ entries, selectedFilter, onSelectFilter }: Recei
   return (
     <View style={styles.header}>
       <PageTitle title={t('title')} subtitle={summary} />
-      <TransferCard entries={entries} />
+      {run && <TransferCard run={run} />}
       {Object.entries(reviewCounts).map(([eventId, count]) => (
         <ReviewBanner key={eventId} eventId={eventId} count={count} />
       ))}

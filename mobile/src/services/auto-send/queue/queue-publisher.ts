@@ -5,6 +5,7 @@ import { openReminders } from '../reminders';
 import { openPendingReporter } from '../server/pending-reporter';
 import { createCoalescedTask, createDeferredCall } from '../tasks';
 import { listQueueEntries } from './queue-entries';
+import { advanceRun, type QueueRun } from './run-progress';
 
 const MIN_PUBLISH_DELAY_MS = 30;
 /** A snapshot costs time in proportion to the ledger, so a larger one is published less often. */
@@ -12,10 +13,19 @@ const PUBLISH_DELAY_PER_ITEM_MS = 0.2;
 /** An item that is sent within this time causes no report and no reminder. */
 const REPORT_DELAY_MS = 5000;
 
+function createSnapshot(context: AutoSendContext, previousRun: QueueRun | null) {
+  const entries = listQueueEntries(context);
+  const counts = {
+    readyCount: entries.filter(({ status }) => status === 'ready').length,
+    doneCount: entries.filter(({ item }) => item.state === 'done').length,
+  };
+  return { entries, run: advanceRun(previousRun, counts, context.device.clock.getTime()) };
+}
+
 /** Publishes the state of the queue to the screens, the server and the scheduled reminders. */
 export async function startQueuePublisher(context: AutoSendContext) {
   const { ledger, stopSignal } = context;
-  const queueStore = createStore(() => ({ entries: listQueueEntries(context) }));
+  const queueStore = createStore(() => createSnapshot(context, null));
   const updateReminders = await openReminders(context);
   const reportPendingCounts = await openPendingReporter(context);
 
@@ -26,7 +36,7 @@ export async function startQueuePublisher(context: AutoSendContext) {
   const scheduleReport = createDeferredCall(stopSignal, () => void reportTask.requestRun());
 
   function publishEntries() {
-    queueStore.setState({ entries: listQueueEntries(context) });
+    queueStore.setState(({ run }) => createSnapshot(context, run));
     scheduleReport(REPORT_DELAY_MS);
   }
 
