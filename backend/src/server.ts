@@ -1,4 +1,7 @@
-import { buildApi } from './api/api';
+import type { Logger } from 'pino';
+
+import { startApi } from './api/api';
+import { startMetricsListener } from './api/metrics';
 import type { Context } from './context';
 import { connectDatabase, runMigrations, withMigrationLock } from './db/database';
 import { connectMessageBus } from './db/message-bus';
@@ -7,11 +10,13 @@ import { startJobQueue } from './jobs/job-queue';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 import { loadSigningKey } from './services/signed-links';
+import { assertStorageWritable } from './services/storage-check/write-check';
 import type { Settings } from './settings/settings';
 import { jobHandlers, sweeps } from './tasks/tasks';
 
 export interface RunningServer {
   context: Context;
+  /** Gives requests and jobs SHUTDOWN_GRACE_SECONDS to finish. */
   stop: () => Promise<void>;
 }
 
@@ -19,8 +24,8 @@ export interface RunningServer {
 export async function startServer(
   settings: Settings,
   integrations: Integrations,
+  logger: Logger = createLogger(settings),
 ): Promise<RunningServer> {
-  const logger = createLogger(settings);
   const database = await connectDatabase(settings.DATABASE_URL, logger);
   const jobQueue = await withMigrationLock(database, async () => {
     await runMigrations(database);
@@ -33,13 +38,15 @@ export async function startServer(
   const messageBus = await connectMessageBus(settings.DATABASE_URL, logger);
   const signingKey = await loadSigningKey(database);
   const context = { ...integrations, settings, logger, database, messageBus, jobQueue, signingKey };
+  await assertStorageWritable(context);
 
+  const metrics = await startMetricsListener(context);
+  const api = settings.PROCESS_ROLE === 'worker' ? null : await startApi(context, metrics);
+  // Last, so that a process that cannot listen has claimed no job.
   const worker = settings.PROCESS_ROLE === 'api' ? null : startWorker(context, jobHandlers, sweeps);
-  const api = settings.PROCESS_ROLE === 'worker' ? null : await buildApi(context);
-  await api?.listen({ host: settings.HOST, port: settings.PORT });
 
   async function stop() {
-    await Promise.all([api?.close(), worker?.stop()]);
+    await Promise.all([api?.stop(), worker?.stop(), metrics?.stop()]);
     await Promise.all([jobQueue.stop(), messageBus.close(), closeIntegrations(integrations)]);
     await database.$client.end();
   }

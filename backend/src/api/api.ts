@@ -1,9 +1,10 @@
-import { SOCKET_SUBPROTOCOL } from '@everyroll/contract/live';
+import { SOCKET_CLOSE_CODES, SOCKET_SUBPROTOCOL } from '@everyroll/contract/live';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
+import { round } from 'es-toolkit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -14,6 +15,8 @@ import {
 import type { Context } from '../context';
 import { NotFoundError } from '../services/errors';
 import { handleError } from './error-handler';
+import { startListener } from './listener';
+import type { Metrics } from './metrics';
 import { createRouter } from './router';
 import { routeGroups } from './route-groups';
 
@@ -22,7 +25,10 @@ const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
 /** An invite code may arrive inside a pasted link or message. */
 const MAX_PATH_PARAMETER_LENGTH = 2000;
 
-export async function buildApi(context: Context): Promise<FastifyInstance> {
+export async function buildApi(
+  context: Context,
+  metrics: Metrics | null = null,
+): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
@@ -39,12 +45,14 @@ export async function buildApi(context: Context): Promise<FastifyInstance> {
     handleError(new NotFoundError('There is nothing at this address.'), request, reply),
   );
   app.addHook('onResponse', async (request, reply) => {
-    const { statusCode, elapsedTime } = reply;
-    const route = request.routeOptions.url;
-    request.log.info(
-      { method: request.method, route, statusCode, durationMs: Math.round(elapsedTime) },
-      'Request completed',
-    );
+    const completedRequest = {
+      method: request.method,
+      route: request.routeOptions.url ?? 'unmatched',
+      statusCode: reply.statusCode,
+      durationMs: round(reply.elapsedTime, 1),
+    };
+    request.log.info(completedRequest, 'Request completed');
+    metrics?.recordRequest(completedRequest);
   });
 
   await app.register(helmet, {
@@ -81,4 +89,19 @@ export async function buildApi(context: Context): Promise<FastifyInstance> {
     );
   }
   return app;
+}
+
+export async function startApi(context: Context, metrics: Metrics | null) {
+  const { settings } = context;
+  const app = await buildApi(context, metrics);
+  const address = { host: settings.HOST, port: settings.PORT, settingPrefix: '' };
+  const stopListener = await startListener(app, settings, address);
+  return {
+    async stop() {
+      for (const socket of app.websocketServer.clients) {
+        socket.close(SOCKET_CLOSE_CODES.serviceRestart);
+      }
+      await stopListener();
+    },
+  };
 }

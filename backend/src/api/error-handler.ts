@@ -2,7 +2,10 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
 
+import { isTransientDatabaseError } from '../db/database-errors';
 import { NotFoundError, RateLimitError, RequestError, ValidationError } from '../services/errors';
+
+const OUTAGE_RETRY_AFTER_SECONDS = 5;
 
 /** The schemas' own messages are whole sentences; Zod's defaults need the field's name. */
 function createValidationError(fieldName: string, message: string): ValidationError {
@@ -28,13 +31,26 @@ export function toRequestError(error: unknown): RequestError | null {
   return null;
 }
 
-export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
-  const requestError = toRequestError(error);
-  if (!requestError) request.log.error({ err: error }, 'Request failed');
+/** Logs `error` unless the client caused it, sets Retry-After, and returns what to answer. */
+export function prepareErrorResponse(error: unknown, reply: FastifyReply): RequestError {
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
-  const { status, code, message } =
-    requestError ??
-    new RequestError(500, 'internal_error', 'Something went wrong. Please try again.');
+  const requestError = toRequestError(error);
+  if (requestError) return requestError;
+  if (isTransientDatabaseError(error)) {
+    reply.log.warn({ err: error }, 'Request failed because the database is unavailable');
+    reply.header('retry-after', OUTAGE_RETRY_AFTER_SECONDS);
+    return new RequestError(
+      503,
+      'unavailable',
+      'The server is busy. Please try again in a moment.',
+    );
+  }
+  reply.log.error({ err: error }, 'Request failed');
+  return new RequestError(500, 'internal_error', 'Something went wrong. Please try again.');
+}
+
+export function handleError(error: unknown, _request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message } = prepareErrorResponse(error, reply);
   return reply
     .code(status)
     .type('application/json')

@@ -1,11 +1,13 @@
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { resolveBackendPath } from '../paths';
 import { StartupError } from '../startup-error';
+import { DatabaseConnectionError, findSqlState, isDeadlock } from './database-errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
@@ -16,13 +18,16 @@ export type Executor = PgDatabase<NodePgQueryResultHKT> & { $client: Pick<pg.Poo
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 30_000;
+const MAX_DEADLOCK_RETRY_COUNT = 3;
 const MIGRATION_LOCK_ID = 1;
+const UNIQUE_VIOLATION = '23505';
 
 export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
   });
   // An 'error' event without a listener ends the process, and a database restart emits one on the
   // pool for each idle client and on each client that is checked out.
@@ -41,18 +46,28 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** A Drizzle instance caches its column names, so each connection keeps the same one. */
+const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>();
+
 /**
- * Runs `operation` in one transaction. Unlike Drizzle's own, the transaction exposes its
- * connection, which lets pg-boss commit a job together with the rows that it belongs to.
+ * Runs `operation` in one transaction, and again if PostgreSQL aborts it to resolve a deadlock.
+ * Unlike Drizzle's own, the transaction exposes its connection, which lets pg-boss commit a job
+ * together with the rows that it belongs to.
  */
 export async function runTransaction<T>(
   database: Database,
   operation: (transaction: Transaction) => Promise<T>,
 ): Promise<T> {
-  const client = await database.$client.connect();
+  const client = await database.$client.connect().catch((error: unknown) => {
+    throw new DatabaseConnectionError(error);
+  });
+  const transaction = transactionsByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  transactionsByClient.set(client, transaction);
   try {
-    const transaction = drizzle(client, DRIZZLE_OPTIONS);
-    return await transaction.transaction(() => operation(transaction));
+    return await retry(() => transaction.transaction(() => operation(transaction)), {
+      retries: MAX_DEADLOCK_RETRY_COUNT,
+      shouldRetry: isDeadlock,
+    });
   } finally {
     client.release();
   }
@@ -85,9 +100,5 @@ export function getSingleRow<Row>(rows: Row[]): Row {
 }
 
 export function isUniqueViolation(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === '23505'
-  );
+  return findSqlState(error) === UNIQUE_VIOLATION;
 }

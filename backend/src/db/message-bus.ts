@@ -57,6 +57,7 @@ export async function connectMessageBus(databaseUrl: string, logger: Logger): Pr
         emitter.emit(RECONNECTED_TOPIC);
         return;
       } catch {
+        await client.end();
         await delay(RECONNECT_DELAY_MS);
       }
     }

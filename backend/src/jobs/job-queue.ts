@@ -18,6 +18,12 @@ interface EnqueueOptions {
   deduplicationKey?: string;
 }
 
+interface JobCount {
+  queue: string;
+  state: 'created' | 'retry' | 'active';
+  jobCount: number;
+}
+
 export interface JobQueue {
   boss: PgBoss;
   /** Pass a transaction as `executor` to commit the job with the rows that it belongs to. */
@@ -28,6 +34,9 @@ export interface JobQueue {
     options?: EnqueueOptions,
   ) => Promise<void>;
   renewLease: (queue: Queue, jobId: string) => Promise<void>;
+  /** Makes a running job available to other workers at once, without counting the attempt. */
+  releaseJob: (queue: Queue, jobId: string) => Promise<void>;
+  countUnfinishedJobs: () => Promise<JobCount[]>;
   stop: () => Promise<void>;
 }
 
@@ -77,6 +86,25 @@ export async function startJobQueue(
         `update pgboss.job set started_on = now() where name = $1 and id = $2 and state = 'active'`,
         [queue.name, jobId],
       );
+    },
+    // pg-boss counts a retry only when it fetches a job that has a started_on.
+    async releaseJob(queue, jobId) {
+      await database.$client.query(
+        `update pgboss.job set state = 'retry', started_on = null
+         where name = $1 and id = $2 and state = 'active'`,
+        [queue.name, jobId],
+      );
+    },
+    async countUnfinishedJobs() {
+      const { rows } = await database.$client.query<JobCount>(
+        `select name as queue, state, count(job.id)::int as "jobCount"
+         from unnest($1::text[]) as queues (name)
+         cross join unnest('{created,retry,active}'::pgboss.job_state[]) as states (state)
+         left join pgboss.job using (name, state)
+         group by name, state`,
+        [queues.map((queue) => queue.name)],
+      );
+      return rows;
     },
     stop: () => boss.stop({ graceful: false }),
   };

@@ -1,12 +1,20 @@
 import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
+import { waitWithinGracePeriod } from '../grace-period';
 import { getQueueTopic, JOB_LEASE_SECONDS } from './job-queue';
-import type { JobHandler } from './job-types';
+import type { JobHandler, Queue } from './job-types';
 
 /** Polling finds retries and missed notifications; new jobs are announced on the message bus. */
 const POLL_INTERVAL_MS = 1000;
 const LEASE_RENEWAL_INTERVAL_MS = (JOB_LEASE_SECONDS * 1000) / 4;
+
+/** If this fails, the job is retried when its lease expires. */
+async function releaseJob({ jobQueue, logger }: Context, queue: Queue, jobId: string) {
+  await jobQueue.releaseJob(queue, jobId).catch((error: unknown) => {
+    logger.warn({ err: error, queue: queue.name, jobId }, 'Failed to release job');
+  });
+}
 
 async function runJob(
   context: Context,
@@ -26,6 +34,7 @@ async function runJob(
     await handler.handleJob(context, job.data, { retryCount: job.retryCount, signal });
     await jobQueue.boss.complete(queue.name, job.id);
   } catch (error) {
+    if (signal.aborted) return await releaseJob(context, queue, job.id);
     logger.warn({ err: error, retryCount: job.retryCount }, 'Job failed');
     await jobQueue.boss.fail(queue.name, job.id).catch(logQueueError);
   } finally {
@@ -33,13 +42,13 @@ async function runJob(
   }
 }
 
-/** Runs a queue's jobs until `signal` aborts, then waits for those that are still running. */
+/** Runs a queue's jobs until `signal` aborts, then releases those that do not finish in time. */
 export async function consumeQueue(
   context: Context,
   handler: JobHandler,
   signal: AbortSignal,
 ): Promise<void> {
-  const runningJobs = new Set<Promise<void>>();
+  const runningJobs = new Map<string, Promise<void>>();
   let resolveWakeUp = () => {};
   const wakeConsumer = () => resolveWakeUp();
 
@@ -59,12 +68,13 @@ export async function consumeQueue(
         batchSize,
         includeMetadata: true,
       });
-      for (const job of jobs) {
+      // After a database outage, a job whose lease expired may still be running here.
+      for (const job of jobs.filter(({ id }) => !runningJobs.has(id))) {
         const runningJob = runJob(context, handler, job, signal).finally(() => {
-          runningJobs.delete(runningJob);
+          runningJobs.delete(job.id);
           wakeConsumer();
         });
-        runningJobs.add(runningJob);
+        runningJobs.set(job.id, runningJob);
       }
     }
     await wakeUp;
@@ -72,5 +82,6 @@ export async function consumeQueue(
 
   unsubscribe();
   clearInterval(pollTimer);
-  await Promise.all(runningJobs);
+  await waitWithinGracePeriod(context.settings, runningJobs.values());
+  for (const jobId of runningJobs.keys()) await releaseJob(context, handler.queue, jobId);
 }

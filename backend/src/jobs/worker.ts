@@ -4,6 +4,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
 
 import type { Context } from '../context';
+import { isTransientDatabaseError } from '../db/database-errors';
+import { waitWithinGracePeriod } from '../grace-period';
 import type { JobHandler, Sweep } from './job-types';
 import { consumeQueue } from './queue-consumer';
 
@@ -12,7 +14,8 @@ async function repeatSweep(context: Context, sweep: Sweep, signal: AbortSignal) 
     try {
       await sweep.runSweep(context);
     } catch (error) {
-      context.logger.error({ err: error, sweep: sweep.name }, 'Sweep failed');
+      const level = isTransientDatabaseError(error) ? 'warn' : 'error';
+      context.logger[level]({ err: error, sweep: sweep.name }, 'Sweep failed');
     }
     await delay(sweep.intervalMs, undefined, { signal }).catch(noop);
   }
@@ -21,14 +24,12 @@ async function repeatSweep(context: Context, sweep: Sweep, signal: AbortSignal) 
 export function startWorker(context: Context, jobHandlers: JobHandler[], sweeps: Sweep[]) {
   const controller = new AbortController();
   setMaxListeners(0, controller.signal);
-  const loops = [
-    ...jobHandlers.map((handler) => consumeQueue(context, handler, controller.signal)),
-    ...sweeps.map((sweep) => repeatSweep(context, sweep, controller.signal)),
-  ];
+  const consumers = jobHandlers.map((handler) => consumeQueue(context, handler, controller.signal));
+  const sweepLoops = sweeps.map((sweep) => repeatSweep(context, sweep, controller.signal));
   return {
     async stop() {
       controller.abort();
-      await Promise.all(loops);
+      await Promise.all([...consumers, waitWithinGracePeriod(context.settings, sweepLoops)]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns';
 import { eq, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
@@ -5,6 +6,7 @@ import { runTransaction, type Executor } from '../db/database';
 import { storageDeletions } from '../db/schema/system';
 
 const PURGE_BATCH_SIZE = 200;
+const PURGE_RETRY_DELAY_MINUTES = 1;
 
 /**
  * Schedules the objects below each of `prefixes` for deletion at `dueAt`.
@@ -33,7 +35,24 @@ export async function cancelStorageDeletion(executor: Executor, prefix: string):
   if (rowCount === 0) throw new Error(`Storage prefix "${prefix}" was purged before its commit`);
 }
 
-async function purgeBatch({ database, storage, clock }: Context): Promise<number> {
+/** A prefix that cannot be deleted is postponed, so that it blocks no other. */
+async function purgePrefix(
+  { storage, clock, logger }: Context,
+  executor: Executor,
+  prefix: string,
+) {
+  try {
+    await storage.deleteObjects(prefix);
+  } catch (error) {
+    logger.error({ err: error, prefix }, 'Failed to purge objects');
+    const retryAt = addMinutes(clock.getDate(), PURGE_RETRY_DELAY_MINUTES);
+    return scheduleStorageDeletion(executor, [prefix], retryAt);
+  }
+  await executor.delete(storageDeletions).where(eq(storageDeletions.prefix, prefix));
+}
+
+async function purgeBatch(context: Context): Promise<number> {
+  const { database, clock } = context;
   return runTransaction(database, async (transaction) => {
     const deletions = await transaction
       .select()
@@ -41,10 +60,7 @@ async function purgeBatch({ database, storage, clock }: Context): Promise<number
       .where(lte(storageDeletions.dueAt, clock.getDate()))
       .limit(PURGE_BATCH_SIZE)
       .for('update', { skipLocked: true });
-    for (const { prefix } of deletions) {
-      await storage.deleteObjects(prefix);
-      await transaction.delete(storageDeletions).where(eq(storageDeletions.prefix, prefix));
-    }
+    for (const { prefix } of deletions) await purgePrefix(context, transaction, prefix);
     return deletions.length;
   });
 }

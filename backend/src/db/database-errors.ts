@@ -1,0 +1,34 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+const DEADLOCK_DETECTED = '40P01';
+/**
+ * Connection exceptions, rollbacks, exhausted resources, shutdowns and restarts, lock timeouts, and
+ * a server that a failover has left read-only.
+ */
+const TRANSIENT_SQL_STATE_PATTERN = /^(08|40|53|57|55P03|25006)/;
+
+export class DatabaseConnectionError extends Error {
+  override name = 'DatabaseConnectionError';
+
+  constructor(cause: unknown) {
+    super('Failed to acquire a database connection', { cause });
+  }
+}
+
+export function findSqlState(error: unknown): string | undefined {
+  const driverError = error instanceof DrizzleQueryError ? error.cause : error;
+  return driverError instanceof pg.DatabaseError ? driverError.code : undefined;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return findSqlState(error) === DEADLOCK_DETECTED;
+}
+
+/** Whether the same statements can succeed later. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const sqlState = findSqlState(error);
+  if (sqlState) return TRANSIENT_SQL_STATE_PATTERN.test(sqlState);
+  // A query that failed without a SQLSTATE received no reply from the server.
+  return error instanceof DrizzleQueryError || error instanceof DatabaseConnectionError;
+}
