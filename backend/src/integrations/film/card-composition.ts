@@ -5,14 +5,17 @@ import { arrangeCards } from './card-layout';
 import { scaleLength, type FilmFormat, type Size } from './film-format';
 import type { Composition, Layer, PhotoScene, Rectangle, SceneSources, VideoScene } from './scenes';
 
+// No image is rendered twice, so the operation cache would only retain memory.
+sharp.cache(false);
+
 /** The backdrop is blurred at this size, which is far cheaper than at the film's. */
 const BLUR_SIZE = { width: 90, height: 160 };
 const SCRIM_COLOR = 'rgba(4, 12, 38, 0.66)';
-const UNCOMPRESSED = { compressionLevel: 0 };
+const FAST_COMPRESSION = { compressionLevel: 1 };
 
 /** sharp converts an embedded profile, such as Display P3, to sRGB, whose primaries are BT.709's. */
 function renderPhoto(preview: Buffer, { width, height }: Size): Promise<Buffer> {
-  return sharp(preview).resize(width, height, { fit: 'fill' }).png(UNCOMPRESSED).toBuffer();
+  return sharp(preview).resize(width, height, { fit: 'fill' }).png(FAST_COMPRESSION).toBuffer();
 }
 
 /** Low contrast makes the backdrops of any two scenes similar, which softens the cut. */
@@ -23,7 +26,7 @@ async function renderBackdrop(preview: Buffer, format: FilmFormat): Promise<Buff
     .modulate({ saturation: 2 })
     .composite([{ input: { create: { ...BLUR_SIZE, channels: 4, background: SCRIM_COLOR } } }])
     .removeAlpha()
-    .png(UNCOMPRESSED)
+    .png(FAST_COMPRESSION)
     .toBuffer();
   return renderPhoto(blurredImage, format);
 }
@@ -32,7 +35,7 @@ function renderCornerMask({ width, height }: Size, format: FilmFormat): Promise<
   const svg = `<svg width="${width}" height="${height}">
     <rect width="100%" height="100%" rx="${scaleLength(format, 52)}"/>
   </svg>`;
-  return sharp(Buffer.from(svg)).extractChannel('alpha').png(UNCOMPRESSED).toBuffer();
+  return sharp(Buffer.from(svg)).extractChannel('alpha').png(FAST_COMPRESSION).toBuffer();
 }
 
 type Card = Rectangle & { mask: Buffer; entranceFrame: number };

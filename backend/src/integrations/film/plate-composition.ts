@@ -38,7 +38,7 @@ function renderBackdrop(theme: Theme, format: FilmFormat, height: number): Promi
   </svg>`;
   return sharp(Buffer.from(svg))
     .flatten({ background: theme.background })
-    .png({ compressionLevel: 0 })
+    .png({ compressionLevel: 1 })
     .toBuffer();
 }
 

@@ -1,6 +1,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import pLimit from 'p-limit';
+
 import { createInputArguments, runFfmpeg } from '../ffmpeg/ffmpeg';
 import { withTemporaryDirectory } from '../temporary-directories';
 import { composePhotos, composeVideo } from './card-composition';
@@ -17,6 +19,9 @@ const ENCODER_ARGUMENTS = [
   ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ...['-color_range', 'tv', '-map_metadata', '-1', '-map_chapters', '-1'],
 ];
+
+/** Compositions are rendered in this process, so rendering one at a time bounds its memory. */
+const limitRendering = pLimit(1);
 
 async function prepareInput(input: GraphInput, imagePath: string): Promise<string[]> {
   if ('filePath' in input) {
@@ -69,12 +74,12 @@ export async function encodeScene(
     encodeComposition(composition, format, frameCount, signal);
   switch (scene.type) {
     case 'plate':
-      return encodeFrames(await composePlate(scene, format));
+      return encodeFrames(await limitRendering(composePlate, scene, format));
     case 'photos':
-      return encodeFrames(await composePhotos(scene, format, sources));
+      return encodeFrames(await limitRendering(composePhotos, scene, format, sources));
     case 'video':
       return sources.withVideoFile(scene.items[0].id, async (filePath) =>
-        encodeFrames(await composeVideo(scene, format, sources, filePath)),
+        encodeFrames(await limitRendering(composeVideo, scene, format, sources, filePath)),
       );
   }
 }

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { runFfmpeg } from '../ffmpeg/ffmpeg';
@@ -19,17 +19,24 @@ export interface Soundtrack {
   filePath: string | null;
 }
 
-async function createAudioSource({ beatCount, filePath }: Soundtrack, format: FilmFormat) {
+async function createAudioSource(
+  { beatCount, filePath }: Soundtrack,
+  format: FilmFormat,
+  directory: string,
+) {
   if (filePath !== null) {
     return {
       inputArguments: ['-stream_loop', '-1', '-i', `file:${filePath}`],
       filters: `atempo=${format.tempoFactor}`,
     };
   }
-  const samples = await renderScore(composeScore(beatCount), beatCount, getDurationSec(format, 1));
+  const samplesPath = path.join(directory, 'samples.pcm');
+  await writeFile(
+    samplesPath,
+    renderScore(composeScore(beatCount), beatCount, getDurationSec(format, 1)),
+  );
   return {
-    input: new Uint8Array(samples.buffer),
-    inputArguments: ['-f', 'f32le', ...SAMPLE_FORMAT_ARGUMENTS, '-i', 'pipe:0'],
+    inputArguments: ['-f', 'f32le', ...SAMPLE_FORMAT_ARGUMENTS, '-i', samplesPath],
     filters: `volume=0.5,${REVERB_FILTER},alimiter=level_in=1.7:limit=0.84:level=0`,
   };
 }
@@ -40,10 +47,10 @@ export async function encodeSoundtrack(
   format: FilmFormat,
   signal?: AbortSignal,
 ): Promise<Buffer> {
-  const { input, inputArguments, filters } = await createAudioSource(soundtrack, format);
   const durationSec = getDurationSec(format, soundtrack.beatCount);
   const fadeSec = getDurationSec(format, FADE_OUT_BEAT_COUNT);
   return withTemporaryDirectory(async (directory) => {
+    const { inputArguments, filters } = await createAudioSource(soundtrack, format, directory);
     const outputPath = path.join(directory, 'soundtrack.mp4');
     await runFfmpeg(
       [
@@ -52,7 +59,7 @@ export async function encodeSoundtrack(
         ...['-t', String(durationSec), ...SAMPLE_FORMAT_ARGUMENTS],
         ...['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '160k', outputPath],
       ],
-      { timeoutMs: ENCODING_TIMEOUT_MS, signal, input },
+      { timeoutMs: ENCODING_TIMEOUT_MS, signal },
     );
     return readFile(outputPath);
   });

@@ -1,5 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-
 import { memoize } from 'es-toolkit';
 
 import { INSTRUMENTS } from './instruments';
@@ -31,20 +29,30 @@ function mixNote(output: Float32Array, samples: Float32Array, { gain, pan = 0 }:
   }
 }
 
-/** Resolves to interleaved stereo samples that last `beatCount` beats of `beatSec` seconds. */
-export async function renderScore(
+/** Every score uses the same few notes, so each is rendered once per process. */
+const getNoteSamples = memoize(
+  ({ note, beatSec }: { note: Note; beatSec: number }) => renderNote(note, beatSec),
+  {
+    getCacheKey: ({ note, beatSec }) =>
+      `${note.instrument}:${note.pitch}:${note.beatCount * beatSec}`,
+  },
+);
+
+/** Yields interleaved 32-bit float stereo samples, one beat of `beatSec` seconds at a time. */
+export function* renderScore(
   notes: Note[],
   beatCount: number,
   beatSec: number,
-): Promise<Float32Array> {
-  const getOffset = (beat: number) => Math.round(beat * beatSec * SAMPLE_RATE) * CHANNEL_COUNT;
-  const getNoteSamples = memoize((note: Note) => renderNote(note, beatSec), {
-    getCacheKey: (note: Note) => `${note.instrument}:${note.pitch}:${note.beatCount}`,
-  });
-  const output = new Float32Array(getOffset(beatCount));
-  for (const note of notes) {
-    mixNote(output.subarray(getOffset(note.startBeat)), getNoteSamples(note), note);
-    await yieldToEventLoop();
+): Generator<Uint8Array> {
+  const samplesPerBeat = Math.round(beatSec * SAMPLE_RATE);
+  for (let beat = 0; beat < beatCount; beat++) {
+    const output = new Float32Array(samplesPerBeat * CHANNEL_COUNT);
+    for (const note of notes.filter(({ startBeat }) => startBeat < beat + 1)) {
+      // Negative for a note that started in an earlier beat.
+      const offset = Math.round((note.startBeat - beat) * samplesPerBeat);
+      const samples = getNoteSamples({ note, beatSec }).subarray(Math.max(0, -offset));
+      mixNote(output.subarray(Math.max(0, offset) * CHANNEL_COUNT), samples, note);
+    }
+    yield new Uint8Array(output.buffer);
   }
-  return output;
 }
