@@ -1,10 +1,9 @@
-import { and, eq, inArray, isNull, not } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
-import { memberships } from '../../db/schema/events';
-import { media } from '../../db/schema/media';
 import { recaps } from '../../db/schema/recaps';
+import { isShareableIn } from '../sharing/shareable-items';
 import { isFilmServable } from './film-access';
 import { getFilmObject } from './film-objects';
 
@@ -15,11 +14,7 @@ async function findPublicFilm(executor: Executor, eventId: string) {
     .from(recaps)
     .where(and(eq(recaps.eventId, eventId), isNull(recaps.userId)));
   if (!recap?.film) return null;
-  const publicUploaderIds = executor
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(and(eq(memberships.eventId, eventId), not(memberships.excludedFromPublic)));
-  const isPublicItem = inArray(media.uploaderId, publicUploaderIds);
+  const isPublicItem = isShareableIn(eventId);
   return (await isFilmServable(executor, recap, recap.film, isPublicItem)) ? recap.film : null;
 }
 
