@@ -22,6 +22,10 @@ export interface ProductionServerOptions {
   /** Another server's environment, to run a second process on the same database and storage. */
   environment?: ServerEnvironment;
   variables?: Record<string, string>;
+  /** A module that runs the built server with other integrations. */
+  entryPath?: string;
+  /** Collects the output in `(await subprocess).all` instead of printing it. */
+  capturesOutput?: boolean;
 }
 
 /** Runs the built server as `npm start` does: real clock, real models, and no stand-in. */
@@ -30,43 +34,47 @@ export async function startProductionServer(options: ProductionServerOptions = {
   const inbox = await startSmtpInbox();
   const port = options.variables?.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
-  const subprocess = execa(process.execPath, ['backend/dist/main.js'], {
+  const isWorker = options.variables?.PROCESS_ROLE === 'worker';
+  const subprocess = execa(process.execPath, [options.entryPath ?? 'backend/dist/main.js'], {
     cwd: PROJECT_DIRECTORY,
-    stdio: 'inherit',
+    stdio: options.capturesOutput ? 'pipe' : 'inherit',
+    all: true,
     reject: false,
     forceKillAfterDelay: 60_000,
     env: {
       ...UNSET_TEST_VARIABLES,
       ...environment.variables,
       HOST: '127.0.0.1',
-      PORT: port,
+      [isWorker ? 'METRICS_PORT' : 'PORT']: port,
       PUBLIC_URL: url,
       SMTP_URL: inbox.url,
       ...options.variables,
     },
   });
 
-  if (options.variables?.PROCESS_ROLE !== 'worker') {
-    await waitUntil(`${url}/health answers 200`, async () => {
-      if (subprocess.exitCode !== null)
-        throw new Error(`The server exited with status ${subprocess.exitCode} during start-up`);
-      const response = await fetch(`${url}/health`).catch(() => null);
-      return response?.ok;
-    });
+  const isRunning = () => subprocess.exitCode === null && subprocess.signalCode === null;
+
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    subprocess.kill(signal);
+    await subprocess;
+    await inbox.stop();
+    if (!options.environment) await environment.remove();
   }
 
-  return {
-    url,
-    environment,
-    inbox,
-    subprocess,
-    async stop(signal: NodeJS.Signals = 'SIGTERM') {
-      subprocess.kill(signal);
-      await subprocess;
-      await inbox.stop();
-      if (!options.environment) await environment.remove();
-    },
-  };
+  const readinessUrl = `${url}/${isWorker ? 'metrics' : 'health'}`;
+  await waitUntil(`${readinessUrl} answers 200`, async () => {
+    if (!isRunning()) {
+      const { exitCode, all = '' } = await subprocess;
+      throw new Error(`The server exited with status ${exitCode} during start-up\n${all}`);
+    }
+    const response = await fetch(readinessUrl).catch(() => null);
+    return response?.ok;
+  }).catch(async (error: unknown) => {
+    await stop('SIGKILL');
+    throw error;
+  });
+
+  return { url, port: Number(port), environment, inbox, subprocess, isRunning, stop };
 }
 
 export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;

@@ -4,7 +4,7 @@ import { imageEndpoints } from '@everyroll/contract/images';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 
-import { parseResponse } from '../../support/api-client';
+import { uploadImage } from '../../support/events/image-uploads';
 import {
   deleteEvent,
   fetchEvent,
@@ -23,12 +23,6 @@ import { startSuiteServer } from '../../support/suite-server';
 import { waitUntil } from '../../support/wait-until';
 
 const server = await startSuiteServer();
-
-async function uploadImage(user: TestUser, path: string, content?: Uint8Array) {
-  const body = new FormData();
-  body.append('file', new Blob([new Uint8Array(content ?? (await createJpeg()))]), 'image');
-  return parseResponse(await user.fetchPath(path, { method: 'POST', body }));
-}
 
 describe('covers', async () => {
   const host = await createUser(server);

@@ -13,13 +13,15 @@ export async function findChromium(): Promise<string> {
   throw new Error('Chromium was not found: install it, or set CHROMIUM_PATH to its executable.');
 }
 
-/** Launches one browser for this worker process. It exits when the process does. */
-export const getBrowser = once(async () =>
-  chromium.launch({
+export async function launchBrowser() {
+  return chromium.launch({
     executablePath: await findChromium(),
     // Playwright itself disables background networking, component updates and sync.
     args: ['--disable-gpu', '--disable-quic'],
     // Playwright's handler would keep the worker alive after Vitest's SIGTERM.
     handleSIGTERM: false,
-  }),
-);
+  });
+}
+
+/** Launches one browser for this worker process. It exits when the process does. */
+export const getBrowser = once(launchBrowser);
