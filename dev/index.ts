@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { SimulatorPage } from './panel/SimulatorPage';
 import type { PhoneSetup } from './phone/phone-setup';
 import { PhoneScreen } from './phone/PhoneScreen';
+import { enablePseudoLocale } from './phone/pseudo-locale';
 import { startPhone, type SimulatedPhone } from './phone/start-phone';
 
 declare global {
@@ -25,6 +26,7 @@ function findPhoneSetup(): PhoneSetup | undefined {
 
 async function showPhone(setup: PhoneSetup) {
   document.body.classList.add('phone');
+  if (setup.hasPseudoLocale) enablePseudoLocale();
   const phone = await startPhone(setup);
   await new Promise<void>((onReady) => {
     registerRootComponent(() => createElement(PhoneScreen, { phone, onReady }));

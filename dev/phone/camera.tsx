@@ -18,18 +18,23 @@ export function createStandInCamera(
   permissions: StandInPermissions,
   files: BrowserFileStore,
 ): Camera {
-  function Preview({ ref, onReady, onQrCode }: CameraPreviewProps) {
+  function Preview({ ref, facing, flash, onReady, onError, onQrCode }: CameraPreviewProps) {
     const [sceneUri, setSceneUri] = useState(createSceneUri);
     const imageUri = useStore(store, (state) => state.cameraImageUri) ?? sceneUri;
     const qrCodeText = useStore(store, (state) => state.qrCodeText);
     const stopRecordingRef = useRef<() => void>(null);
 
-    const reportReady = useEffectEvent(() => onReady?.());
+    useEffect(() => store.setState({ cameraSettings: { facing, flash } }), [facing, flash]);
+
+    const reportStart = useEffectEvent(() => {
+      if (store.getState().isCameraBusy) onError?.(new Error('The camera is in use'));
+      else onReady?.();
+    });
     const scanQrCode = useEffectEvent(() => {
       if (qrCodeText !== null) onQrCode?.(qrCodeText);
     });
     useEffect(() => {
-      reportReady();
+      reportStart();
       const timer = setInterval(() => scanQrCode(), QR_SCAN_INTERVAL_MS);
       return () => {
         clearInterval(timer);

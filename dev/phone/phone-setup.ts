@@ -16,6 +16,8 @@ export interface PhoneSetup {
   hasSystemUi: boolean;
   /** Offers only the capabilities of the browser app. */
   isBrowser?: boolean;
+  /** Marks every translated text. */
+  hasPseudoLocale?: boolean;
   /** The `initial…` values apply only when the phone starts for the first time. */
   initialState: Partial<PhoneState>;
   initialSession?: Session;

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CameraPreviewProps } from '@/device/camera';
 import type { LocalFile } from '@/device/files';
 import type { LibraryAsset } from '@/device/library';
 import type { LocalNotification } from '@/device/notifications';
@@ -50,6 +51,10 @@ export interface PhoneState {
   systemRequests: SystemRequest[];
   /** A data URI of what the camera sees, or null for a drawn scene. */
   cameraImageUri: string | null;
+  /** What the app last asked of the camera. */
+  cameraSettings: Pick<CameraPreviewProps, 'facing' | 'flash'> | null;
+  /** Another app holds the camera, so a preview fails to start. */
+  isCameraBusy: boolean;
   /** The text of the QR code in front of the camera. */
   qrCodeText: string | null;
   /** How the app is started next. A headless start mounts no screen until the app is resumed. */
@@ -76,6 +81,8 @@ export function createPhoneStore(initialState: Partial<PhoneState> = {}): PhoneS
     notifications: [],
     systemRequests: [],
     cameraImageUri: null,
+    cameraSettings: null,
+    isCameraBusy: false,
     qrCodeText: null,
     nextLaunch: {},
     ...initialState,

@@ -16,8 +16,7 @@ import { i18n } from '@/i18n/i18n';
 import { SessionRoot, type NavigationProps } from '@/navigation/SessionRoot';
 import type { Runtime } from '@/services/runtime';
 import { FONT_ASSETS } from '@/styles/font-assets';
-import { getPaperTheme } from '@/styles/library-themes';
-import { useColors } from '@/styles/theme';
+import { usePaperTheme } from '@/styles/library-themes';
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps) {
   return (
@@ -49,7 +48,7 @@ export function App({ runtime, ...navigationProps }: NavigationProps & { runtime
     <GestureHandlerRootView>
       <RuntimeContext value={runtime}>
         <I18nextProvider i18n={i18n}>
-          <PaperProvider theme={getPaperTheme(useColors())}>
+          <PaperProvider theme={usePaperTheme()}>
             <StatusBar style="auto" />
             <ErrorBoundary FallbackComponent={CrashScreen} onError={navigationProps.onReady}>
               <SessionLoader {...navigationProps} />

@@ -4,6 +4,7 @@ import type { Camera } from './camera';
 import type { DateTimeInput } from './date-time-input';
 import type { FaceDevice } from './faces';
 import type { FileStore, FileTransfer, MediaSaver } from './files';
+import type { HardwareKeyboard } from './keyboard';
 import type { PhotoLibrary } from './library';
 import type { NetworkMonitor, SocketFactory } from './network';
 import type { Notifier } from './notifications';
@@ -54,6 +55,7 @@ export interface Device {
   faces?: FaceDevice;
   biometrics?: Biometrics;
   haptics?: Haptics;
+  keyboard?: HardwareKeyboard;
   imageCache?: ImageCache;
   /** Opens this app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings?: () => Promise<void>;

@@ -1,8 +1,8 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '@/components/ui/SheetHost';
 import { AccountServicesContext } from '@/hooks/use-runtime';
 import type { AccountServices } from '@/services/session/account-services';
 import { getNavigationTheme } from '@/styles/library-themes';
@@ -44,9 +44,9 @@ export function SessionRoot({
           onReady={onReady}
           documentTitle={{ formatter: () => t('appName') }}
         >
-          <Portal.Host>
+          <SheetHost>
             <RootNavigator isSignedIn={services !== null} />
-          </Portal.Host>
+          </SheetHost>
         </NavigationContainer>
       </QueryClientProvider>
     </AccountServicesContext>

@@ -31,6 +31,8 @@ export interface PhoneOptions extends Omit<BrowserContextOptions, 'permissions'>
   hasSystemUi?: boolean;
   /** Offers only the capabilities of the browser app. */
   isBrowser?: boolean;
+  /** Wraps every translated text in ⟦ and ⟧. */
+  hasPseudoLocale?: boolean;
   state?: Partial<PhoneState>;
 }
 
@@ -121,6 +123,7 @@ export async function openPhone(server: PhoneServer, options: PhoneOptions = {})
     launchUrl,
     hasSystemUi = false,
     isBrowser,
+    hasPseudoLocale,
     state,
     ...contextOptions
   } = options;
@@ -129,6 +132,7 @@ export async function openPhone(server: PhoneServer, options: PhoneOptions = {})
     serverUrl: server.url,
     hasSystemUi,
     isBrowser,
+    hasPseudoLocale,
     initialSession: user?.session,
     initialState: {
       clockOffsetMs: getClockOffsetMs(server),

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { BackHeader } from '@/components/ui/ScreenHeader';
 import { useEvent } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { hasErrorStatus } from '@/services/api/api-error';
-
-import { LoadingScreen } from './LoadingScreen';
 
 function UnavailableEvent() {
   const { t } = useTranslation('events');

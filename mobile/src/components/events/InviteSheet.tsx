@@ -9,9 +9,10 @@ import QRCode from 'react-native-qrcode-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useClipboard } from '@/hooks/use-clipboard';
 import { useInviteRenewal } from '@/hooks/use-event-mutations';
 import { useDevice } from '@/hooks/use-runtime';
-import { showErrorToast, showToast } from '@/stores/toast-store';
+import { showErrorToast } from '@/stores/toast-store';
 import { lightColors } from '@/styles/colors';
 import { RADII, SOFT_SHADOW } from '@/styles/metrics';
 
@@ -23,14 +24,11 @@ interface InviteSheetProps {
 
 export function InviteSheet({ event, ...sheetProps }: InviteSheetProps) {
   const { t } = useTranslation(['events', 'common']);
-  const { copyText, shareText } = useDevice().sharing;
+  const { shareText } = useDevice().sharing;
+  const { copyLink } = useClipboard();
   const { height } = useWindowDimensions();
   const offerRenewal = useInviteRenewal(event.id);
   const shareMessage = t('invite.shareMessage', { title: event.title, url: event.inviteUrl });
-
-  function copyLink() {
-    copyText(event.inviteUrl).then(() => showToast(t('invite.linkCopied')), showErrorToast);
-  }
 
   return (
     <Sheet {...sheetProps} title={t('invite.title')} message={t('invite.message')}>
@@ -53,8 +51,8 @@ export function InviteSheet({ event, ...sheetProps }: InviteSheetProps) {
       <View style={styles.buttons}>
         <Button
           variant={shareText ? 'secondary' : 'primary'}
-          label={t('invite.copyLink')}
-          onPress={copyLink}
+          label={t('common:actions.copyLink')}
+          onPress={() => copyLink(event.inviteUrl)}
           style={styles.button}
         />
         {shareText && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { TONES, type Tone } from '@/styles/colors';
 import { RADII } from '@/styles/metrics';
 import { useColors } from '@/styles/theme';
@@ -22,10 +23,13 @@ interface BannerProps {
 export function Banner({ icon, title, message, tone = 'neutral', onPress, children }: BannerProps) {
   const { background, foreground } = TONES[tone];
   const style = [styles.banner, { backgroundColor: useColors()[background] }];
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
       <View style={styles.row}>
-        <Icon name={icon} color={tone === 'neutral' ? 'accentText' : foreground} />
+        {!isTextLarge && (
+          <Icon name={icon} color={tone === 'neutral' ? 'accentText' : foreground} />
+        )}
         <View style={styles.text}>
           {!!title && (
             <AppText variant="rowTitle" color={foreground}>

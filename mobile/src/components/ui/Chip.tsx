@@ -33,7 +33,7 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, { backgroundColor: useColors()[background] }]}>
       {icon && <Icon name={icon} size={18} color={foreground} />}
-      <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+      <AppText variant="label" color={foreground} numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.chip,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: RADII.pill,
     flexDirection: 'row',
     alignItems: 'center',

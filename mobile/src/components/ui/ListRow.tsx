@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import type { Tone } from '@/styles/colors';
 import { SIZES } from '@/styles/metrics';
 
@@ -32,9 +33,10 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {leading ?? (icon && <IconWell icon={icon} tone={tone} />)}
+      {!isTextLarge && (leading ?? (icon && <IconWell icon={icon} tone={tone} />))}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={tone === 'danger' ? 'dangerText' : 'text'}>
           {title}

@@ -21,7 +21,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} maxTitleLineCount={2}>
       <View>
         {items.map(
           (item, index) =>

@@ -17,7 +17,7 @@ export function PageTitle({ title, subtitle, children }: PageTitleProps) {
         <AppText role="heading" variant="pageTitle" style={styles.title}>
           {title}
         </AppText>
-        {children}
+        {!!children && <View style={styles.actions}>{children}</View>}
       </View>
       {!!subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
     </View>
@@ -26,6 +26,7 @@ export function PageTitle({ title, subtitle, children }: PageTitleProps) {
 
 const styles = StyleSheet.create({
   container: { gap: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  actions: { flexDirection: 'row', gap: 8 },
 });

@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { READABLE_COLUMN, SIZES } from '@/styles/metrics';
 
-import { AppText } from './AppText';
-import { Button } from './Button';
 import { IconButton } from './IconButton';
 
 /** A back button, with `children` as actions at the right. A PageTitle follows in the content. */
@@ -20,41 +18,8 @@ export function BackHeader({ children }: { children?: ReactNode }) {
         label={t('actions.back')}
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.middle} />
+      <View style={styles.spacer} />
       {children}
-    </View>
-  );
-}
-
-interface FormHeaderProps {
-  title: string;
-  onSave: () => void;
-  isSaveDisabled?: boolean;
-  isSaving?: boolean;
-}
-
-export function FormHeader({ title, onSave, isSaveDisabled, isSaving }: FormHeaderProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <View style={[styles.header, styles.formHeader]}>
-      <Button
-        isCompact
-        variant="mutedText"
-        label={t('actions.cancel')}
-        onPress={() => navigation.goBack()}
-      />
-      <AppText role="heading" variant="rowTitle" isCentered numberOfLines={1} style={styles.middle}>
-        {title}
-      </AppText>
-      <Button
-        isCompact
-        variant="text"
-        label={t('actions.save')}
-        isDisabled={isSaveDisabled}
-        isLoading={isSaving}
-        onPress={onSave}
-      />
     </View>
   );
 }
@@ -65,9 +30,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZES.margin,
     paddingVertical: 8,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: 8,
   },
-  formHeader: { paddingHorizontal: 4 },
-  middle: { flex: 1 },
+
+  spacer: { flex: 1 },
 });

@@ -1,102 +1,18 @@
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { RADII, READABLE_COLUMN, SIZES } from '@/styles/metrics';
-import { createStylesHook } from '@/styles/theme';
+import { SIZES } from '@/styles/metrics';
 
-import { AppText } from './AppText';
-
-const SLIDE_DISTANCE = 160;
-const SLIDE_TIMING = { duration: 220 };
-const DISMISS_DRAG_DISTANCE = 80;
-
-interface SheetProps {
-  isVisible: boolean;
-  onDismiss: () => void;
-  title: string;
-  message?: string;
-  /** Pass false when `children` is a list that scrolls by itself. */
-  isScrollable?: boolean;
-  /** Buttons that stay below the scrolling content. */
-  footer?: ReactNode;
-  children?: ReactNode;
-}
-
-function SheetPanel({
-  isVisible,
-  onDismiss,
-  title,
-  message,
-  isScrollable = true,
-  footer,
-  children,
-}: SheetProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const offsetY = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  useEffect(
-    () => offsetY.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_TIMING)),
-    [isVisible, offsetY],
-  );
-
-  const dragGesture = Gesture.Pan()
-    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      offsetY.set(withTiming(0, SLIDE_TIMING));
-      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onDismiss);
-    });
-
-  const content = (
-    <>
-      {!!message && <AppText color="textSecondary">{message}</AppText>}
-      {children}
-    </>
-  );
-  return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      style={[styles.panel, { paddingBottom: insets.bottom + 16 }, slideStyle]}
-    >
-      <GestureDetector gesture={dragGesture}>
-        <View style={styles.header}>
-          <View style={styles.handle} />
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-        </View>
-      </GestureDetector>
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={[styles.content, styles.shrinkable]}>{content}</View>
-      )}
-      {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
-    </Animated.View>
-  );
-}
+import { SheetPanel, type SheetProps } from './SheetPanel';
+import { useSheetFocus } from './use-sheet-focus';
 
 /** A bottom sheet. Its content renders in a portal, outside the screen's route context. */
 export function Sheet(props: SheetProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
@@ -108,6 +24,8 @@ export function Sheet(props: SheetProps) {
     Keyboard.dismiss();
     props.onDismiss();
   }
+
+  const { setPanel, isTopmost } = useSheetFocus(props.isVisible, dismissSheet);
 
   return (
     <Portal>
@@ -129,32 +47,14 @@ export function Sheet(props: SheetProps) {
             style={StyleSheet.absoluteFill}
             onPress={dismissSheet}
           />
-          <SheetPanel {...props} onDismiss={dismissSheet} />
+          <SheetPanel {...props} ref={setPanel} isTopmost={isTopmost} onDismiss={dismissSheet} />
         </KeyboardAvoidingView>
       </Modal>
     </Portal>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  panel: {
-    ...READABLE_COLUMN,
-    flexShrink: 1,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: colors.sheet,
-  },
-  header: { paddingHorizontal: SIZES.margin, paddingTop: 12, paddingBottom: 8, gap: 20 },
-  handle: {
-    alignSelf: 'center',
-    width: 44,
-    height: 5,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.track,
-  },
-  content: { paddingHorizontal: SIZES.margin, gap: 12 },
-  shrinkable: { flexShrink: 1 },
-  footer: { paddingTop: 20 },
-}));
+});

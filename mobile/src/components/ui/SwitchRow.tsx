@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'description' | 'icon' | 'isDisabled'
+  'title' | 'description' | 'icon' | 'tone' | 'isDisabled'
 > {
   value: boolean;
   onChange: (value: boolean) => void;

@@ -70,5 +70,5 @@ export function createPhoneDevice(): Device {
     haptics: phoneHaptics,
     imageCache: createPhoneImageCache(phoneStorage, phoneLifecycle),
     openSystemSettings: openSettings,
-  } satisfies Required<Device>;
+  } satisfies Required<Omit<Device, 'keyboard'>>;
 }

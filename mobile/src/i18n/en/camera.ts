@@ -18,12 +18,11 @@ export const camera = {
   permission: {
     title: 'Camera access is off',
     message: 'Allow the camera to shoot straight into the album, or add photos you already took.',
-    action: 'Allow camera',
   },
   failure: {
     title: 'The camera did not start',
     message: 'Another app may be using it. You can still add photos you already took.',
-    action: 'Try again',
   },
+  allow: 'Allow camera',
   addInstead: 'Add photos instead',
 };

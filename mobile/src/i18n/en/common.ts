@@ -4,6 +4,7 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    copyLink: 'Copy link',
     delete: 'Delete',
     done: 'Done',
     more: 'More',
@@ -14,6 +15,7 @@ export const common = {
   },
   tabs: { events: 'Events', uploads: 'Uploads', settings: 'Settings' },
   loading: 'Loading',
+  linkCopied: 'Link copied',
   offline: 'You are offline. This is what was here last time.',
   errors: {
     networkTitle: 'No connection',

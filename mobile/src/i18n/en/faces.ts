@@ -55,10 +55,7 @@ export const faces = {
     restart: 'Start over',
   },
   camera: {
-    deniedTitle: 'Allow the camera',
     deniedMessage: 'Find me needs the camera for your selfies. They never leave this phone.',
-    allow: 'Allow camera',
-    failedTitle: 'The camera did not start',
     failedMessage: 'Close other apps that use the camera, then try again.',
   },
   settings: {

@@ -2,7 +2,7 @@ import type { Event } from '@everyroll/contract/events';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ActionFooter } from '@/components/auto-send/ActionFooter';
+import { ActionFooter } from '@/components/ui/ActionFooter';
 import { EventLoader } from '@/components/events/EventLoader';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

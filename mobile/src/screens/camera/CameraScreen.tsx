@@ -1,8 +1,9 @@
 import type { Event } from '@everyroll/contract/events';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CameraAccessButton } from '@/components/camera/CameraAccessButton';
 import { EventLoader } from '@/components/events/EventLoader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,10 +20,11 @@ import { Viewfinder } from './Viewfinder';
 interface UnavailableCameraProps {
   eventId: string;
   cause: 'permission' | 'failure';
-  onResolve?: () => void;
+  /** The button that resolves the cause. */
+  children?: ReactNode;
 }
 
-function UnavailableCamera({ eventId, cause, onResolve }: UnavailableCameraProps) {
+function UnavailableCamera({ eventId, cause, children }: UnavailableCameraProps) {
   const { t } = useTranslation('camera');
   const navigation = useRootNavigation();
   return (
@@ -32,7 +34,7 @@ function UnavailableCamera({ eventId, cause, onResolve }: UnavailableCameraProps
         title={t(`${cause}.title`)}
         message={t(`${cause}.message`)}
       >
-        {onResolve && <Button label={t(`${cause}.action`)} onPress={onResolve} />}
+        {children}
         <Button
           variant="secondary"
           label={t('addInstead')}
@@ -44,22 +46,25 @@ function UnavailableCamera({ eventId, cause, onResolve }: UnavailableCameraProps
 }
 
 function EventCamera({ event, camera }: { event: Event; camera: Camera }) {
+  const { t } = useTranslation();
   const navigation = useRootNavigation();
   const colors = useColors();
-  const { openSystemSettings } = useDevice();
   const { permission, requestPermission } = useCameraPermission(camera);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (!permission) return <View style={{ flex: 1, backgroundColor: colors.stage }} />;
   if (permission.status !== 'granted') {
-    const requestAccess = permission.canAskAgain
-      ? requestPermission
-      : () => void openSystemSettings?.();
-    return <UnavailableCamera eventId={event.id} cause="permission" onResolve={requestAccess} />;
+    return (
+      <UnavailableCamera eventId={event.id} cause="permission">
+        <CameraAccessButton permission={permission} onRequest={requestPermission} />
+      </UnavailableCamera>
+    );
   }
   if (hasFailed) {
     return (
-      <UnavailableCamera eventId={event.id} cause="failure" onResolve={() => setHasFailed(false)} />
+      <UnavailableCamera eventId={event.id} cause="failure">
+        <Button label={t('actions.retry')} onPress={() => setHasFailed(false)} />
+      </UnavailableCamera>
     );
   }
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDevice } from '@/hooks/use-runtime';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
@@ -16,6 +17,13 @@ interface ModeSwitchProps {
 export function ModeSwitch({ value, isDisabled, onChange }: ModeSwitchProps) {
   const { t } = useTranslation('camera');
   const styles = useStyles();
+  const { haptics } = useDevice();
+
+  function selectMode(mode: MediaKind) {
+    haptics?.playFeedback('selection');
+    onChange(mode);
+  }
+
   return (
     <View role="radiogroup" aria-label={t('modeGroup')} style={styles.modes}>
       {MEDIA_KINDS.map((mode) => (
@@ -24,7 +32,7 @@ export function ModeSwitch({ value, isDisabled, onChange }: ModeSwitchProps) {
           role="radio"
           aria-checked={mode === value}
           disabled={isDisabled}
-          onPress={() => onChange(mode)}
+          onPress={() => selectMode(mode)}
           style={[styles.mode, mode === value && styles.selectedMode]}
         >
           <AppText variant="kicker" color="onMedia" maxFontSizeMultiplier={1.5}>

@@ -9,10 +9,10 @@ import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBlocks } from '@/hooks/use-blocks';
 import { useMessageDeletion } from '@/hooks/use-chat';
+import { useClipboard } from '@/hooks/use-clipboard';
 import { useServices } from '@/hooks/use-runtime';
 import { translateSentence } from '@/i18n/error-messages';
 import type { TimelineEntry } from '@/services/chat/chat-timeline';
-import { showErrorToast, showToast } from '@/stores/toast-store';
 
 interface MessageMenuProps {
   event: Event;
@@ -23,18 +23,21 @@ interface MessageMenuProps {
 
 export function MessageMenu({ event, entry, ...sheetProps }: MessageMenuProps) {
   const { t } = useTranslation(['chat', 'inbox']);
-  const { api, chat, device, userId } = useServices();
+  const { api, chat, userId } = useServices();
+  const { copyText } = useClipboard();
   const { blockUser } = useBlocks();
   const deletion = useMessageDeletion(event.id);
   const [isReporting, setIsReporting] = useState(false);
   const closeReport = () => setIsReporting(false);
   const { message, pending } = entry;
 
-  function copyMessage() {
-    device.sharing.copyText(entry.text).then(() => showToast(t('menu.copied')), showErrorToast);
-  }
-
-  const items: MenuItem[] = [{ icon: 'content-copy', title: t('menu.copy'), onPress: copyMessage }];
+  const items: MenuItem[] = [
+    {
+      icon: 'content-copy',
+      title: t('menu.copy'),
+      onPress: () => copyText(entry.text, t('menu.copied')),
+    },
+  ];
   if (pending?.failureMessage) {
     const description = translateSentence(pending.failureMessage);
     items.push(

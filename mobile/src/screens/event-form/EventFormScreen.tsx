@@ -9,7 +9,7 @@ import { Keyboard } from 'react-native';
 
 import { CoverModerationBanner } from '@/components/events/CoverModerationBanner';
 import { EventLoader } from '@/components/events/EventLoader';
-import { SaveHeader } from '@/components/events/SaveHeader';
+import { FormHeader } from '@/components/ui/FormHeader';
 import { Screen } from '@/components/ui/Screen';
 import type { Device } from '@/device/device';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -75,7 +75,7 @@ function EventForm({ event }: { event?: Event }) {
   return (
     <Screen
       header={
-        <SaveHeader
+        <FormHeader
           title={t(event ? 'form.editTitle' : 'form.createTitle')}
           fieldErrors={errors}
           mutation={save}

@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextBox } from '@/components/ui/TextBox';
 import { Touchable } from '@/components/ui/Touchable';
 import { getTimeZoneCity, searchTimeZones } from '@/services/events/time-zones';
 import { showToast } from '@/stores/toast-store';
@@ -27,15 +27,7 @@ function TimeZoneSearch({ value, onChange }: TimeZoneFieldProps) {
   const [query, setQuery] = useState('');
   return (
     <>
-      <TextBox
-        isCompact
-        label={t('timeZone.search')}
-        placeholder={t('timeZone.search')}
-        leading={<Icon name="magnify" color="textCaption" />}
-        autoCorrect={false}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchBox label={t('timeZone.search')} value={query} onChangeText={setQuery} />
       <FlatList
         data={searchTimeZones(query)}
         keyExtractor={(option) => option.name}

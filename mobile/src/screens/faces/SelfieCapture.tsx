@@ -20,7 +20,7 @@ import { SelfieViewfinder } from './SelfieViewfinder';
 const POSES = ['front', 'left', 'right', 'smile', 'glasses'] as const;
 
 export function SelfieCapture({ camera, onEnrolled }: { camera: Camera; onEnrolled: () => void }) {
-  const { t } = useTranslation(['faces', 'common']);
+  const { t } = useTranslation(['faces', 'camera', 'common']);
   const { faces, device } = useServices();
   const cameraRef = useRef<CameraHandle>(null);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
@@ -59,7 +59,7 @@ export function SelfieCapture({ camera, onEnrolled }: { camera: Camera; onEnroll
     return (
       <EmptyState
         icon="camera-off-outline"
-        title={t('camera.failedTitle')}
+        title={t('camera:failure.title')}
         message={t('camera.failedMessage')}
       >
         <Button label={t('common:actions.retry')} onPress={() => setCameraStatus('starting')} />

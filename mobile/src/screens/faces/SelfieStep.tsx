@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { CameraAccessButton } from '@/components/camera/CameraAccessButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Camera } from '@/device/camera';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
-import { useDevice } from '@/hooks/use-runtime';
 
 import { SelfieCapture } from './SelfieCapture';
 
 export function SelfieStep({ camera, onEnrolled }: { camera: Camera; onEnrolled: () => void }) {
-  const { t } = useTranslation(['faces', 'common']);
-  const { openSystemSettings } = useDevice();
+  const { t } = useTranslation(['faces', 'camera']);
   const { permission, requestPermission } = useCameraPermission(camera);
 
   if (!permission) return <Spinner />;
@@ -20,17 +18,10 @@ export function SelfieStep({ camera, onEnrolled }: { camera: Camera; onEnrolled:
   return (
     <EmptyState
       icon="camera-off-outline"
-      title={t('camera.deniedTitle')}
+      title={t('camera:permission.title')}
       message={t('camera.deniedMessage')}
     >
-      {permission.canAskAgain || !openSystemSettings ? (
-        <Button label={t('camera.allow')} onPress={() => void requestPermission()} />
-      ) : (
-        <Button
-          label={t('common:actions.openSettings')}
-          onPress={() => void openSystemSettings()}
-        />
-      )}
+      <CameraAccessButton permission={permission} onRequest={requestPermission} />
     </EmptyState>
   );
 }

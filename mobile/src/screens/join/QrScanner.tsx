@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CameraAccessButton } from '@/components/camera/CameraAccessButton';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import type { Camera } from '@/device/camera';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
@@ -19,9 +19,9 @@ interface QrScannerProps {
 }
 
 export function QrScanner({ camera, onInviteCode }: QrScannerProps) {
-  const { t } = useTranslation(['events', 'common']);
+  const { t } = useTranslation('events');
   const styles = useStyles();
-  const { haptics, openSystemSettings } = useDevice();
+  const { haptics } = useDevice();
   const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const { permission, requestPermission } = useCameraPermission(camera);
@@ -39,16 +39,7 @@ export function QrScanner({ camera, onInviteCode }: QrScannerProps) {
   if (permission && permission.status !== 'granted') {
     return (
       <Banner icon="camera-off-outline" message={t('join.cameraDenied')}>
-        {permission.canAskAgain && (
-          <Button isCompact label={t('join.allowCamera')} onPress={requestPermission} />
-        )}
-        {!permission.canAskAgain && openSystemSettings && (
-          <Button
-            isCompact
-            label={t('common:actions.openSettings')}
-            onPress={() => void openSystemSettings()}
-          />
-        )}
+        <CameraAccessButton isCompact permission={permission} onRequest={requestPermission} />
       </Banner>
     );
   }

@@ -11,13 +11,12 @@ import { EventLoader } from '@/components/events/EventLoader';
 import { InviteSheet } from '@/components/events/InviteSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { BackHeader } from '@/components/ui/ScreenHeader';
-import { TextBox } from '@/components/ui/TextBox';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { useMembers } from '@/hooks/use-events';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -63,15 +62,7 @@ function MemberList({ event }: { event: Event }) {
       />
       {query.data && <OfflineBanner />}
       {(memberCount >= MIN_SEARCHABLE_MEMBER_COUNT || searchText !== '') && (
-        <TextBox
-          isCompact
-          label={t('search')}
-          placeholder={t('search')}
-          leading={<Icon name="magnify" color="textCaption" />}
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchBox label={t('search')} value={searchText} onChangeText={setSearchText} />
       )}
     </View>
   );

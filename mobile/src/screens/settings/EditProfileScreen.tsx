@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createSubmitKeyProps, NAME_INPUT } from '@/components/accounts/input-props';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { FormHeader } from '@/components/ui/FormHeader';
 import { Screen } from '@/components/ui/Screen';
-import { FormHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useAccount } from '@/hooks/use-account';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -39,7 +38,8 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       header={
         <FormHeader
           title={t('editProfile')}
-          isSaving={update.isPending}
+          fieldErrors={form.formState.errors}
+          mutation={update}
           onSave={() => void submitForm()}
         />
       }
@@ -53,7 +53,6 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         {...NAME_INPUT}
         {...createSubmitKeyProps(submitForm)}
       />
-      <ErrorBanner error={update.error} />
     </Screen>
   );
 }

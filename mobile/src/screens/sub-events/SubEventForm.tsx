@@ -9,7 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SaveHeader } from '@/components/events/SaveHeader';
+import { FormHeader } from '@/components/ui/FormHeader';
 import { TimeRangeFields } from '@/components/events/TimeRangeFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -79,7 +79,7 @@ export function SubEventForm({ event, subEventId, initialFields }: SubEventFormP
   return (
     <Screen
       header={
-        <SaveHeader
+        <FormHeader
           title={t(subEventId ? 'subEvents.editTitle' : 'subEvents.createTitle')}
           fieldErrors={errors}
           mutation={save}

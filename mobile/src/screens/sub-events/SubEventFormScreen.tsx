@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 
 import { EventLoader } from '@/components/events/EventLoader';
-import { LoadingScreen } from '@/components/events/LoadingScreen';
+import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { useSubEvents } from '@/hooks/use-events';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { suggestSubEventRange } from '@/services/events/sub-event-defaults';

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionFooter } from '@/components/auto-send/ActionFooter';
+import { ActionFooter } from '@/components/ui/ActionFooter';
 import { EventLoader } from '@/components/events/EventLoader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,7 +1,7 @@
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+import { BackHeader } from './ScreenHeader';
+import { Skeleton } from './Skeleton';
 
 interface LoadingScreenProps {
   query: { error: Error | null; refetch: () => Promise<unknown> };

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { sheetStore } from '@/stores/sheet-store';
+
+/** Shows sheets over `children`. Android has no `aria-modal`, so TalkBack is kept out here. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const isCovered = useStore(sheetStore, ({ openIds }) => openIds.length > 0);
+  return (
+    <Portal.Host>
+      <View
+        collapsable={false}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={styles.content}
+      >
+        {children}
+      </View>
+    </Portal.Host>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
