@@ -1,3 +1,5 @@
+import './src/configure-zod';
+
 import { noop } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

@@ -16,6 +16,7 @@ const invitePreviewSchema = eventSchema
     inviteCode: true,
     memberCount: true,
     isPublic: true,
+    hasWall: true,
     allowsNameOnlyGuests: true,
   })
   .extend({ hostName: z.string() });

@@ -49,7 +49,6 @@ export function createViewer(grid: Grid) {
     );
     stage.replaceChildren(element);
     getElement('caption').textContent = link.dataset.caption ?? '';
-    // The browser adds the extension that matches the content type.
     Object.assign(getElement('download'), { href: link.href, download: link.dataset.fileName });
     showPosition(link);
   }
@@ -71,6 +70,8 @@ export function createViewer(grid: Grid) {
     // A focused video seeks with the arrow keys.
     if (step && !(event.target instanceof HTMLVideoElement)) void showAdjacentTile(step);
   });
+  // Rotating a phone moves the grid, which could unload the current tile's block.
+  window.addEventListener('resize', () => currentLink?.scrollIntoView({ block: 'center' }));
   listenForSwipes(stage, (direction) => {
     if (direction === 'down') dialog.close();
     else void showAdjacentTile(direction === 'left' ? 1 : -1);

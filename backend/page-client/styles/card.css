@@ -31,6 +31,10 @@
   font-size: 2rem;
 }
 
+.table-card h1.long {
+  font-size: 16pt;
+}
+
 .table-card img {
   width: min(100%, 280px);
   aspect-ratio: 1;
@@ -88,7 +92,7 @@
   }
 
   .table-card h1 {
-    font-size: 17pt;
+    font-size: 22pt;
   }
 
   .table-card img {

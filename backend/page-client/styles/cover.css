@@ -48,6 +48,11 @@
   font-size: clamp(2rem, 1.4rem + 3.6vw, 4.75rem);
 }
 
+.cover h1.long {
+  max-width: 32ch;
+  font-size: clamp(1.5rem, 1rem + 2.8vw, 3.5rem);
+}
+
 .cover .button {
   margin-top: 8px;
   padding-left: 20px;

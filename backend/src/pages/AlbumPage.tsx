@@ -86,7 +86,7 @@ function RecapLink({ url }: { url: string }) {
       href={url}
       data-kind="video"
       data-caption="The recap"
-      data-file-name="Everyroll-recap"
+      data-file-name="Everyroll-recap.mp4"
     >
       <Icon path={mdiPlay} />
       Watch the recap

@@ -25,7 +25,7 @@ export function AlbumTiles({ items, formatters, eagerCount = 0 }: AlbumTilesProp
         href={item.videoUrl ?? item.previewUrl}
         data-kind={item.kind}
         data-caption={caption}
-        data-file-name={`Everyroll-${item.id.slice(0, 8)}`}
+        data-file-name={`Everyroll-${item.id.slice(0, 8)}.${item.videoUrl ? 'mp4' : 'jpg'}`}
       >
         <img
           loading={index < eagerCount ? 'eager' : 'lazy'}

@@ -2,6 +2,7 @@
 import type { ComponentChildren } from 'preact';
 
 import { Wordmark } from './Brand';
+import { EventTitle } from './EventTitle';
 
 interface CoverProps {
   /** Without an image, the stylesheet draws a backdrop. */
@@ -18,7 +19,7 @@ export function Cover({ imageUrl, kicker, title, children }: CoverProps) {
       <Wordmark />
       <div class="cover-text">
         <p class="kicker">{kicker}</p>
-        <h1 dir="auto">{title}</h1>
+        <EventTitle title={title} />
         {children}
       </div>
     </header>

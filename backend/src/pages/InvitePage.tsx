@@ -66,6 +66,7 @@ export function createInvitePage(props: InvitePageProps): Page {
             <Icon path={mdiAccountGroupOutline} />
             {formatters.formatCount(invite.memberCount, 'member')}
             {invite.isPublic && ' · Public album'}
+            {invite.hasWall && ' · Live wall'}
           </li>
           <li>
             <Icon path={mdiShieldCheckOutline} />

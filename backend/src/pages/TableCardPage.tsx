@@ -6,6 +6,7 @@ import type { InviteDisplay } from '../services/sharing/invite-display';
 import type { Settings } from '../settings/settings';
 import { Wordmark } from './Brand';
 import type { Page } from './Document';
+import { EventTitle } from './EventTitle';
 import type { PageFormatters } from './formatters';
 import { Icon } from './Icon';
 
@@ -21,7 +22,7 @@ function TableCard({ event, invite, formatters, settings }: TableCardProps) {
     <article class="table-card light">
       <div>
         <p class="kicker">{formatters.formatDateRange(event)}</p>
-        <h1 dir="auto">{event.title}</h1>
+        <EventTitle title={event.title} />
       </div>
       <img src={invite.qrCodeUrl} alt="QR code of the invite" />
       <div>

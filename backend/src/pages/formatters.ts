@@ -26,7 +26,7 @@ export function createPageFormatters(locale: string, timeZone: string) {
     formatTimeRange: createRangeFormatter(dateTimeOptions),
     formatZonedTimeRange: createRangeFormatter({ ...dateTimeOptions, timeZoneName: 'short' }),
     formatCount: (count: number, noun: 'item' | 'member') =>
-      `${count.toLocaleString(locale)} ${noun}${count === 1 ? '' : 's'}`,
+      `${count.toLocaleString(locale)}\u00A0${noun}${count === 1 ? '' : 's'}`,
   };
 }
 

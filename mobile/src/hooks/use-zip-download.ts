@@ -30,16 +30,18 @@ export function useZipDownload(eventId: string) {
   }
 
   return useMutation({
+    /** Resolves to false if the user declines a large download. */
     async mutationFn(scope: ExportScope) {
       const request = { params: { id: eventId }, body: scope };
       const archive = await api.callEndpoint(exportEndpoints.createExport, request);
       const { bytes, fileName, itemCount } = archive;
-      if (bytes >= CONFIRMATION_THRESHOLD_BYTES && !(await confirmSize(bytes))) return;
+      if (bytes >= CONFIRMATION_THRESHOLD_BYTES && !(await confirmSize(bytes))) return false;
       const url = api.resolveUrl(archive.url);
       // With a photo library, the saver writes there, and a library cannot hold a ZIP.
       if (device.library) await device.links.openUrl(url);
       else await device.saver.saveRemoteMedia({ url, fileName });
       showToast(t('download.started', { count: itemCount }));
+      return true;
     },
   });
 }

@@ -1,12 +1,11 @@
 import { formatInviteCode } from '@everyroll/contract/rules/invite-code';
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { getConsentSheet } from '../../support/auto-send/consent-sheet';
 import { findAccessibilityViolations } from '../../support/browser/accessibility';
 import { VIEWPORTS } from '../../support/browser/page';
 import { openPhone, type TestPhone } from '../../support/browser/phone';
+import { decodeScreenshot } from '../../support/browser/qr-codes';
 import { getButton } from '../../support/events/forms';
 import { openEvent } from '../../support/events/navigation';
 import { fetchEvent, getTestRange, updateEvent } from '../../support/events/requests';
@@ -19,16 +18,6 @@ const server = await startSuiteServer();
 async function createInvitation() {
   const [host, guest] = await Promise.all([createUser(server, 'Hana Host'), createUser(server)]);
   return { host, guest, event: await createEvent(host) };
-}
-
-async function decodeScreenshot({ page }: TestPhone): Promise<string | undefined> {
-  const { data, info } = await sharp(await page.screenshot())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height, {
-    inversionAttempts: 'dontInvert',
-  })?.data;
 }
 
 async function confirmJoin({ page }: TestPhone) {
@@ -45,7 +34,7 @@ test('the QR in a screenshot of Invite, small and dark, decodes to a link that j
   });
   await openEvent(hostPhone.page);
   await getButton(hostPhone.page, 'Invite').click();
-  const link = await waitUntil('the QR code decodes', () => decodeScreenshot(hostPhone));
+  const link = await waitUntil('the QR code decodes', () => decodeScreenshot(hostPhone.page));
   expect(link).toBe(event.inviteUrl);
 
   const guestPhone = await openPhone(server, {

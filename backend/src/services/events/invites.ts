@@ -10,6 +10,7 @@ import { pick } from 'es-toolkit';
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
 import { events, memberships, type EventRow } from '../../db/schema/events';
+import { walls } from '../../db/schema/sharing';
 import type { MemberCaller } from '../access';
 import { getUser } from '../accounts/users';
 import { NotFoundError } from '../errors';
@@ -67,6 +68,7 @@ export async function getInvitePreview(
     status: getEventStatus(event, clock.getDate()),
     coverUrl: imageId && buildPath(inviteEndpoints.getInviteCover.path, { code, imageId }),
     isPublic: event.publicSlug !== null,
+    hasWall: (await database.$count(walls, eq(walls.eventId, event.id))) > 0,
     hostName: host.displayName,
     memberCount: await database.$count(memberships, eq(memberships.eventId, event.id)),
   };

@@ -148,6 +148,7 @@ export const events = {
     continue: 'Continue',
     invitedTitle: 'You’re invited',
     publicAlbum: 'Anyone with its link can look. After joining, you can keep your own items out.',
+    liveWall: 'New photos appear on a big screen. After joining, you can keep yours off it.',
     hostedBy: 'Hosted by {{name}}',
     privacy: 'Joining sends nothing. You choose what to share.',
     join: 'Join',

@@ -58,7 +58,10 @@ export function SelectionBar({ event, selection, folderId }: SelectionBarProps) 
     }
     // Browsers block a series of downloads, so they get one ZIP.
     const mediaIds = items.map(({ id }) => id);
-    zipDownload.mutate({ mediaIds }, { onSuccess: selection.endSelection });
+    zipDownload.mutate(
+      { mediaIds },
+      { onSuccess: (isStarted) => isStarted && selection.endSelection() },
+    );
   }
 
   async function deleteSelection(): Promise<Media[]> {
