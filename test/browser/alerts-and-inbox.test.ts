@@ -48,7 +48,7 @@ test('acceptance check 12: a blocked upload is hidden and the host is alerted', 
   });
   expect(await getTiles(hostPhone.page).count()).toBe(0);
   await hostPhone.tapNotification(notification.id);
-  await hostPhone.page.getByText('1 item was held back').waitFor();
+  await hostPhone.page.getByText('1 upload was held back').waitFor();
 });
 
 test('an alert from a background window opens its event when tapped', async () => {
@@ -78,7 +78,7 @@ test('an uploader asks for a review, and the host allows the item', async () => 
   const item = await uploadProcessedMedia(guest, event);
   const { page: guestPage } = await openPhone(server, { user: guest });
   await openEvent(guestPage);
-  await selectEventMenuItem(guestPage, 'My items');
+  await selectEventMenuItem(guestPage, 'My photos');
   await getButton(guestPage, 'Ask the hosts to review it').click();
   await getButton(guestPage, 'Ask for a review').click();
 

@@ -30,7 +30,7 @@ test('a dropped file is sent although the browser has no room to store it', asyn
   await openEvent(page);
 
   await dropFile(page, await createPhotoFile({ DateTimeOriginal: '2030:06:15 14:30:00' }));
-  await page.getByRole('button', { name: 'Send 1 item' }).click();
+  await page.getByRole('button', { name: 'Send 1 to the album' }).click();
 
   await expect.poll(() => fetchEvent(guest, event)).toMatchObject({ mediaCount: 1 });
 });

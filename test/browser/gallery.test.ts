@@ -72,9 +72,21 @@ test("a guest drags to select, and deleting spares other people's items", async 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByText('1 selected item is not yours').waitFor();
+  await page.getByText('1 of those selected is not yours').waitFor();
   await confirmDeletion(page);
   await expect.poll(() => getTiles(page).count()).toBe(1);
+});
+
+test('an item that someone else deletes leaves the open selection', async () => {
+  const { page, host, hostItem } = await openSmallAlbum(server);
+  await page.getByRole('button', { name: 'Select', exact: true }).click();
+  await getSelectableTiles(page).first().click();
+  await getSelectableTiles(page).last().click();
+  await page.getByText('2 selected').waitFor();
+
+  await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: hostItem.id } });
+
+  await expect.poll(() => page.getByText('1 selected').count()).toBe(1);
 });
 
 test('scrolling past the loaded tiles loads the next ones', async () => {
@@ -132,10 +144,10 @@ test('a folder is created from a selection, renamed, emptied and deleted', async
   await clickButton('New folder');
   await page.getByRole('textbox', { name: 'Folder name' }).fill('Best');
   await clickButton('Create folder');
-  await page.getByText('Added 1 item to the folder').waitFor();
+  await page.getByText('Added 1 to the folder').waitFor();
 
   await selectEventMenuItem(page, 'Folders');
-  await page.getByText('1 item · Gil Guest').waitFor();
+  await page.getByText('1 photo · Gil Guest').waitFor();
   expect(await findAccessibilityViolations(page)).toEqual([]);
   await clickButton('Options for Best');
   await clickButton('Rename folder');
@@ -173,18 +185,18 @@ test('the scrubber jumps to the end of a large album, and an arrival there moves
   await page.getByRole('button', { name: 'Photo by Alex Guest, 5:59' }).waitFor();
 });
 
-test('My items says why an item is held, and deletes it', async () => {
+test('My photos says why an item is held, and deletes it', async () => {
   const { page, guest, event } = await openSmallAlbum(server);
   server.moderator.verdict = 'blocked';
   const heldItem = await uploadProcessedMedia(guest, event, { capturedAt: getTestTime('14:50') });
 
-  await selectEventMenuItem(page, 'My items');
-  await page.getByText('Held by the automatic check').waitFor();
+  await selectEventMenuItem(page, 'My photos');
+  await page.getByText('Held back by the safety check').waitFor();
   expect(await findAccessibilityViolations(page)).toEqual([]);
   await page.getByRole('button', { name: /^Delete Photo.*2:50/ }).click();
   await confirmDeletion(page);
 
-  await page.getByText('Held by the automatic check').waitFor({ state: 'hidden' });
+  await page.getByText('Held back by the safety check').waitFor({ state: 'hidden' });
   await expect(
     guest.callEndpoint(mediaEndpoints.getMedia, { params: heldItem }),
   ).rejects.toMatchObject({ status: 404 });

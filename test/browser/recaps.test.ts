@@ -102,6 +102,19 @@ test('a film stops playing when one of its photos is deleted', async () => {
   await page.getByText('Not enough photos').waitFor();
 });
 
+test('the play button appears on the cover once the film is ready, and plays it', async () => {
+  const { guest } = await createMarkedEvent(server, ['red']);
+  const { page } = await openPhone(server, { user: guest });
+  const playButton = page.getByRole('button', { name: 'Watch the recap' });
+  await openEvent(page);
+  expect(await playButton.count()).toBe(0);
+
+  await advanceClock(server, '20:00');
+  await playButton.click();
+
+  await expect.poll(async () => (await readVideoState(page)).positionSec).toBeGreaterThan(0);
+});
+
 test('a host retries a failed film', async () => {
   const { host, event } = await createMarkedEvent(server, []);
   const previewKey = getMediaKey((await uploadMarkedPhoto(host, event, 'red')).id, 'preview');

@@ -20,13 +20,13 @@ export interface BatchProgress {
 
 /** Runs one batch at a time, with progress and cancellation, and reports its result in a toast. */
 export function useMediaBatch() {
-  const { t } = useTranslation('gallery');
+  const { t } = useTranslation(['gallery', 'common']);
   const { haptics } = useDevice();
   const [progress, setProgress] = useState<BatchProgress | null>(null);
   const abortController = useRef<AbortController>(null);
 
   function describeFailure(error: unknown): string {
-    if (error instanceof PermissionDeniedError) return t('result.permissionDenied');
+    if (error instanceof PermissionDeniedError) return t('common:errors.saveDenied');
     return error ? getErrorMessage(error) : t('result.unavailable');
   }
 

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@everyroll/contract/limits';
 import { recapEndpoints, type EventRecaps, type RecapKind } from '@everyroll/contract/recaps';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 import { queryKeys } from '@/services/api/query-keys';
 
+import { useMediaRemovals } from './use-media-removals';
 import { useServices } from './use-runtime';
 
 const PROGRESS_POLL_INTERVAL_MS = 2000;
@@ -19,17 +19,9 @@ function getPollIntervalMs(recaps: EventRecaps | undefined): number {
 
 /** Calls `onRemoval` as soon as one of `mediaIds` leaves its album. */
 export function useItemRemoval(mediaIds: string[], onRemoval: () => void) {
-  const { subscribeToLiveUpdates } = useServices();
-  const handleRemovedIds = useEffectEvent((removedIds: string[]) => {
+  useMediaRemovals((removedIds) => {
     if (removedIds.some((id) => mediaIds.includes(id))) onRemoval();
   });
-  useEffect(
-    () =>
-      subscribeToLiveUpdates((update) => {
-        if (update.type === 'album.changed') handleRemovedIds(update.removedIds);
-      }),
-    [subscribeToLiveUpdates],
-  );
 }
 
 export function useRecaps(eventId: string) {

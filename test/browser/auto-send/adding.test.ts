@@ -59,13 +59,27 @@ test('denied library access offers manual upload, which sends only what lies in 
   await page.getByText('1 was taken outside the event and stays on this device.').waitFor();
   await page.getByRole('switch', { name: 'Include 1 without a capture time' }).click();
   await page.getByLabel('When were they taken?').fill(getTestTime('14:45').slice(0, 16));
-  await pressButton(page, 'Send 2 items');
+  await pressButton(page, 'Send 2 to the album');
 
   await page.getByText('2 sent', { exact: true }).waitFor();
   expect(await listStoredMedia(guest, event)).toMatchObject([
     { capturedAt: getTestTime('14:45') },
     { capturedAt: getTestTime('14:30') },
   ]);
+});
+
+test('limited library access says so, also after its sheet is closed', async () => {
+  const { guest } = await createEventWithGuest(server);
+  const { page } = await openPhoneAtConsent(server, {
+    user: guest,
+    permissions: { library: 'limited' },
+  });
+  await acceptAutoSend(page);
+  const explanation = page.getByRole('dialog', { name: 'Access to selected photos only' });
+  await explanation.getByRole('button', { name: 'Done' }).click();
+  await explanation.waitFor({ state: 'hidden' });
+
+  expect(await page.getByText('Auto-send sees only the photos you selected').count()).toBe(1);
 });
 
 test("a photographer shifts a dropped batch's clock, and it continues after a reload", async () => {
@@ -82,7 +96,7 @@ test("a photographer shifts a dropped batch's clock, and it continues after a re
   await pressButton(page, '1 hour later');
   await page.getByText('During the event: 2').waitFor();
   await expect.poll(() => findAccessibilityViolations(page)).toEqual([]);
-  await pressButton(page, 'Send 2 items');
+  await pressButton(page, 'Send 2 to the album');
   await page.getByRole('button', { name: 'Choose photos and videos' }).waitFor();
 
   await laptop.restartApp();

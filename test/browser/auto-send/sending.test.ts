@@ -123,7 +123,7 @@ test('a member who accepts added past time reviews its photos and leaves one out
   await pressButton(page, 'Share the added time');
   await page.getByRole('checkbox', { name: /1:10/ }).click();
   await expect.poll(() => findAccessibilityViolations(page)).toEqual([]);
-  await pressButton(page, 'Send 1 item');
+  await pressButton(page, 'Send 1 to the album');
 
   await expect.poll(() => getTiles(page).count()).toBe(1);
   await phone.runBackgroundWindow();

@@ -115,7 +115,7 @@ test('narrowing the window warns, and saves only what was changed', async () => 
   await fillTimeRange(page, '15:00', '18:00');
   await updateEvent(user, event, { isPublic: false });
   await getButton(page, 'Save').click();
-  await page.getByRole('dialog', { name: 'Hide 1 item?' }).waitFor();
+  await page.getByRole('dialog', { name: 'Hide 1 photo?' }).waitFor();
   await getButton(page, 'Save and hide').click();
 
   await getButton(page, 'Invite').waitFor();

@@ -7,12 +7,13 @@ import { openEvent, selectEventMenuItem } from '../../support/events/navigation'
 import {
   createSubEvent,
   fetchEvent,
+  fetchMedia,
   getTestRange,
   removeMember,
   updateEvent,
 } from '../../support/events/requests';
 import { createEventWithGuest, getTestTime, uploadProcessedMedia } from '../../support/fixtures';
-import { getTiles } from '../../support/gallery/gallery-page';
+import { confirmDeletion, getTiles } from '../../support/gallery/gallery-page';
 import { startSuiteServer } from '../../support/suite-server';
 
 const server = await startSuiteServer();
@@ -30,7 +31,7 @@ test('acceptance check 8: a photo captured at 14:30 appears under Ceremony', asy
   for (const time of ['14:30', '15:00']) {
     await uploadProcessedMedia(guest, event, { capturedAt: getTestTime(time) });
   }
-  const card = page.getByRole('button', { name: /Ceremony.* 1 item/ });
+  const card = page.getByRole('button', { name: /Ceremony.* 1 photo/ });
   await card.waitFor();
   expect(await findAccessibilityViolations(page)).toEqual([]);
   await card.click();
@@ -49,6 +50,32 @@ test("an overlapping sub-event shows the server's message", async () => {
   await getButton(page, 'Save').click();
   expect(await page.getByRole('alert').textContent()).toContain('overlap with “Dinner”');
   expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test('deleting a sub-event keeps its photos in the album', async () => {
+  const { host, event } = await createEventWithGuest(server);
+  await createSubEvent(host, event);
+  const item = await uploadProcessedMedia(host, event);
+  const { page } = await openPhone(server, { user: host });
+  await openEvent(page, 'Beach day', 'Sub-events');
+  await getButton(page, 'Edit Ceremony').click();
+  await getButton(page, 'Delete sub-event').click();
+  await confirmDeletion(page);
+
+  await page.getByRole('heading', { name: 'No sub-events yet' }).waitFor();
+  expect(await fetchMedia(host, item)).toMatchObject({ state: 'visible', subEventId: null });
+});
+
+test('a member mutes and unmutes an event', async () => {
+  const { guest, event } = await createEventWithGuest(server);
+  const { page } = await openPhone(server, { user: guest });
+  const isMuted = async () => (await fetchEvent(guest, event)).membership.muted;
+  await openEvent(page);
+
+  await selectEventMenuItem(page, 'Mute alerts');
+  await expect.poll(isMuted).toBe(true);
+  await selectEventMenuItem(page, 'Unmute alerts');
+  await expect.poll(isMuted).toBe(false);
 });
 
 test('a host promotes a member, then removes them and renews the invite', async () => {
@@ -118,10 +145,17 @@ test('a member is told when the album goes public, and keeps their items out', a
   await openEvent(page);
   await updateEvent(host, event, { isPublic: true });
   await page.getByRole('button', { name: 'This album is public' }).click();
-  await page.getByRole('switch', { name: 'Keep my items out' }).click();
+  await page.getByRole('switch', { name: 'Keep my photos out' }).click();
   await expect
     .poll(async () => (await fetchEvent(guest, event)).membership.excludedFromPublic)
     .toBe(true);
+});
+
+test("an event's times follow the phone's locale", async () => {
+  const { guest } = await createEventWithGuest(server);
+  const { page } = await openPhone(server, { user: guest, locale: 'de-DE' });
+  const listEntry = page.getByRole('button', { name: 'Beach day' });
+  expect(await listEntry.textContent()).toContain('15. Juni, 14:00 – 18:00');
 });
 
 test('the status follows the clock without a connection', async () => {

@@ -38,7 +38,7 @@ export async function confirmDeletion(app: AppScope): Promise<void> {
 export async function deleteItemInViewer(app: AppScope): Promise<void> {
   const isLastItem = await app.getByText('1 / 1', { exact: true }).isVisible();
   await app.getByRole('button', { name: 'Delete', exact: true }).click();
-  await Promise.all([app.getByText('Deleted 1 item').waitFor(), confirmDeletion(app)]);
+  await Promise.all([app.getByText('Deleted 1 from the album').waitFor(), confirmDeletion(app)]);
   if (!isLastItem) await closeViewer(app);
 }
 

@@ -15,7 +15,7 @@ export const alerts = {
     'report-received': 'A guest reported something',
     'recap-ready': 'The highlight film is ready',
     'personal-recap-ready': 'Your own film is ready',
-    'album-public': 'The album is now public. You can keep your items out of it',
+    'album-public': 'The album is now public. You can keep your photos out',
   },
   settings: {
     section: 'Notifications',

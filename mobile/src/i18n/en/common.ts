@@ -20,6 +20,7 @@ export const common = {
   errors: {
     networkTitle: 'No connection',
     network: 'Everyroll cannot be reached. Check your connection and try again.',
+    saveDenied: 'Allow Everyroll to add to your photos in Settings, then try again.',
     unexpectedTitle: 'That did not work',
     unexpected: 'Something went wrong. Please try again.',
   },

@@ -1,6 +1,6 @@
 export const events = {
-  itemCount_one: '{{count, number}} item',
-  itemCount_other: '{{count, number}} items',
+  itemCount_one: '{{count, number}} photo',
+  itemCount_other: '{{count, number}} photos',
   memberCount_one: '{{count, number}} member',
   memberCount_other: '{{count, number}} members',
   status: { upcoming: 'Upcoming', live: 'Live', ended: 'Ended' },
@@ -36,7 +36,7 @@ export const events = {
     inbox: 'Inbox',
     members: 'Members',
     folders: 'Folders',
-    ownItems: 'My items',
+    ownItems: 'My photos',
     share: 'Share album',
     download: 'Download album',
     mute: 'Mute alerts',
@@ -68,12 +68,12 @@ export const events = {
   publicAlbum: {
     chip: 'Public',
     title: 'This album is public',
-    prompt: 'Choose whether your items are in it.',
+    prompt: 'Choose whether your photos are in it.',
     message:
       'Anyone with its link can see the photos and videos. Names, tags and the chat stay private.',
     messageWithWall:
       'Anyone with its link can see the photos and videos, and a live wall shows the photos. Names, tags and the chat stay private.',
-    exclude: 'Keep my items out',
+    exclude: 'Keep my photos out',
     excludeDescription: 'Members of the event still see them.',
   },
   liveWall: {
@@ -98,8 +98,8 @@ export const events = {
       'Anyone with the album’s link can look at the photos and videos. Names and chat stay private.',
     nameOnly: 'Join with just a name',
     nameOnlyDescription: 'Guests do not need an e-mail address to join.',
-    hideTitle_one: 'Hide {{count, number}} item?',
-    hideTitle_other: 'Hide {{count, number}} items?',
+    hideTitle_one: 'Hide {{count, number}} photo?',
+    hideTitle_other: 'Hide {{count, number}} photos?',
     hideMessage:
       'What was taken outside the new times leaves the album. Nothing is deleted: widen the times again to bring it back.',
     hideConfirm: 'Save and hide',
@@ -110,7 +110,7 @@ export const events = {
     change: 'Change cover',
     remove: 'Remove cover',
     pending: 'The new cover is being checked. It appears as soon as it passes.',
-    blocked: 'The new cover did not pass our content check. Choose another one.',
+    blocked: 'The new cover did not pass the safety check. Choose another one.',
     uploadFailed: 'The event is saved, but its cover is not. {{reason}}',
   },
   timeZone: {
@@ -147,7 +147,7 @@ export const events = {
     codePlaceholder: 'ABCD-2345',
     continue: 'Continue',
     invitedTitle: 'You’re invited',
-    publicAlbum: 'Anyone with its link can look. After joining, you can keep your own items out.',
+    publicAlbum: 'Anyone with its link can look. After joining, you can keep your own photos out.',
     liveWall: 'New photos appear on a big screen. After joining, you can keep yours off it.',
     hostedBy: 'Hosted by {{name}}',
     privacy: 'Joining sends nothing. You choose what to share.',

@@ -3,8 +3,8 @@ export const inbox = {
   subtitle: 'What guests have asked the hosts to look at.',
   emptyTitle: 'Nothing to decide',
   emptyMessage: 'Reports and requests from guests appear here.',
-  heldTitle_one: '{{count, number}} item was held back',
-  heldTitle_other: '{{count, number}} items were held back',
+  heldTitle_one: '{{count, number}} upload was held back',
+  heldTitle_other: '{{count, number}} uploads were held back',
   heldMessage:
     'What the safety check holds back stays hidden from everyone, unless its sender asks you to review it.',
   entry: {

@@ -8,7 +8,7 @@ export const members = {
   ownName: '{{name}} (you)',
   blockedRole: '{{role}} · Blocked',
   promote: 'Make co-host',
-  promoteDescription: 'Can edit the event, manage members and remove any item.',
+  promoteDescription: 'Can edit the event, manage members and remove any photo or video.',
   promoted: '{{name}} is now a co-host',
   demote: 'Make guest',
   demoteDescription: 'Keeps the album and chat, without host rights.',

@@ -49,7 +49,6 @@ export const recaps = {
     retry: 'Retry',
   },
   saved: 'Film saved.',
-  saveDenied: 'Allow Everyroll to add to your photos in Settings, then try again.',
   player: {
     play: 'Play',
     pause: 'Pause',

@@ -18,8 +18,8 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy',
-    ownItems: 'Everything I shared',
-    ownItemsDescription: 'See or delete your photos and videos',
+    ownItems: 'My photos',
+    ownItemsDescription: 'See or delete everything you shared',
   },
   account: { title: 'Account' },
   signOut: {

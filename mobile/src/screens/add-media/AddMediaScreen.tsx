@@ -72,7 +72,7 @@ function AddMedia({ event }: { event: Event }) {
       <ScrollView contentContainerStyle={styles.content}>
         <PageTitle
           title={t('add.title')}
-          subtitle={t('add.subtitle', { title: event.title, range: formatRange(event) })}
+          subtitle={t('add.subtitle', { range: formatRange(event) })}
         />
         {!isEditing && <BatchProgress eventId={event.id} />}
         {isBusy && (

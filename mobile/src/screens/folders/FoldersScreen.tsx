@@ -41,7 +41,7 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
       }
     >
       <PageTitle title={t('folders.title')} subtitle={t('folders.subtitle')} />
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <QueryView query={query}>
         {(folders) =>
           folders.length > 0 ? (

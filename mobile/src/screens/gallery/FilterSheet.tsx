@@ -31,7 +31,7 @@ interface FacetOptionsProps {
 }
 
 function FacetOptions({ eventId, facet, onSelect }: FacetOptionsProps) {
-  const { t } = useTranslation('gallery');
+  const { t } = useTranslation(['gallery', 'events']);
   const account = useAccount();
   const formatDate = useDateFormatter();
   const { data: members } = useMembers(eventId);
@@ -53,7 +53,7 @@ function FacetOptions({ eventId, facet, onSelect }: FacetOptionsProps) {
       <ListRow
         key={value}
         title={label}
-        description={t('itemCount', { count })}
+        description={t('events:itemCount', { count })}
         icon={facet === 'date' ? 'calendar-blank-outline' : 'timeline-clock-outline'}
         leading={isPerson ? <Avatar user={{ displayName: label, avatarUrl }} /> : undefined}
         trailing={null}

@@ -3,9 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextBox } from '@/components/ui/TextBox';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { setGalleryFilter } from '@/stores/gallery-filter-store';
 import { SIZES } from '@/styles/metrics';
 
@@ -40,19 +39,16 @@ export function SearchField({ eventId, appliedText, onClose }: SearchFieldProps)
   return (
     <View style={styles.row}>
       <View style={styles.field}>
-        <TextBox
-          isCompact
+        <SearchBox
           role="searchbox"
           label={t('search.label')}
           placeholder={t('search.placeholder')}
-          leading={<Icon name="magnify" color="textCaption" />}
+
           value={draftText ?? appliedText ?? ''}
           onChangeText={setDraftText}
           maxLength={MAX_SEARCH_LENGTH}
           autoFocus={!appliedText}
           autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
         />
       </View>
       <IconButton icon="close" label={t('search.close')} onPress={closeSearch} />

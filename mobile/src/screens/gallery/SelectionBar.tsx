@@ -13,6 +13,7 @@ import { BatchProgressRow } from '@/components/gallery/BatchProgressRow';
 import { FolderPickerSheet } from '@/components/gallery/FolderPickerSheet';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useScreenKeyHandlers } from '@/hooks/use-key-handlers';
 import { useMediaActions } from '@/hooks/use-media-actions';
 import { useServices } from '@/hooks/use-runtime';
 import { useZipDownload } from '@/hooks/use-zip-download';
@@ -43,6 +44,7 @@ export function SelectionBar({ event, selection, folderId }: SelectionBarProps) 
   const editableFolder = folders?.find((folder) => folder.id === folderId && folder.canEdit);
   const { items } = selection;
   const isDisabled = items.length === 0 || zipDownload.isPending;
+  useScreenKeyHandlers({ Escape: selection.endSelection });
 
   /** What an action did not complete stays selected, ready for another try. */
   async function finishAction(action: Promise<Media[]>) {

@@ -5,6 +5,8 @@ import { unionBy, xorBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { useMediaRemovals } from '@/hooks/use-media-removals';
+
 const getId = (item: Media) => item.id;
 
 /** Holds whole items, because the feed drops those that are far from the screen. */
@@ -12,6 +14,10 @@ export function useSelection() {
   // Null outside selection mode.
   const [selectedItems, setItems] = useState<Media[] | null>(null);
   const isActive = selectedItems !== null;
+
+  useMediaRemovals((removedIds) =>
+    setItems((items) => items && items.filter(({ id }) => !removedIds.includes(id))),
+  );
 
   useFocusEffect(
     useCallback(() => {

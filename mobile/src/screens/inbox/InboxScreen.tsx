@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventLoader } from '@/components/events/EventLoader';
@@ -6,25 +5,17 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { countInboxEntries, useInbox } from '@/hooks/use-inbox';
-import { useServices } from '@/hooks/use-runtime';
+import { useMediaRemovals } from '@/hooks/use-media-removals';
 import type { ScreenProps } from '@/navigation/root-stack';
 
 import { InboxEntries } from './InboxEntries';
 
 export function InboxScreen({ route }: ScreenProps<'Inbox'>) {
   const { t } = useTranslation('inbox');
-  const { subscribeToLiveUpdates } = useServices();
   const { eventId } = route.params;
   const query = useInbox(eventId);
-  const { refetch } = query;
   // Deleting an item closes its reports.
-  useEffect(
-    () =>
-      subscribeToLiveUpdates((update) => {
-        if (update.type === 'album.changed' && update.removedIds.length > 0) void refetch();
-      }),
-    [refetch, subscribeToLiveUpdates],
-  );
+  useMediaRemovals(() => void query.refetch());
   return (
     <EventLoader eventId={eventId}>
       {(event) => (

@@ -23,7 +23,7 @@ function createFileName(description: string): string {
 
 /** `share` is null where the device cannot share files. */
 export function useFilmActions({ event, kind, film }: FilmProps) {
-  const { t } = useTranslation('recaps');
+  const { t } = useTranslation(['recaps', 'common']);
   const { saver, sharing, haptics } = useDevice();
   const { api, autoSend } = useServices();
   const file = {
@@ -39,7 +39,7 @@ export function useFilmActions({ event, kind, film }: FilmProps) {
         showToast(t('saved'));
       } catch (error) {
         if (!(error instanceof PermissionDeniedError)) throw error;
-        showToast(t('saveDenied'));
+        showToast(t('common:errors.saveDenied'));
       }
     },
   });

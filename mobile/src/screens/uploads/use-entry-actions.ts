@@ -57,7 +57,8 @@ export function useEntryActions(entry: QueueEntry) {
   }
 
   async function saveToLibrary() {
-    showToast(t((await autoSend.saveShotToLibrary(key)) ? 'savedToLibrary' : 'saveDenied'));
+    const isSaved = await autoSend.saveShotToLibrary(key);
+    showToast(t(isSaved ? 'savedToLibrary' : 'common:errors.saveDenied'));
   }
 
   const handlers: Record<EntryAction, () => unknown> = {

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEvent } from '@/hooks/use-events';
+import { useScreenKeyHandlers } from '@/hooks/use-key-handlers';
 import { useMediaActions } from '@/hooks/use-media-actions';
 import { useServices } from '@/hooks/use-runtime';
 import { SIZES } from '@/styles/metrics';
@@ -48,6 +49,12 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
   const canDelete = canDeleteMedia({ userId, role: event?.membership.role ?? null }, item);
   const itemProps = { item, timeZone, isInAlbum };
   const topBarHeight = insets.top + SIZES.touchTarget + 2 * BAR_PADDING;
+
+  useScreenKeyHandlers({
+    Escape: onClose,
+    ArrowLeft: position.previousItem && (() => position.onMove(-1)),
+    ArrowRight: position.nextItem && (() => position.onMove(1)),
+  });
 
   return (
     <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { useScreenKeyHandlers } from '@/hooks/use-key-handlers';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
@@ -24,6 +25,8 @@ export function PlayerLayout({ title, actions, footer, children }: PlayerLayoutP
   const styles = useStyles();
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
+  const closePlayer = () => navigation.goBack();
+  useScreenKeyHandlers({ Escape: closePlayer });
   return (
     <SafeAreaView style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
@@ -32,7 +35,7 @@ export function PlayerLayout({ title, actions, footer, children }: PlayerLayoutP
           variant="glassLight"
           icon="close"
           label={t('actions.close')}
-          onPress={() => navigation.goBack()}
+          onPress={closePlayer}
         />
         <View style={styles.titleArea}>
           <View style={styles.titlePill}>
