@@ -16,8 +16,8 @@ const SUBPROCESS_OPTIONS = {
     // sharp occupies a pool thread per photo, and inspections must not wait behind those.
     UV_THREADPOOL_SIZE: String(availableParallelism() + 2),
     // glibc otherwise keeps freed pixel buffers, in an arena for each thread.
-    MALLOC_ARENA_MAX: '2',
-    MALLOC_MMAP_THRESHOLD_: String(512 * 1024),
+    MALLOC_ARENA_MAX: '1',
+    MALLOC_MMAP_THRESHOLD_: String(128 * 1024),
   },
 };
 const ISOLATED_IDLE_TIMEOUT_MS = 1000;

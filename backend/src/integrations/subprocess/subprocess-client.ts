@@ -5,6 +5,8 @@ import pLimit from 'p-limit';
 import type { SubprocessReply } from './subprocess-server';
 
 const DEFAULT_REQUEST_TIMEOUT_MS = 60_000;
+/** A subprocess allocates large buffers and few objects, so a small heap frees them sooner. */
+const NODE_ARGUMENTS = [...process.execArgv, '--max-semi-space-size=1'];
 
 interface SubprocessOptions {
   /** A module that calls `serveRequests`. */
@@ -39,7 +41,7 @@ function startSubprocess<Output>(options: SubprocessOptions) {
     niceness = 0,
     requestTimeoutMs = DEFAULT_REQUEST_TIMEOUT_MS,
   } = options;
-  const command = [process.execPath, ...process.execArgv, modulePath, ...moduleArguments];
+  const command = [process.execPath, ...NODE_ARGUMENTS, modulePath, ...moduleArguments];
   // Linux has a priority per thread, so it must be set before Node.js starts its thread pool.
   const subprocess = spawn('nice', ['-n', String(niceness), ...command], {
     serialization: 'advanced',
