@@ -3,8 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { renderPage, type Page } from '../pages/Document';
 import { createNoticePage } from '../pages/NoticePage';
-import { RateLimitError } from '../services/errors';
-import { toRequestError } from './error-handler';
+import { prepareErrorResponse } from './error-handler';
 
 const DEFAULT_LOCALE = 'en';
 
@@ -49,13 +48,10 @@ export async function sendPage(reply: FastifyReply, page: Page): Promise<void> {
 
 export async function handlePageError(
   error: unknown,
-  request: FastifyRequest,
+  _request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<void> {
-  const requestError = toRequestError(error);
-  if (!requestError) request.log.error({ err: error }, 'Page request failed');
-  if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
-  const { status = 500, message = 'Please try again in a moment.' } = requestError ?? {};
+  const { status, message } = prepareErrorResponse(error, reply);
   const title = status === 404 ? 'This link doesn’t work' : 'That didn’t work';
   await sendPage(reply.code(status), createNoticePage({ title, message, hasAppLink: true }));
 }

@@ -32,7 +32,7 @@ export function PublicAlbumCard({ event, canManage }: { event: Event; canManage:
     if (isConfirmed) update.mutate(false);
   }
 
-  const rowProps = { icon: 'web', title: t('publicAlbum.title') } as const;
+  const rowProps = { icon: 'web', tone: 'accent', title: t('publicAlbum.title') } as const;
   const header = canManage ? (
     <SwitchRow
       {...rowProps}

@@ -32,7 +32,7 @@ function ShareAlbum({ event }: { event: Event }) {
         <LinkCard
           kind="card"
           url={api.resolveUrl(cardPath)}
-          header={<ListRow icon="qrcode" title={t('card.title')} />}
+          header={<ListRow icon="qrcode" tone="accent" title={t('card.title')} />}
         />
       )}
     </Screen>

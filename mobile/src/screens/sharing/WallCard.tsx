@@ -33,6 +33,7 @@ export function WallCard({ eventId }: { eventId: string }) {
           header={
             <SwitchRow
               icon="projector-screen-outline"
+              tone="accent"
               title={t('wall.title')}
               value={(update.isPending ? update.variables : wall) !== null}
               isDisabled={update.isPending}
