@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 
 import type { Storage } from '@everyroll/backend/integrations/storage/storage';
@@ -70,6 +70,19 @@ function defineContractTests(variables: Record<string, string>) {
     await expect(storage.writeObject(key, readFailingBody())).rejects.toThrow('Connection lost');
 
     expect(await listStoredKeys(server, prefix)).toEqual([]);
+  });
+
+  test('a write that finishes leaves nothing of an earlier one that has stalled', async () => {
+    const stalledBody = new PassThrough();
+    const stalledWrite = storage.writeObject(key, stalledBody);
+    stalledBody.write(CONTENT);
+    await expect.poll(() => stalledBody.readableLength).toBe(0);
+
+    await storage.writeObject(key, CONTENT);
+
+    expect(await listStoredKeys(server, prefix)).toEqual([key]);
+    stalledBody.end();
+    await expect(stalledWrite).resolves.toBeUndefined();
   });
 
   test('an object can be read as a local file', async () => {

@@ -1,4 +1,4 @@
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Storage } from './storage';
@@ -31,6 +31,22 @@ async function writeSyncedFile(filePath: string, body: Uint8Array | AsyncIterabl
   }
 }
 
+/** Writes atomically, and removes what killed processes had written for the same path. */
+async function replaceFile(filePath: string, body: Uint8Array | AsyncIterable<Uint8Array>) {
+  const partialDirectory = `${filePath}.partial`;
+  const partialPath = path.join(partialDirectory, crypto.randomUUID());
+  await mkdir(partialDirectory, { recursive: true });
+  try {
+    await writeSyncedFile(partialPath, body);
+    // A concurrent writer that finished first has removed this partial file, and its own stands.
+    if ((await ignoreMissingPath(rename(partialPath, filePath))) === null) await stat(filePath);
+  } catch (error) {
+    await rm(partialPath, { force: true });
+    throw error;
+  }
+  await rm(partialDirectory, { recursive: true, force: true, maxRetries: 2 });
+}
+
 export function createDiskStorage(mediaDirectory: string): Storage {
   const rootDirectory = path.resolve(mediaDirectory);
 
@@ -44,8 +60,8 @@ export function createDiskStorage(mediaDirectory: string): Storage {
 
   async function* listKeys(prefix: string): AsyncGenerator<string> {
     const directory = prefix === '' ? rootDirectory : resolveKey(prefix);
-    const entries = await ignoreMissingPath(readdir(directory, { withFileTypes: true }));
-    for (const entry of entries ?? []) {
+    const entries = await ignoreMissingPath(opendir(directory));
+    for await (const entry of entries ?? []) {
       const key = path.posix.join(prefix, entry.name);
       if (entry.isDirectory()) yield* listKeys(key);
       else yield key;
@@ -56,15 +72,8 @@ export function createDiskStorage(mediaDirectory: string): Storage {
     async writeObject(key, body) {
       const filePath = resolveKey(key);
       const directory = path.dirname(filePath);
-      const temporaryPath = `${filePath}.${crypto.randomUUID()}.partial`;
       const firstCreatedDirectory = await mkdir(directory, { recursive: true });
-      try {
-        await writeSyncedFile(temporaryPath, body);
-        await rename(temporaryPath, filePath);
-      } catch (error) {
-        await rm(temporaryPath, { force: true });
-        throw error;
-      }
+      await replaceFile(filePath, body);
       // A new file or directory survives a power loss only once its parent directory is synced.
       const topmostNewPath = firstCreatedDirectory ?? filePath;
       for (

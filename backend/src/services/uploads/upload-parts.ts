@@ -28,7 +28,7 @@ export function getUploadPrefix(uploadId: string): string {
   return `uploads/${uploadId}`;
 }
 
-function getPartKey(part: Pick<UploadPartRow, 'id' | 'uploadId'>): string {
+export function getPartKey(part: Pick<UploadPartRow, 'id' | 'uploadId'>): string {
   return `${getUploadPrefix(part.uploadId)}/${part.id}`;
 }
 
