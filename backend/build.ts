@@ -13,7 +13,14 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/subprocesses/*.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/check-storage.ts',
+    'src/subprocesses/*.ts',
+    // These let another entry point run the built server with integrations of its own.
+    'src/server-process.ts',
+    'src/integrations/integrations.ts',
+  ],
   outbase: 'src',
   outdir: 'dist',
   bundle: true,
