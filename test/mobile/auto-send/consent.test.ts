@@ -24,6 +24,17 @@ describe('the consented range', () => {
     await expect.poll(() => phone.listEntries()[0]?.status).toBe('visible');
   });
 
+  test('a guest who joined before the start and opens the app after the end needs no tap', async () => {
+    const { phone, event } = await createGuestPhone(server, { time: getTestTime('13:00') });
+    await phone.giveConsent(event);
+    await phone.killApp();
+    await phone.takePhoto({ capturedAt: getTestTime('15:00') });
+    await phone.takePhoto({ capturedAt: getTestTime('19:00') });
+    phone.setTime(getTestTime('19:30'));
+    await phone.restartApp();
+    await expect.poll(() => listStatuses(phone)).toEqual(['sent']);
+  });
+
   test('the window includes its start and excludes its end', async () => {
     const { phone, guest, event } = await createGuestPhone(server, { time: getTestTime('13:00') });
     await phone.giveConsent(event);
@@ -134,6 +145,20 @@ describe('origins', () => {
       expect(await drainAndListStatuses(phone)).toEqual(['sent']);
     },
   );
+
+  test("a queued asset that appears in another app's album stays from then on", async () => {
+    const { phone } = await createSendingGuest(server);
+    phone.setNetwork('airplane');
+    await phone.takePhoto();
+    for (const origin of ['other-app', 'camera'] as const) {
+      await phone.autoSend.scanLibrary();
+      phone.store.setState(({ assets }) => ({
+        assets: assets.map((asset) => ({ ...asset, origin })),
+      }));
+    }
+    phone.setNetwork('wifi');
+    expect(await drainAndListStatuses(phone)).toEqual(['other-app']);
+  });
 
   test('a download that is saved to the library is never sent back', async () => {
     const { phone, guest, event } = await createSendingGuest(server);

@@ -86,6 +86,15 @@ describe('picked files', () => {
     expect(phone.transfers).toHaveLength(2);
   });
 
+  test('that a kill kept from being copied are listed as missing', async () => {
+    const { phone, event } = await createGuestPhone(server);
+    const files = [await createFile(phone, '14:10'), await createFile(phone, '14:20')];
+    await phone.autoSend.addPickedFiles(event, files, () => void phone.killApp());
+    await phone.restartApp();
+    expect(await drainAndListStatuses(phone)).toEqual(['sent', 'failed']);
+    expect(getEntry(phone, '14:20').item.failure?.kind).toBe('missing');
+  });
+
   test('whose copy was lost are sent once they are picked again', async () => {
     const { phone, event } = await createGuestPhone(server, { state: { network: 'airplane' } });
     const file = await createFile(phone, '14:10');

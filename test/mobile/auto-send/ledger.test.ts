@@ -95,6 +95,23 @@ describe('duplicates', () => {
     expect(await listStoredMedia(guest, event)).toHaveLength(1);
   });
 
+  test('an item whose first response was lost learns its media id after the 409', async () => {
+    const { phone, guest, event } = await createSendingGuest(server);
+    phone.interceptTransfers(async (_request, sendRequest) => {
+      await sendRequest();
+      throw new Error('The response was lost');
+    });
+    const assetId = await phone.takePhoto();
+    await phone.drainQueue();
+    phone.interceptTransfers(null);
+    phone.advanceTime(MINUTE_MS);
+    await phone.drainQueue();
+    await phone.drainQueue();
+
+    const [media] = await listStoredMedia(guest, event);
+    expect(getEntry(phone, assetId).item.mediaId).toBe(media?.id);
+  });
+
   test('the same id on two phones of one account makes two items', async () => {
     const { phone, guest, event } = await createSendingGuest(server);
     const secondPhone = await startTestPhone(server, guest);

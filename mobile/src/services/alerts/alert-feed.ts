@@ -1,15 +1,17 @@
 import { alertEndpoints } from '@everyroll/contract/alerts';
 import { queryOptions } from '@tanstack/react-query';
+import { z } from 'zod';
 
 import type { LocalNotification } from '@/device/notifications';
 import type { ApiClient } from '@/services/api/api-client';
 import { queryKeys } from '@/services/api/query-keys';
 import { createExclusiveRunner } from '@/services/exclusive-runner';
 import type { AccountScope } from '@/services/session/account-scope';
+import { createVersionedStorage } from '@/services/versioned-storage';
 
 import { mergeSimilarAlerts, toNotification } from './alert-presentation';
 
-const SEEN_IDS_KEY = 'alerts:seen-ids';
+const SEEN_IDS_KEY = 'seen-ids';
 
 async function fetchAlerts(api: ApiClient, signal?: AbortSignal) {
   return (await api.callEndpoint(alertEndpoints.listAlerts, { signal })).items;
@@ -23,19 +25,22 @@ export function createAlertsQuery(api: ApiClient) {
   });
 }
 
-export function createAlertFeed({ api, storage, installationId }: AccountScope) {
+export function createAlertFeed(scope: AccountScope) {
+  const { api, installationId } = scope;
+  const storage = createVersionedStorage(scope.storage, 'alerts:');
   const listeners = new Set<(alert: LocalNotification) => Promise<void>>();
   const runExclusively = createExclusiveRunner();
   const closeController = new AbortController();
 
   async function announceNewAlerts() {
     const alerts = await fetchAlerts(api, closeController.signal);
-    const seenIds = JSON.parse((await storage.getItem(SEEN_IDS_KEY)) ?? '[]') as string[];
+    const seenIds = (await storage.readValue(SEEN_IDS_KEY, z.array(z.string()))) ?? [];
     const newAlerts = alerts.filter(({ id, isRead }) => !isRead && !seenIds.includes(id));
     for (const alert of mergeSimilarAlerts(newAlerts)) {
       for (const listener of listeners) await listener(toNotification(alert));
     }
-    await storage.setItem(SEEN_IDS_KEY, JSON.stringify(alerts.map(({ id }) => id)));
+    const alertIds = alerts.map(({ id }) => id);
+    await storage.writeValue(SEEN_IDS_KEY, alertIds);
   }
 
   return {

@@ -60,6 +60,7 @@ export async function startAlertService(scope: AccountScope) {
     runBackgroundWork: checkForAlerts,
     stop() {
       unsubscribeFromUpdates();
+      setDelivery(false);
       return feed.close();
     },
   };

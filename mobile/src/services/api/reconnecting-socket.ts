@@ -78,11 +78,12 @@ export function openReconnectingSocket<Frame>(
     heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_INTERVAL_MS);
     socket = device.openSocket(url, options.token, {
       onOpen() {
-        failureCount = 0;
         isAwaitingResponse = false;
         setConnected(true);
       },
       onText(text) {
+        // Not reset on open, because a failing server can accept a connection and then drop it.
+        failureCount = 0;
         isAwaitingResponse = false;
         if (text !== PONG_FRAME) options.onFrame(JSON.parse(text) as Frame);
       },

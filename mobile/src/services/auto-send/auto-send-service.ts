@@ -1,6 +1,7 @@
 import type { LiveUpdate } from '@everyroll/contract/live';
 
 import type { AccountScope, StopReason } from '@/services/session/account-scope';
+import { raceWithSignal, runDetached } from '@/services/tasks';
 
 import { createConsentActions } from './consent/consent-actions';
 import { recordSessionEnd, recordSessionStart } from './consent/session-boundaries';
@@ -18,7 +19,6 @@ import { openLibrarySaves } from './sources/library-saves';
 import { createScanner } from './sources/scanner';
 import { deleteRetainedFiles, removeExpiredEvents, startFileCleanup } from './storage/cleanup';
 import { getItemKey } from './storage/upload-item';
-import { raceWithSignal, runDetached } from './tasks';
 import { createFileUploader } from './transfer/file-uploader';
 import { createItemSender } from './transfer/item-sender';
 

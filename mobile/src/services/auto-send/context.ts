@@ -3,17 +3,17 @@ import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { AccountScope } from '@/services/session/account-scope';
+import { createVersionedStorage, openPersistedStore } from '@/services/versioned-storage';
 
 import { consentStateSchema, INITIAL_CONSENT_STATE } from './consent/consent-state';
 import type { Connection, SendConditions } from './queue/item-status';
 import { knownEventsSchema, toKnownEvent } from './storage/known-events';
 import { openLedger } from './storage/ledger';
-import { createVersionedStorage, openPersistedStore } from './storage/versioned-storage';
 
 /** Loads the state that the scanner, the queue and the member's actions share. */
 export async function openAutoSendContext(scope: AccountScope, stopSignal: AbortSignal) {
   const { device } = scope;
-  const storage = createVersionedStorage(scope.storage);
+  const storage = createVersionedStorage(scope.storage, 'auto-send:');
   const [consentStore, eventStore, ledger, network] = await Promise.all([
     openPersistedStore(storage, 'consent', consentStateSchema, INITIAL_CONSENT_STATE),
     openPersistedStore(storage, 'events', knownEventsSchema, {}),

@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import type { LocalNotification, Notifier } from '@/device/notifications';
 import { i18n } from '@/i18n/i18n';
+import { openPersistedStore } from '@/services/versioned-storage';
 
 import type { AutoSendContext } from './context';
 import { isQueuedEntry, type QueueEntry } from './queue/queue-entries';
 import type { KnownEvent } from './storage/known-events';
-import { openPersistedStore } from './storage/versioned-storage';
 
 /** Gives the queue time to send items that are found after their reminder was due. */
 const MIN_LEAD_TIME_MS = 15 * MINUTE_MS;

@@ -1,30 +1,28 @@
-import { createStore } from 'zustand/vanilla';
+import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/device/storage';
+import { createVersionedStorage, openPersistedStore } from '@/services/versioned-storage';
 
-const STORAGE_KEY = 'chat-outbox:v1';
-
-export interface PendingMessage {
-  clientId: string;
-  eventId: string;
-  text: string;
+const pendingMessageSchema = z.object({
+  clientId: z.string(),
+  eventId: z.string(),
+  text: z.string(),
   /** Epoch milliseconds. */
-  createdAt: number;
+  createdAt: z.number(),
   /** The server's reason for refusing the message. It is not sent again until it is retried. */
-  failureMessage?: string;
-}
+  failureMessage: z.string().optional(),
+});
+export type PendingMessage = z.infer<typeof pendingMessageSchema>;
+
+const outboxSchema = z.object({ messages: z.array(pendingMessageSchema) });
 
 /** The messages that the server has not acknowledged, oldest first. They survive an app kill. */
-export async function openChatOutbox(storage: KeyValueStorage) {
-  const storedMessages = JSON.parse(
-    (await storage.getItem(STORAGE_KEY)) ?? '[]',
-  ) as PendingMessage[];
-  const store = createStore(() => ({ messages: storedMessages }));
+export async function openChatOutbox(accountStorage: KeyValueStorage) {
+  const storage = createVersionedStorage(accountStorage, 'chat:');
+  const store = await openPersistedStore(storage, 'outbox', outboxSchema, { messages: [] });
 
-  async function updateMessages(update: (messages: PendingMessage[]) => PendingMessage[]) {
-    const messages = update(store.getState().messages);
-    store.setState({ messages });
-    await storage.setItem(STORAGE_KEY, JSON.stringify(messages));
+  function updateMessages(update: (messages: PendingMessage[]) => PendingMessage[]) {
+    return store.updateState(({ messages }) => ({ messages: update(messages) }));
   }
 
   function removeMessages(shouldRemove: (message: PendingMessage) => boolean) {
@@ -44,6 +42,7 @@ export async function openChatOutbox(storage: KeyValueStorage) {
       ),
     listSendableMessages: () =>
       store.getState().messages.filter((message) => !message.failureMessage),
+    close: () => storage.close(),
   };
 }
 

@@ -96,7 +96,7 @@ export async function startChatService(scope: AccountScope) {
       isStopped = true;
       for (const unsubscribe of subscriptions) unsubscribe();
       updateConnections();
-      return Promise.resolve();
+      return outbox.close();
     },
   };
 }

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
-import {
-  createVersionedStorage,
-  openPersistedStore,
-} from '@/services/auto-send/storage/versioned-storage';
 import type { AccountScope } from '@/services/session/account-scope';
+import { createVersionedStorage, openPersistedStore } from '@/services/versioned-storage';
 
 const preferencesSchema = z.object({
   /** The server's face consent as last seen, or the user's later choice on this device. */
@@ -16,8 +13,8 @@ const preferencesSchema = z.object({
 type Preferences = z.infer<typeof preferencesSchema>;
 
 export async function openFacePreferences({ storage }: AccountScope) {
-  const versionedStorage = createVersionedStorage(storage);
-  const store = await openPersistedStore(versionedStorage, 'face-preferences', preferencesSchema, {
+  const versionedStorage = createVersionedStorage(storage, 'faces:');
+  const store = await openPersistedStore(versionedStorage, 'preferences', preferencesSchema, {
     isEnabled: false,
     pendingChange: null,
     isInvitationDismissed: false,

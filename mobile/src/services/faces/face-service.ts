@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { FaceDevice } from '@/device/faces';
 import type { LocalFile } from '@/device/files';
-import { createCoalescedTask, raceWithSignal } from '@/services/auto-send/tasks';
 import { NetworkError } from '@/services/api/api-error';
 import type { AccountScope, StopReason } from '@/services/session/account-scope';
+import { createCoalescedTask, raceWithSignal } from '@/services/tasks';
 
 import { createFaceConsent } from './face-consent';
 import { openFacePreferences } from './face-preferences';

@@ -28,6 +28,37 @@ async function settleOperations(description: string, operations: (Promise<void> 
   }
 }
 
+function stopServices(services: AccountService[], reason: StopReason): Promise<void> {
+  return settleOperations(
+    'Stopping a service',
+    services.map((service) => service.stop(reason)),
+  );
+}
+
+/** If one service fails to start, the others are stopped, so that a retry runs none twice. */
+async function startFeatures(scope: AccountScope) {
+  const startedServices: AccountService[] = [];
+  function registerService<Service extends AccountService>(service: Service): Service {
+    startedServices.push(service);
+    return service;
+  }
+
+  try {
+    const autoSend = registerService(await startAutoSendService(scope));
+    return {
+      autoSend,
+      events: registerService(startEventService(scope)),
+      gallery: registerService(await startGalleryService(scope)),
+      chat: registerService(await startChatService(scope)),
+      alerts: registerService(await startAlertService(scope)),
+      faces: registerService(await startFaceService(scope, autoSend)),
+    };
+  } catch (error) {
+    await stopServices(startedServices, 'shutdown');
+    throw error;
+  }
+}
+
 /** Starts everything that runs for one signed-in account, with or without a user interface. */
 export async function startAccountServices(
   device: Device,
@@ -50,15 +81,7 @@ export async function startAccountServices(
     subscribeToLiveUpdates: liveUpdates.subscribe,
   };
 
-  const autoSend = await startAutoSendService(scope);
-  const features = {
-    autoSend,
-    events: startEventService(scope),
-    gallery: await startGalleryService(scope),
-    chat: await startChatService(scope),
-    alerts: await startAlertService(scope),
-    faces: await startFaceService(scope, autoSend),
-  };
+  const features = await startFeatures(scope);
   const services: AccountService[] = Object.values(features);
 
   // Subscribed after the features, so that they can trim their caches before a refetch starts.
@@ -80,10 +103,7 @@ export async function startAccountServices(
 
   async function stop(reason: StopReason) {
     liveSocket.close();
-    await settleOperations(
-      'Stopping a service',
-      services.map((service) => service.stop(reason)),
-    );
+    await stopServices(services, reason);
     queryCache.close();
     if (reason === 'shutdown') return;
     await settleOperations('Clearing local data', [

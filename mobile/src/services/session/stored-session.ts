@@ -1,4 +1,5 @@
 import type { Account, Session } from '@everyroll/contract/accounts';
+import { attempt } from 'es-toolkit';
 
 import type { Device } from '@/device/device';
 
@@ -7,14 +8,17 @@ const USER_STORAGE_KEY = 'session-user';
 
 type SessionStores = Pick<Device, 'storage' | 'secrets'>;
 
+/** Resolves to null if the session is missing or damaged, so that the user can sign in again. */
 export async function readStoredSession({
   storage,
   secrets,
 }: SessionStores): Promise<Session | null> {
   const serializedUser = await storage.getItem(USER_STORAGE_KEY);
+  if (serializedUser === null) return null;
   const token = await secrets.readSecret(TOKEN_SECRET_NAME);
-  if (serializedUser === null || token === null) return null;
-  return { token, user: JSON.parse(serializedUser) as Account };
+  // Not validated in full, because a field that an update adds must not sign anyone out.
+  const [, user] = attempt(() => JSON.parse(serializedUser) as Account | null);
+  return token !== null && user?.id ? { token, user } : null;
 }
 
 export async function writeStoredSession({ storage, secrets }: SessionStores, session: Session) {

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createCoalescedTask, createDeferredCall } from '@/services/tasks';
+
 import type { AutoSendContext } from '../context';
 import { openReminders } from '../reminders';
 import { openPendingReporter } from '../server/pending-reporter';
-import { createCoalescedTask, createDeferredCall } from '../tasks';
 import { listQueueEntries } from './queue-entries';
 import { advanceRun, type QueueRun } from './run-progress';
 

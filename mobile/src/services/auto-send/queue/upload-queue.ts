@@ -2,11 +2,11 @@ import type { MediaKind } from '@everyroll/contract/media';
 
 import type { Unsubscribe } from '@/device/system';
 import { hasErrorStatus } from '@/services/api/api-error';
+import { runDetached } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
 import type { ServerSync } from '../server/server-sync';
 import { getItemKey, type UploadItem } from '../storage/upload-item';
-import { runDetached } from '../tasks';
 import type { ItemSender } from '../transfer/item-sender';
 import { getItemStatus } from './item-status';
 import { getFailureChanges } from './upload-failures';

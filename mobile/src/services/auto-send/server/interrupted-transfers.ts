@@ -2,10 +2,11 @@ import { galleryEndpoints } from '@everyroll/contract/gallery';
 import { HOUR_MS, MAX_PAGE_SIZE } from '@everyroll/contract/limits';
 import { attemptAsync, groupBy } from 'es-toolkit';
 
+import { createCoalescedTask, createDeferredCall } from '@/services/tasks';
+
 import type { AutoSendContext } from '../context';
 import { getItemStatus } from '../queue/item-status';
 import { getDeviceAssetId, getItemKey, type UploadItem } from '../storage/upload-item';
-import { createCoalescedTask, createDeferredCall } from '../tasks';
 import type { FileUploader } from '../transfer/file-uploader';
 
 /** Gives the server time to finish storing a request that the phone has just abandoned. */
@@ -13,7 +14,8 @@ const RECONCILIATION_DELAY_MS = 3000;
 
 /**
  * A transfer that is stopped after its last byte can still be stored. This finds such items, so
- * that the receipt does not say that they stayed. It also discards private items' partial uploads.
+ * that the receipt lists them as sent, with the media id that a 409 for a repeated transfer lacks.
+ * It also discards private items' partial uploads.
  */
 export function startTransferReconciler(context: AutoSendContext, uploader: FileUploader) {
   const { api, device, installationId, ledger, stopSignal: signal } = context;
@@ -33,6 +35,7 @@ export function startTransferReconciler(context: AutoSendContext, uploader: File
   async function reconcileItem(key: string, mediaId: string | undefined) {
     const item = ledger.getItem(key);
     if (!item || !isInterrupted(item)) return;
+    const requestAgeMs = device.clock.getTime() - (item.requestStartedAt ?? 0);
     if (mediaId) {
       await ledger.updateItem(key, {
         state: 'done',
@@ -43,13 +46,14 @@ export function startTransferReconciler(context: AutoSendContext, uploader: File
     } else if (item.state === 'private' && item.resumableUpload) {
       await uploader.cancelUpload({ id: item.eventId, uploadId: item.resumableUpload.id }, signal);
       await ledger.updateItem(key, { resumableUpload: null });
-    } else if (device.clock.getTime() - (item.requestStartedAt ?? 0) > HOUR_MS) {
+    } else if (item.state === 'done' || requestAgeMs > HOUR_MS) {
       await ledger.updateItem(key, { requestStartedAt: null });
     }
   }
 
   function isInterrupted(item: UploadItem): boolean {
-    if (item.state === 'done' || item.requestStartedAt === null) return false;
+    if (item.requestStartedAt === null) return false;
+    if (item.state === 'done') return item.outcome === 'duplicate';
     return getItemStatus(item, context.getConditions()) !== 'ready';
   }
 
@@ -72,7 +76,10 @@ export function startTransferReconciler(context: AutoSendContext, uploader: File
   const subscriptions = [
     context.subscribeToConditions(() => scheduleRun(RECONCILIATION_DELAY_MS)),
     ledger.subscribe((key) => {
-      if (ledger.getItem(key)?.state === 'private') scheduleRun(RECONCILIATION_DELAY_MS);
+      const item = ledger.getItem(key);
+      if (item?.state === 'private' || item?.outcome === 'duplicate') {
+        scheduleRun(RECONCILIATION_DELAY_MS);
+      }
     }),
   ];
   return {

@@ -6,6 +6,8 @@ import { intersectRanges, toTimestamp } from '@everyroll/contract/rules/time-ran
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
+import { openPersistedStore } from '@/services/versioned-storage';
+
 import {
   findEventConsent,
   getAutoSendRange,
@@ -15,7 +17,6 @@ import { subtractRange } from '../consent/range-sets';
 import type { AutoSendContext } from '../context';
 import type { Scanner } from '../sources/scanner';
 import { toKnownEvent } from '../storage/known-events';
-import { openPersistedStore } from '../storage/versioned-storage';
 
 const writtenPreferencesSchema = z.record(
   z.string(),

@@ -2,10 +2,10 @@ import type { LiveUpdate } from '@everyroll/contract/live';
 import { mediaEndpoints, type Media } from '@everyroll/contract/media';
 
 import { hasErrorStatus } from '@/services/api/api-error';
+import { createCoalescedTask, createDeferredCall, runDetached } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
 import { getItemKey, type UploadItem } from '../storage/upload-item';
-import { createCoalescedTask, createDeferredCall, runDetached } from '../tasks';
 
 /** Most items are announced as visible within this time, and then need no request. */
 const CHECK_DELAY_MS = 1000;

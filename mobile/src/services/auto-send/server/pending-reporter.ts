@@ -6,9 +6,10 @@ import {
 import { attemptAsync, countBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { openPersistedStore } from '@/services/versioned-storage';
+
 import type { AutoSendContext } from '../context';
 import { isQueuedEntry, type QueueEntry } from '../queue/queue-entries';
-import { openPersistedStore } from '../storage/versioned-storage';
 
 /** The server drops a report that is not renewed. */
 const RENEWAL_INTERVAL_MS = HOUR_MS;

@@ -3,10 +3,10 @@ import { MINUTE_MS } from '@everyroll/contract/limits';
 import { isEqual, keyBy, mapValues } from 'es-toolkit';
 
 import type { Unsubscribe } from '@/device/system';
+import { createCoalescedTask } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
 import { toKnownEvent, type KnownEvents } from '../storage/known-events';
-import { createCoalescedTask } from '../tasks';
 
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;

@@ -1,12 +1,25 @@
 import type { Event } from '@everyroll/contract/events';
 import { containsInstant } from '@everyroll/contract/rules/time-range';
+import { pick } from 'es-toolkit';
 
 import { PermissionDeniedError, type MediaFile } from '@/device/files';
+import { runDetached } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
-import { createUploadItem, getItemKey } from '../storage/upload-item';
+import { createUploadItem, getItemKey, type UploadItem } from '../storage/upload-item';
 import type { DatedFile } from './batch-plan';
 import type { LibrarySaves } from './library-saves';
+
+function createMissingItem(eventId: string, pickedFile: DatedFile): UploadItem {
+  return createUploadItem({
+    ...pick(pickedFile, ['kind', 'width', 'height', 'capturedAt']),
+    eventId,
+    assetId: pickedFile.id,
+    source: 'manual',
+    state: 'failed',
+    failure: { kind: 'missing', message: null },
+  });
+}
 
 /** Picked files and camera shots, which are sent whatever the auto-send settings are. */
 export function createDeliberateUploads(context: AutoSendContext, librarySaves: LibrarySaves) {
@@ -52,13 +65,16 @@ export function createDeliberateUploads(context: AutoSendContext, librarySaves: 
     onProgress?: (fraction: number) => void,
   ): Promise<DatedFile[]> {
     await context.rememberEvent(event);
+    const eligibleFiles = files.filter((file) => containsInstant(event, file.capturedAt));
+    // If the process ends before a file is copied, the receipt then asks for that file again.
+    const fallbackItems = eligibleFiles.map((file) => createMissingItem(event.id, file));
+    runDetached('Recording a batch', Promise.all(fallbackItems.map(ledger.storeFallbackItem)));
+
     const failedFiles: DatedFile[] = [];
-    for (const [index, file] of files.entries()) {
+    for (const [index, file] of eligibleFiles.entries()) {
       if (context.stopSignal.aborted) break;
-      if (containsInstant(event, file.capturedAt)) {
-        await addPickedFile(event.id, file).catch(() => failedFiles.push(file));
-      }
-      onProgress?.((index + 1) / files.length);
+      await addPickedFile(event.id, file).catch(() => failedFiles.push(file));
+      onProgress?.((index + 1) / eligibleFiles.length);
     }
     return failedFiles;
   }

@@ -2,6 +2,7 @@ import { getUploadDeadline } from '@everyroll/contract/rules/event-window';
 import { containsInstant, type TimeRange } from '@everyroll/contract/rules/time-range';
 
 import type { LibraryAsset, LibraryPermission, PhotoLibrary } from '@/device/library';
+import { createCoalescedTask } from '@/services/tasks';
 
 import { getAutoSendRange, type LibraryAccess } from '../consent/consent-state';
 import { applyLibraryAccess } from '../consent/consent-transitions';
@@ -12,7 +13,6 @@ import {
   NEW_RETRY_CYCLE,
   type UploadItem,
 } from '../storage/upload-item';
-import { createCoalescedTask } from '../tasks';
 import type { LibrarySaves } from './library-saves';
 
 const PAGE_SIZE = 500;
@@ -51,11 +51,15 @@ export function createScanner(context: AutoSendContext, librarySaves: LibrarySav
     const item = ledger.getItem(getItemKey({ eventId, assetId }));
     if (!item) {
       const fields = { eventId, assetId, capturedAt, origin, kind, width, height };
-      await ledger.putItem(
+      return ledger.putItem(
         createUploadItem({ ...fields, source: 'auto', displayUri: asset.displayUri }),
       );
-    } else if (isUndecided(item) && (item.state === 'failed' || item.capturedAt !== capturedAt)) {
-      await ledger.putItem({ ...item, ...NEW_RETRY_CYCLE, capturedAt, resumableUpload: null });
+    }
+    // Another app's album can appear after its asset. It still counts once it is no longer listed.
+    const changes = { capturedAt, origin: item.origin === 'camera' ? origin : item.origin };
+    const hasChanged = item.capturedAt !== capturedAt || item.origin !== changes.origin;
+    if (isUndecided(item) && (hasChanged || item.state === 'failed')) {
+      await ledger.putItem({ ...item, ...NEW_RETRY_CYCLE, ...changes, resumableUpload: null });
     }
   }
 

@@ -2,8 +2,9 @@ import { DAY_MS } from '@everyroll/contract/limits';
 import { getUploadDeadline } from '@everyroll/contract/rules/event-window';
 import { omit } from 'es-toolkit';
 
+import { runDetached } from '@/services/tasks';
+
 import type { AutoSendContext } from '../context';
-import { runDetached } from '../tasks';
 import { getItemKey, type UploadItem } from './upload-item';
 
 const RECEIPT_RETENTION_MS = 60 * DAY_MS;

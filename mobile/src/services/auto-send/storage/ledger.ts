@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit';
 
 import { createEmitter } from '@/services/emitter';
+import type { VersionedStorage } from '@/services/versioned-storage';
 
 import { getItemKey, uploadItemSchema, type UploadItem } from './upload-item';
-import type { VersionedStorage } from './versioned-storage';
 
 const KEY_PREFIX = 'item:';
 const READ_BATCH_SIZE = 200;
@@ -33,6 +33,12 @@ export async function openLedger(storage: VersionedStorage) {
     return write;
   }
 
+  /** Stores `item` for the next start only. `putItem` replaces it, and an existing item is kept. */
+  async function storeFallbackItem(item: UploadItem): Promise<void> {
+    const key = getItemKey(item);
+    if (!items.has(key)) await storage.writeValue(KEY_PREFIX + key, item);
+  }
+
   /** Does nothing if the item has been removed. */
   async function updateItem(key: string, changes: Partial<UploadItem>): Promise<void> {
     const item = items.get(key);
@@ -57,6 +63,7 @@ export async function openLedger(storage: VersionedStorage) {
     listItems: () => [...items.values()],
     countItems: () => items.size,
     putItem,
+    storeFallbackItem,
     updateItem,
     updateItems,
     removeItem,

@@ -7,11 +7,11 @@ import { noop } from 'es-toolkit';
 
 import type { LocalFile } from '@/device/files';
 import { ApiError } from '@/services/api/api-error';
+import { raceWithSignal, runDetached } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
 import { FileUnavailableError } from '../queue/upload-failures';
 import { getDeviceAssetId, getItemKey, type UploadItem } from '../storage/upload-item';
-import { raceWithSignal, runDetached } from '../tasks';
 import type { FileUploader } from './file-uploader';
 import { startStallTimer } from './stall-timer';
 import { createProgressTracker } from './transfer-progress';
@@ -25,13 +25,14 @@ interface SendOptions {
   recheckEligibility: () => Promise<void>;
 }
 
-type SendResult = Pick<UploadItem, 'mediaId' | 'outcome'>;
+type SendResult = Partial<Pick<UploadItem, 'mediaId' | 'outcome' | 'requestStartedAt'>>;
 
 /** The server's own 409 means that the item needs no further transfer; other errors are rethrown. */
-function convertConflict(error: unknown): SendResult {
+function convertConflict(error: unknown, { requestStartedAt }: UploadItem): SendResult {
   const code = error instanceof ApiError && error.status === 409 && error.code;
-  if (code === DUPLICATE_MEDIA_CODE) return { mediaId: null, outcome: 'duplicate' };
-  if (code === DELETED_MEDIA_CODE) return { mediaId: null, outcome: 'deleted' };
+  // The refused request stored nothing, so only an earlier one is left to reconcile.
+  if (code === DUPLICATE_MEDIA_CODE) return { outcome: 'duplicate', requestStartedAt };
+  if (code === DELETED_MEDIA_CODE) return { outcome: 'deleted' };
   throw error;
 }
 
@@ -104,7 +105,7 @@ export function createItemSender(context: AutoSendContext, uploader: FileUploade
     } catch (error) {
       const isConnectionFailure = !(error instanceof ApiError) && !options.signal.aborted;
       if (isConnectionFailure) uploader.recordConnectionFailure(fileBytes);
-      return convertConflict(error);
+      return convertConflict(error, item);
     } finally {
       stallTimer.stop();
       progress.finish();

@@ -5,8 +5,8 @@ import { orderBy } from 'es-toolkit';
 import type { FaceDevice } from '@/device/faces';
 import type { NetworkState } from '@/device/network';
 import { hasErrorStatus } from '@/services/api/api-error';
-import { createCoalescedTask } from '@/services/auto-send/tasks';
 import type { AccountScope } from '@/services/session/account-scope';
+import { createCoalescedTask } from '@/services/tasks';
 
 import type { FaceProfile } from '../profile-storage';
 import { createAlbumQueue, type AlbumQueue } from './album-queue';

@@ -4,13 +4,12 @@ import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/device/storage';
 
-const KEY_PREFIX = 'auto-send:';
 const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
 
 /** Stores JSON values with a format version. Writes to one key are applied in call order. */
-export function createVersionedStorage(storage: KeyValueStorage) {
+export function createVersionedStorage(storage: KeyValueStorage, keyPrefix: string) {
   const lastWriteByKey = new Map<string, Promise<void>>();
   let isClosed = false;
 
@@ -27,19 +26,19 @@ export function createVersionedStorage(storage: KeyValueStorage) {
   return {
     /** Resolves to null if the value is missing, damaged or in another format version. */
     async readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
-      const text = await storage.getItem(KEY_PREFIX + key);
+      const text = await storage.getItem(keyPrefix + key);
       if (text === null) return null;
       const [, value] = attempt(() => schema.parse(envelopeSchema.parse(JSON.parse(text)).value));
       return value;
     },
     writeValue: (key: string, value: unknown) =>
       enqueueWrite(key, () =>
-        storage.setItem(KEY_PREFIX + key, JSON.stringify({ version: FORMAT_VERSION, value })),
+        storage.setItem(keyPrefix + key, JSON.stringify({ version: FORMAT_VERSION, value })),
       ),
-    removeValue: (key: string) => enqueueWrite(key, () => storage.removeItem(KEY_PREFIX + key)),
+    removeValue: (key: string) => enqueueWrite(key, () => storage.removeItem(keyPrefix + key)),
     async listKeys(prefix: string): Promise<string[]> {
-      const keys = await storage.listKeys(KEY_PREFIX + prefix);
-      return keys.map((key) => key.slice(KEY_PREFIX.length));
+      const keys = await storage.listKeys(keyPrefix + prefix);
+      return keys.map((key) => key.slice(keyPrefix.length));
     },
     /** Waits for the pending writes, and ignores later ones. */
     async close() {
