@@ -5,6 +5,7 @@ import { systemClock } from '@/device/system-clock';
 
 import { DateTimeInput } from './DateTimeInput';
 import { createBrowserFileStore } from './file-store';
+import { browserKeyboard } from './keyboard';
 import { browserNetwork, openBrowserSocket } from './network';
 import { createBrowserPicker } from './picker';
 import { browserSaver, createBrowserSharing } from './sharing';
@@ -37,6 +38,7 @@ export function createBrowserDevice({ serverUrl, databaseName }: BrowserDeviceOp
     transfer: createBrowserTransfer(files.readBlob),
     picker: createBrowserPicker(files),
     saver: browserSaver,
+    keyboard: browserKeyboard,
     DateTimeInput,
   } satisfies Device;
 }
