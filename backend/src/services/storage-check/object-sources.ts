@@ -12,7 +12,7 @@ import { getImageObject } from '../images/image-objects';
 import { createAvatarOwner, createCoverOwner } from '../images/image-owners';
 import { getMediaKey } from '../media/storage-keys';
 import { getSegmentLocation } from '../recaps/recap-keys';
-import { getUploadPrefix } from '../uploads/upload-parts';
+import { getPartKey } from '../uploads/upload-parts';
 
 export const BATCH_SIZE = 500;
 
@@ -73,7 +73,7 @@ const uploadPartSource: ObjectSource = {
       .limit(BATCH_SIZE);
     return rows.map(({ part, hasUploadEnded }) => ({
       id: part.id,
-      key: `${getUploadPrefix(part.uploadId)}/${part.id}`,
+      key: getPartKey(part),
       bytes: part.endOffset - part.startOffset,
       isOptional: hasUploadEnded,
     }));
