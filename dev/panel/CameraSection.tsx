@@ -2,6 +2,7 @@ import { DateTimeInput } from '@everyroll/web/device/DateTimeInput';
 import { openMediaDialog, subscribeToFileDrops } from '@everyroll/web/media/file-selection';
 import { detectMediaKind } from '@everyroll/web/media/media-kind';
 import { useMutation } from '@tanstack/react-query';
+import { isSameMinute } from 'date-fns';
 import { useEffect, useState } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 
 import type { CaptureOptions } from '../phone/phone-controls';
 import type { SimulatedPhone } from '../phone/start-phone';
+import { LastCaptureStatus } from './LastCaptureStatus';
 import {
   ActionButton,
   ControlRow,
@@ -45,10 +47,14 @@ function CameraRoll({ phone }: { phone: SimulatedPhone }) {
 
 export function CameraSection({ phone }: { phone: SimulatedPhone }) {
   const { clock, locale } = phone.runtime.device;
-  const [capturedAt, setCapturedAt] = useState<number>();
+  const [chosenTime, setChosenTime] = useState<number>();
+  const [lastAssetId, setLastAssetId] = useState<string>();
 
-  function captureAsset(options: CaptureOptions) {
-    return phone.controls.captureAsset({ ...options, capturedAt });
+  async function captureAsset(options: CaptureOptions) {
+    // The input has no seconds, so the current minute could precede a consent given within it.
+    const isNow = chosenTime === undefined || isSameMinute(chosenTime, clock.getTime());
+    const capturedAt = isNow ? clock.getTime() : chosenTime;
+    setLastAssetId(await phone.controls.captureAsset({ ...options, capturedAt }));
   }
 
   // Any file is accepted, so that the app's handling of a corrupt photo can be tried.
@@ -97,19 +103,20 @@ export function CameraSection({ phone }: { phone: SimulatedPhone }) {
             ['now', 'Now'],
             ['chosen', 'At a chosen time'],
           ]}
-          value={capturedAt === undefined ? 'now' : 'chosen'}
-          onChange={(value) => setCapturedAt(value === 'now' ? undefined : clock.getTime())}
+          value={chosenTime === undefined ? 'now' : 'chosen'}
+          onChange={(value) => setChosenTime(value === 'now' ? undefined : clock.getTime())}
         />
       </ControlRow>
-      {capturedAt !== undefined && (
+      {chosenTime !== undefined && (
         <DateTimeInput
           label="Capture time"
-          value={capturedAt}
+          value={chosenTime}
           timeZone={locale.timeZone}
-          onChange={setCapturedAt}
+          onChange={setChosenTime}
         />
       )}
       <CameraRoll phone={phone} />
+      {lastAssetId !== undefined && <LastCaptureStatus phone={phone} assetId={lastAssetId} />}
       <ErrorText error={error} />
     </PanelSection>
   );

@@ -11,12 +11,12 @@ import type { SimulatedPhone } from '../phone/start-phone';
 import { SAMPLE_ACCOUNTS } from '../sample-accounts';
 import type { SimulatorStatus } from '../simulator-status';
 import { createPermissions } from '../stand-ins/phone-state';
+import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
+import { InviteSection } from './InviteSection';
 import { ActionButton, ControlRow } from './PanelControls';
 import { FRAME_SIZE, PhoneFrame } from './PhoneFrame';
 import { AccountSection, AppSection, NetworkSection, PermissionsSection } from './PhoneSections';
-import { CameraSection } from './CameraSection';
-import { InviteSection } from './InviteSection';
 
 const PANEL_WIDTH = 480;
 const GAP = 24;
@@ -115,7 +115,7 @@ export function Simulator({ status, onClockChange }: SimulatorProps) {
         {phone && (
           <>
             <AccountSection phone={phone} title={`Phone ${selectedIndex + 1} is signed in as`} />
-            <CameraSection phone={phone} />
+            <CameraSection key={phone.setup.id} phone={phone} />
             <NetworkSection phone={phone} />
             <AppSection phone={phone} />
             <PermissionsSection phone={phone} />

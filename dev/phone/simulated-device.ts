@@ -6,7 +6,7 @@ import type { Device } from '@/device/device';
 import { PermissionDeniedError, type FileStore, type MediaSaver } from '@/device/files';
 
 import { createStandInFaceDevice } from '../faces/face-device';
-import { createLocalPushGatewayFactory } from '../push/local-push-gateway';
+import { createLocalPushGateway } from '../push/local-push-gateway';
 import { createStandInClock } from '../stand-ins/clock';
 import { addAssets, createStandInLibrary } from '../stand-ins/library';
 import { createStandInNetwork, guardTransports, runWhileOnline } from '../stand-ins/network';
@@ -88,6 +88,6 @@ export function createSimulatedDevice(parts: PhoneParts, { isBrowser }: PhoneSet
     faces: createStandInFaceDevice(browser.files),
     camera: createStandInCamera(store, permissions, browser.files),
     notifier,
-    createPushGateway: createLocalPushGatewayFactory(notifier),
+    createPushGateway: (feed) => createLocalPushGateway(browserDevice, notifier, feed),
   };
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@everyroll/contract/limits';
+import type { Locator } from 'playwright-core';
 import { afterAll, expect, inject, test } from 'vitest';
 
 import { startControlServer } from '../../dev/server/control-server';
@@ -55,8 +56,9 @@ async function openSimulator() {
   };
 }
 
-test("a photo taken from the panel arrives on another guest's phone", async () => {
-  const { panel, firstPhone, secondPhone } = await openSimulator();
+async function openSimulatorWithAutoSend() {
+  const simulator = await openSimulator();
+  const { firstPhone } = simulator;
   await firstPhone.getByRole('button', { name: 'Picnic' }).click();
   await getConsentSheet(firstPhone).getByRole('button', { name: 'Continue' }).click();
   await firstPhone
@@ -64,6 +66,15 @@ test("a photo taken from the panel arrives on another guest's phone", async () =
     .getByRole('button', { name: 'Allow', exact: true })
     .click();
   await getConsentSheet(firstPhone).waitFor({ state: 'hidden' });
+  return simulator;
+}
+
+function expectCaptureStatus(panel: Locator, text: string) {
+  return expect.poll(() => panel.getByRole('status').textContent()).toContain(text);
+}
+
+test("a photo taken from the panel arrives on another guest's phone", async () => {
+  const { panel, secondPhone } = await openSimulatorWithAutoSend();
 
   await panel.getByRole('button', { name: 'Take a photo' }).click();
   await panel.getByRole('button', { name: 'Open a second phone' }).click();
@@ -72,6 +83,32 @@ test("a photo taken from the panel arrives on another guest's phone", async () =
   await expect
     .poll(() => secondPhone.getByRole('button', { name: 'Photo by Maya' }).count())
     .toBe(1);
+});
+
+test('the panel says why the app holds a capture', async () => {
+  const { panel } = await openSimulatorWithAutoSend();
+
+  await panel.getByRole('button', { name: 'Screenshot' }).click();
+  await expectCaptureStatus(panel, 'creenshot');
+
+  await panel.getByRole('radio', { name: 'At a chosen time' }).click();
+  const timeInput = panel.getByLabel('Capture time');
+  await timeInput.fill((await timeInput.inputValue()).replace(/T.+/, 'T00:00'));
+  await panel.getByRole('button', { name: 'Take a photo' }).click();
+  await expectCaptureStatus(panel, 'Held for review');
+});
+
+test('a photo taken in airplane mode outlasts a kill, and goes on Wi-Fi', async () => {
+  const { panel, firstPhone } = await openSimulatorWithAutoSend();
+  await panel.getByRole('radio', { name: 'Airplane' }).click();
+  await panel.getByRole('button', { name: 'Take a photo' }).click();
+  await expectCaptureStatus(panel, 'Waiting for a connection');
+
+  await panel.getByRole('button', { name: 'Kill and restart' }).click();
+  await firstPhone.getByRole('tab', { name: 'Uploads' }).click();
+  await panel.getByRole('radio', { name: 'Wi-Fi' }).click();
+
+  await expect.poll(() => firstPhone.getByText('1 sent').count()).toBe(1);
 });
 
 test("the panel moves the server's clock", async () => {

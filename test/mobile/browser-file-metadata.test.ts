@@ -105,6 +105,11 @@ test.each([
   expect(await readFileMetadata(file, EVENT_TIME_ZONE)).toBeNull();
 });
 
+test.each(['IMG_0001.HEIC', 'IMG_0001.DNG'])('%s is a photo without a MIME type', async (name) => {
+  const metadata = await readFileMetadata(new File(['content'], name), EVENT_TIME_ZONE);
+  expect(metadata?.kind).toBe('photo');
+});
+
 interface ManifestEntry {
   file: string;
   kind: string;

@@ -1,9 +1,14 @@
+import type { LiveUpdate } from '@everyroll/contract/live';
+
 import type { LocalNotification } from './notifications';
 import type { Unsubscribe } from './system';
 
 /** The account's alerts from the backend, each announced once on this installation. */
 export interface AlertFeed {
   installationId: string;
+  sessionToken: string;
+  /** Reads the feed if `update` may mean new alerts. The app's own socket already calls this. */
+  handleLiveUpdate: (update: LiveUpdate) => void;
   subscribe: (listener: (alert: LocalNotification) => Promise<void>) => Unsubscribe;
 }
 

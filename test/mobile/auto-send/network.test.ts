@@ -101,6 +101,32 @@ describe('reminders', () => {
     expect(phone.store.getState().notifications).toEqual([]);
   });
 
+  async function createBackgroundedGuest() {
+    const { phone } = await createSendingGuest(server);
+    phone.store.setState({ isForeground: false });
+    await phone.drainQueue();
+    await phone.killApp();
+    return phone;
+  }
+
+  test('reach a guest whose app has not run since they took their photos', async () => {
+    const phone = await createBackgroundedGuest();
+    await phone.takePhoto();
+    phone.setTime(getTestTime('19:00'));
+    expect(phone.device.notifier.listDelivered()).toMatchObject([
+      { title: 'Did you take photos at Beach day?' },
+    ]);
+  });
+
+  test('are cancelled by a background window that sends everything after the end', async () => {
+    const phone = await createBackgroundedGuest();
+    await phone.takePhoto();
+    phone.setTime(getTestTime('18:30'));
+    await phone.restartApp();
+    await phone.drainQueue();
+    expect(phone.store.getState().notifications).toEqual([]);
+  });
+
   test('are delivered once', async () => {
     const { phone } = await createGuestWaitingForWifi();
     const { notifier } = phone.device;

@@ -22,7 +22,7 @@ export function openFileDialog(options: { accept: string; multiple: boolean }): 
 }
 
 export function openMediaDialog(): Promise<File[]> {
-  return openFileDialog({ accept: 'image/*,video/*,.heic,.heif,.hif', multiple: true });
+  return openFileDialog({ accept: 'image/*,video/*,.heic,.heif,.hif,.dng', multiple: true });
 }
 
 async function listDirectoryFiles(directory: FileSystemDirectoryEntry): Promise<File[]> {

@@ -1,7 +1,7 @@
 import type { MediaKind } from '@everyroll/contract/media';
 
 /** Each pattern matches a file extension or a MIME subtype. */
-const PHOTO_FORMAT_PATTERN = /[./](jpe?g|png|webp|gif|tiff?|hei[cf]|hif|avif)$/i;
+const PHOTO_FORMAT_PATTERN = /[./](jpe?g|png|webp|gif|tiff?|dng|hei[cf]|hif|avif)$/i;
 const VIDEO_FORMAT_PATTERN = /[./](mp4|m4v|mov|quicktime|webm|mkv|3gpp?)$/i;
 
 /** Browsers on Windows and Linux report no MIME type for HEIC, so the name counts too. */

@@ -1,5 +1,7 @@
 import { alertEndpoints } from '@everyroll/contract/alerts';
+import type { LiveUpdate } from '@everyroll/contract/live';
 import { queryOptions } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { LocalNotification } from '@/device/notifications';
@@ -26,7 +28,7 @@ export function createAlertsQuery(api: ApiClient) {
 }
 
 export function createAlertFeed(scope: AccountScope) {
-  const { api, installationId } = scope;
+  const { api, installationId, token } = scope;
   const storage = createVersionedStorage(scope.storage, 'alerts:');
   const listeners = new Set<(alert: LocalNotification) => Promise<void>>();
   const runExclusively = createExclusiveRunner();
@@ -43,13 +45,24 @@ export function createAlertFeed(scope: AccountScope) {
     await storage.writeValue(SEEN_IDS_KEY, alertIds);
   }
 
+  /** A failed check is repeated on the next reconnect or background window. */
+  function checkForAlerts(): Promise<void> {
+    return runExclusively(announceNewAlerts).catch(noop);
+  }
+
+  function handleLiveUpdate({ type }: LiveUpdate) {
+    if (type === 'ready' || type === 'alerts.changed') void checkForAlerts();
+  }
+
   return {
     installationId,
+    sessionToken: token,
     subscribe(listener: (alert: LocalNotification) => Promise<void>) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    checkForAlerts: () => runExclusively(announceNewAlerts),
+    checkForAlerts,
+    handleLiveUpdate,
     close() {
       closeController.abort();
       return runExclusively(() => listeners.clear());

@@ -28,11 +28,6 @@ export async function startAlertService(scope: AccountScope) {
     );
   }
 
-  /** A failed check is repeated on the next reconnect or background window. */
-  async function checkForAlerts() {
-    if (gateway) await feed.checkForAlerts().catch(noop);
-  }
-
   /** Asks for the notification permission, unless the user has switched notifications off. */
   async function registerDevice() {
     const pushToken = store.getState().isEnabled && (await gateway?.register());
@@ -49,17 +44,15 @@ export async function startAlertService(scope: AccountScope) {
   }
 
   setDelivery(isInitiallyEnabled);
-  const unsubscribeFromUpdates = scope.subscribeToLiveUpdates(({ type }) => {
-    if (type === 'ready' || type === 'alerts.changed') void checkForAlerts();
-  });
+  const unsubscribeFromUpdates = gateway && scope.subscribeToLiveUpdates(feed.handleLiveUpdate);
 
   return {
     store,
     registerDevice,
     setEnabled,
-    runBackgroundWork: checkForAlerts,
+    runBackgroundWork: gateway && feed.checkForAlerts,
     stop() {
-      unsubscribeFromUpdates();
+      unsubscribeFromUpdates?.();
       setDelivery(false);
       return feed.close();
     },

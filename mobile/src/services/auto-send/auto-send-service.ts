@@ -140,6 +140,7 @@ export async function startAutoSendService(scope: AccountScope) {
     queueStore: publisher.queueStore,
     transferStore: sender.transferStore,
     runLibrarySave: librarySaves.runLibrarySave,
+    checkSentItems: outcomeTracker.checkSentItems,
     deleteSentItem: outcomeTracker.deleteSentItem,
     scanLibrary,
     refreshState,

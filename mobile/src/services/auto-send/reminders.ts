@@ -7,6 +7,7 @@ import type { LocalNotification, Notifier } from '@/device/notifications';
 import { i18n } from '@/i18n/i18n';
 import { openPersistedStore } from '@/services/versioned-storage';
 
+import { getAutoSendRange } from './consent/consent-state';
 import type { AutoSendContext } from './context';
 import { isQueuedEntry, type QueueEntry } from './queue/queue-entries';
 import type { KnownEvent } from './storage/known-events';
@@ -19,15 +20,37 @@ const scheduleSchema = z.record(
   z.object({ dueAt: z.number(), scheduledAt: z.number() }),
 );
 
+type ReminderKind = 'ended' | 'closing';
 type Reminder = LocalNotification & { dueAt: number };
 
 function isUnsent(entry: QueueEntry): boolean {
   return isQueuedEntry(entry) || ['failed', 'paused', 'unreviewed'].includes(entry.status);
 }
 
+/** The system may not run a backgrounded app again, so items can be captured that it never sees. */
+function canMissItems({ device, getConditions }: AutoSendContext, event: KnownEvent): boolean {
+  const { consentState, now } = getConditions();
+  if (device.lifecycle.isForeground() || consentState.libraryAccess !== 'full') return false;
+  const range = getAutoSendRange(consentState, event);
+  return range !== null && now < range.endAt;
+}
+
+function getReminderText(kind: ReminderKind, { title }: KnownEvent, unsentEntries: QueueEntry[]) {
+  if (unsentEntries.length === 0) {
+    return {
+      title: i18n.t('uploads:reminder.unscannedTitle', { title }),
+      body: i18n.t('uploads:reminder.unscannedBody'),
+    };
+  }
+  const isWaitingForWifi = unsentEntries.some(({ group }) => group === 'wifi');
+  return {
+    title: i18n.t(`uploads:reminder.${kind}`, { title }),
+    body: i18n.t(isWaitingForWifi ? 'uploads:reminder.wifiBody' : 'uploads:reminder.body'),
+  };
+}
+
 function listReminders(event: KnownEvent, unsentEntries: QueueEntry[], now: number): Reminder[] {
   const deadline = getUploadDeadline(event);
-  const isWaitingForWifi = unsentEntries.some(({ group }) => group === 'wifi');
   const periods = [
     { kind: 'ended', dueAt: event.endAt + HOUR_MS, expiresAt: deadline - DAY_MS },
     { kind: 'closing', dueAt: deadline - DAY_MS, expiresAt: deadline },
@@ -35,16 +58,16 @@ function listReminders(event: KnownEvent, unsentEntries: QueueEntry[], now: numb
   return periods
     .filter(({ expiresAt }) => now + MIN_LEAD_TIME_MS < expiresAt)
     .map(({ kind, dueAt }) => ({
+      ...getReminderText(kind, event, unsentEntries),
       id: `unsent-${kind}-${event.id}`,
       dueAt,
-      title: i18n.t(`uploads:reminder.${kind}`, { title: event.title }),
-      body: i18n.t(isWaitingForWifi ? 'uploads:reminder.wifiBody' : 'uploads:reminder.body'),
       target: { screen: 'uploads', eventId: event.id },
     }));
 }
 
-/** Keeps two notifications scheduled while an event has unsent items. Each is delivered once. */
-export async function openReminders({ device, eventStore, storage, stopSignal }: AutoSendContext) {
+/** Keeps two notifications scheduled while an event may have unsent items. Each is delivered once. */
+export async function openReminders(context: AutoSendContext) {
+  const { device, eventStore, storage, stopSignal } = context;
   const scheduleStore = await openPersistedStore(storage, 'reminders', scheduleSchema, {});
   // Not persisted, because signing out cancels the scheduled notifications.
   const postedReminders = new Map<string, Reminder>();
@@ -75,9 +98,10 @@ export async function openReminders({ device, eventStore, storage, stopSignal }:
     if (!notifier) return;
     const now = device.clock.getTime();
     const entriesByEventId = groupBy(entries.filter(isUnsent), ({ item }) => item.eventId);
-    const reminders = Object.entries(entriesByEventId).flatMap(([eventId, unsentEntries]) => {
-      const event = eventStore.getState()[eventId];
-      return event ? listReminders(event, unsentEntries, now) : [];
+    const reminders = Object.values(eventStore.getState()).flatMap((event) => {
+      const unsentEntries = entriesByEventId[event.id] ?? [];
+      const mayHaveUnsentItems = unsentEntries.length > 0 || canMissItems(context, event);
+      return mayHaveUnsentItems ? listReminders(event, unsentEntries, now) : [];
     });
     for (const [id, { scheduledAt }] of Object.entries(scheduleStore.getState())) {
       const isNeeded = reminders.some((reminder) => reminder.id === id);

@@ -1,14 +1,12 @@
 import type { Event } from '@everyroll/contract/events';
 import type { LiveUpdate } from '@everyroll/contract/live';
-import type { SubEvent } from '@everyroll/contract/sub-events';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { throttle } from 'es-toolkit';
 
-import { updateCachedEvent } from '@/services/api/cache-sync';
 import { queryKeys } from '@/services/api/query-keys';
 import type { AccountScope, AccountService } from '@/services/session/account-scope';
 
-import { findListedEvent } from './event-cache';
+import { findListedEvent, removeEventThumbnails } from './event-cache';
 
 /** Uploads and joins come in bursts, and every member's phone hears of each one. */
 const REFETCH_INTERVAL_MS = 3000;
@@ -31,36 +29,19 @@ export function startEventService({
     invalidateStaleKeys();
   }
 
-  function updateFeaturedPhoto({ eventId, removedIds }: AlbumChange) {
+  function applyAlbumChange({ eventId, removedIds }: AlbumChange) {
+    if (removedIds.length > 0) removeEventThumbnails(queryClient, new Set(removedIds));
     const detailsKey = queryKeys.getResourceKey(eventId, 'details');
-    const cachedEvents = [
+    const lacksPicture = [
       queryClient.getQueryData<Event>(detailsKey),
       findListedEvent(queryClient, eventId),
-    ].filter((event) => event !== undefined);
-    const isRemoved = cachedEvents.some(
-      ({ featuredPhoto }) => featuredPhoto && removedIds.includes(featuredPhoto.id),
-    );
-    const isMissing = cachedEvents.some((event) => !event.coverUrl && !event.featuredPhoto);
-    if (isRemoved) updateCachedEvent(queryClient, eventId, { featuredPhoto: null });
-    if (isRemoved || isMissing) scheduleRefetch(detailsKey, queryKeys.eventList);
-  }
-
-  function updateSubEvents({ eventId, removedIds }: AlbumChange) {
-    const subEventsKey = queryKeys.getResourceKey(eventId, 'subEvents');
-    queryClient.setQueryData<SubEvent[]>(subEventsKey, (subEvents) =>
-      subEvents?.map((subEvent) => ({
-        ...subEvent,
-        thumbnails: subEvent.thumbnails.filter(({ id }) => !removedIds.includes(id)),
-      })),
-    );
-    scheduleRefetch(subEventsKey);
+    ].some((event) => event && !event.coverUrl && !event.featuredPhoto);
+    if (lacksPicture) scheduleRefetch(detailsKey, queryKeys.eventList);
+    scheduleRefetch(queryKeys.getResourceKey(eventId, 'subEvents'));
   }
 
   const unsubscribe = subscribeToLiveUpdates((update) => {
-    if (update.type === 'album.changed') {
-      updateFeaturedPhoto(update);
-      updateSubEvents(update);
-    }
+    if (update.type === 'album.changed') applyAlbumChange(update);
     if (update.type === 'resource.changed' && update.resource === 'members') {
       scheduleRefetch(queryKeys.getResourceKey(update.eventId, 'details'), queryKeys.eventList);
     }

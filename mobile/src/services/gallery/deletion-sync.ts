@@ -1,29 +1,38 @@
-import { galleryEndpoints, type DeletionList } from '@everyroll/contract/gallery';
+import { galleryEndpoints } from '@everyroll/contract/gallery';
+import { difference } from 'es-toolkit';
 
+import { queryKeys } from '@/services/api/query-keys';
+import { removeListedEvent } from '@/services/events/event-cache';
 import type { AccountScope } from '@/services/session/account-scope';
+import { createVersionedStorage } from '@/services/versioned-storage';
 
 import type { GalleryCache } from './gallery-cache';
 
-const STORAGE_KEY = 'gallery-deletion-checkpoint';
+const CHECKPOINT_KEY = 'deletion-checkpoint';
 
-type Checkpoint = Pick<DeletionList, 'nextSince' | 'eventIds'>;
+const checkpointSchema = galleryEndpoints.listDeletions.response.pick({
+  nextSince: true,
+  eventIds: true,
+});
 
 /** Evicts the items that were deleted, and the events that were left, since the last call. */
 export async function synchronizeDeletions(
-  { api, storage }: AccountScope,
+  scope: AccountScope,
   cache: GalleryCache,
   signal: AbortSignal,
 ): Promise<void> {
-  const checkpoint = JSON.parse(
-    (await storage.getItem(STORAGE_KEY)) ?? 'null',
-  ) as Checkpoint | null;
+  const { api, queryClient } = scope;
+  const storage = createVersionedStorage(scope.storage, 'gallery:');
+  const checkpoint = await storage.readValue(CHECKPOINT_KEY, checkpointSchema);
   const { mediaIds, isTruncated, ...nextCheckpoint } = await api.callEndpoint(
     galleryEndpoints.listDeletions,
     { query: { since: checkpoint?.nextSince }, signal },
   );
   await (isTruncated ? cache.evictUnknownItems() : cache.evictItems(mediaIds));
-  for (const eventId of checkpoint?.eventIds ?? []) {
-    if (!nextCheckpoint.eventIds.includes(eventId)) await cache.evictEvent(eventId);
+  for (const eventId of difference(checkpoint?.eventIds ?? [], nextCheckpoint.eventIds)) {
+    removeListedEvent(queryClient, eventId);
+    queryClient.removeQueries({ queryKey: queryKeys.getEventKey(eventId), type: 'inactive' });
+    await cache.evictEvent(eventId);
   }
-  if (!signal.aborted) await storage.setItem(STORAGE_KEY, JSON.stringify(nextCheckpoint));
+  if (!signal.aborted) await storage.writeValue(CHECKPOINT_KEY, nextCheckpoint);
 }

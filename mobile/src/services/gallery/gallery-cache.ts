@@ -1,5 +1,7 @@
 import type { GalleryFilters, GalleryItem } from '@everyroll/contract/gallery';
 
+import { createEmitter } from '@/services/emitter';
+import { removeEventThumbnails } from '@/services/events/event-cache';
 import type { AccountScope } from '@/services/session/account-scope';
 import { hasFilters } from '@/stores/gallery-filter-store';
 
@@ -13,6 +15,7 @@ import { createOfflineWindows } from './offline-windows';
 export function createGalleryCache({ api, device, queryClient }: AccountScope) {
   const openFeeds = new Set<GalleryFeed>();
   const removedIds = new Set<string>();
+  const evictions = createEmitter<string[]>();
   const offlineWindows = createOfflineWindows(queryClient);
 
   const listFeeds = (eventId: string) => [...openFeeds].filter((feed) => feed.eventId === eventId);
@@ -58,6 +61,8 @@ export function createGalleryCache({ api, device, queryClient }: AccountScope) {
     for (const { store } of openFeeds) store.setState((state) => removeItems(state, evictedIds));
     offlineWindows.removeItems(evictedIds);
     removeFolderCovers(queryClient, evictedIds);
+    removeEventThumbnails(queryClient, evictedIds);
+    evictions.emit(mediaIds);
     void queryClient.resetQueries({
       queryKey: GALLERY_ITEMS_KEY,
       predicate: ({ queryKey }) => evictedIds.has(String(queryKey.at(-1))),
@@ -91,6 +96,7 @@ export function createGalleryCache({ api, device, queryClient }: AccountScope) {
     evictItems,
     evictUnknownItems,
     evictEvent,
+    subscribeToEvictions: evictions.subscribe,
   };
 }
 

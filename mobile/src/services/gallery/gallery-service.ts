@@ -1,9 +1,9 @@
 import type { EventResource, LiveUpdate } from '@everyroll/contract/live';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import type { QueryKey } from '@tanstack/react-query';
 import { pick, throttle } from 'es-toolkit';
 
-import { hasErrorStatus } from '@/services/api/api-error';
+import { NetworkError } from '@/services/api/api-error';
+import { deleteMedia } from '@/services/api/media-deletion';
 import { queryKeys } from '@/services/api/query-keys';
 import type { AccountScope } from '@/services/session/account-scope';
 import { galleryFilterStore, hasFilters } from '@/stores/gallery-filter-store';
@@ -24,6 +24,11 @@ function dependsOnResource({ filters }: FeedState, resource: EventResource): boo
 /** A change can add an item to a filtered feed, but only alters the items of an unfiltered one. */
 function dependsOnItem({ filters, items }: FeedState, mediaId: string): boolean {
   return hasFilters(filters) || items.some(({ id }) => id === mediaId);
+}
+
+/** A failed eviction is repeated at the next connection, because its checkpoint was not saved. */
+function logEvictionFailure(error: unknown) {
+  if (!(error instanceof NetworkError)) console.warn('Evicting deleted media failed', error);
 }
 
 /** Keeps the gallery's caches in step with live updates, whether or not a gallery is on screen. */
@@ -75,21 +80,14 @@ export function startGalleryService(scope: AccountScope) {
     }
   }
 
-  // A failed eviction is repeated at the next connection, because its checkpoint was not saved.
-  const warnOfFailure = (error: unknown) => console.warn('Evicting deleted media failed', error);
   const unsubscribe = scope.subscribeToLiveUpdates((update) => {
-    applyUpdate(update).catch(warnOfFailure);
+    applyUpdate(update).catch(logEvictionFailure);
   });
 
-  /** Deletes an item for everyone. An item that is already gone counts as deleted. */
   async function deleteItem(mediaId: string): Promise<void> {
-    try {
-      await api.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: mediaId } });
-    } catch (error) {
-      if (!hasErrorStatus(error, 404)) throw error;
-    }
+    await deleteMedia(api, mediaId);
     removeOwnItems(queryClient, new Set([mediaId]));
-    cache.evictItems([mediaId]).catch(warnOfFailure);
+    cache.evictItems([mediaId]).catch(logEvictionFailure);
   }
 
   function stop(): Promise<void> {
@@ -102,8 +100,10 @@ export function startGalleryService(scope: AccountScope) {
   }
 
   return Promise.resolve({
-    ...pick(cache, ['createFeed', 'openFeed', 'listFeeds', 'updateItem']),
+    ...pick(cache, ['createFeed', 'openFeed', 'listFeeds', 'updateItem', 'subscribeToEvictions']),
     deleteItem,
+    runBackgroundWork: () =>
+      synchronizeDeletions(scope, cache, stopController.signal).catch(logEvictionFailure),
     stop,
   });
 }

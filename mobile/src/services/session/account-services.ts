@@ -83,6 +83,7 @@ export async function startAccountServices(
 
   const features = await startFeatures(scope);
   const services: AccountService[] = Object.values(features);
+  features.gallery.subscribeToEvictions(features.autoSend.checkSentItems);
 
   // Subscribed after the features, so that they can trim their caches before a refetch starts.
   liveUpdates.subscribe((update) => applyLiveUpdate(scope.queryClient, update));

@@ -2,6 +2,7 @@ import type { LiveUpdate } from '@everyroll/contract/live';
 import { mediaEndpoints, type Media } from '@everyroll/contract/media';
 
 import { hasErrorStatus } from '@/services/api/api-error';
+import { deleteMedia } from '@/services/api/media-deletion';
 import { createCoalescedTask, createDeferredCall, runDetached } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
@@ -77,7 +78,6 @@ export function startOutcomeTracker(context: AutoSendContext) {
     if (update.type === 'media.changed') requestCheckIfUnsettled(update.mediaId);
     if (update.type === 'album.reset') void checkUnsettledItems();
     if (update.type !== 'album.changed') return;
-    update.removedIds.forEach(requestCheck);
     for (const id of update.addedIds) {
       uncheckedIds.delete(id);
       runDetached('Recording an outcome', recordOutcome(id, 'visible'));
@@ -90,11 +90,7 @@ export function startOutcomeTracker(context: AutoSendContext) {
   }
 
   async function deleteSentItem(mediaId: string) {
-    await api
-      .callEndpoint(mediaEndpoints.deleteMedia, { params: { id: mediaId } })
-      .catch((error: unknown) => {
-        if (!hasErrorStatus(error, 404)) throw error;
-      });
+    await deleteMedia(api, mediaId);
     await recordOutcome(mediaId, 'deleted');
   }
 
@@ -105,6 +101,7 @@ export function startOutcomeTracker(context: AutoSendContext) {
   ];
   return {
     checkUnsettledItems,
+    checkSentItems: (mediaIds: string[]) => mediaIds.forEach(requestCheck),
     deleteSentItem,
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
