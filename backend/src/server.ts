@@ -27,10 +27,12 @@ export async function startServer(
   logger: Logger = createLogger(settings),
 ): Promise<RunningServer> {
   const database = await connectDatabase(settings.DATABASE_URL, logger);
+  // Jobs have a pool of their own, so that a request never waits behind them for a connection.
+  const jobDatabase = await connectDatabase(settings.DATABASE_URL, logger);
   const jobQueue = await withMigrationLock(database, async () => {
     await runMigrations(database);
     return startJobQueue(
-      database,
+      jobDatabase,
       logger,
       jobHandlers.map((handler) => handler.queue),
     );
@@ -43,12 +45,15 @@ export async function startServer(
   const metrics = await startMetricsListener(context);
   const api = settings.PROCESS_ROLE === 'worker' ? null : await startApi(context, metrics);
   // Last, so that a process that cannot listen has claimed no job.
-  const worker = settings.PROCESS_ROLE === 'api' ? null : startWorker(context, jobHandlers, sweeps);
+  const worker =
+    settings.PROCESS_ROLE === 'api'
+      ? null
+      : startWorker({ ...context, database: jobDatabase }, jobHandlers, sweeps);
 
   async function stop() {
     await Promise.all([api?.stop(), worker?.stop(), metrics?.stop()]);
     await Promise.all([jobQueue.stop(), messageBus.close(), closeIntegrations(integrations)]);
-    await database.$client.end();
+    await Promise.all([database.$client.end(), jobDatabase.$client.end()]);
   }
 
   return { context, stop };
