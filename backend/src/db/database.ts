@@ -73,6 +73,16 @@ export async function runTransaction<T>(
   }
 }
 
+/** For statements that every request runs: Drizzle builds them once, and PostgreSQL plans them once. */
+export function definePreparedQuery<Query>(prepareQuery: (executor: Executor) => Query) {
+  const queriesByExecutor = new WeakMap<Executor, Query>();
+  return (executor: Executor): Query => {
+    const query = queriesByExecutor.get(executor) ?? prepareQuery(executor);
+    queriesByExecutor.set(executor, query);
+    return query;
+  };
+}
+
 /** Serializes schema changes among processes that start at the same time. */
 export async function withMigrationLock<T>(
   database: Database,

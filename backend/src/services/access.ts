@@ -1,9 +1,9 @@
 import type { AccessLevel } from '@everyroll/contract/endpoint';
 import { idSchema } from '@everyroll/contract/fields';
 import { hasRole, type Role } from '@everyroll/contract/rules/roles';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
-import type { Executor } from '../db/database';
+import { definePreparedQuery, type Executor } from '../db/database';
 import { userBlocks } from '../db/schema/blocks';
 import { events, memberships, type EventRow, type MembershipRow } from '../db/schema/events';
 import { media, type MediaRow } from '../db/schema/media';
@@ -37,17 +37,49 @@ export interface CallerByAccessLevel {
 const EVENT_NOT_FOUND_MESSAGE = 'This event is no longer available.';
 const MEDIA_NOT_FOUND_MESSAGE = 'This photo or video is no longer available.';
 
+const getMembershipQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ event: events, membership: memberships })
+    .from(memberships)
+    .innerJoin(events, eq(events.id, memberships.eventId))
+    .where(
+      and(
+        eq(memberships.eventId, sql.placeholder('eventId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('select_membership'),
+);
+
+const getMediaAccessQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ item: media, role: memberships.role, blockedId: userBlocks.blockedId })
+    .from(media)
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.eventId, media.eventId),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    )
+    .leftJoin(
+      userBlocks,
+      and(
+        eq(userBlocks.blockerId, sql.placeholder('userId')),
+        eq(userBlocks.blockedId, media.uploaderId),
+      ),
+    )
+    .where(and(eq(media.id, sql.placeholder('mediaId')), ne(media.state, 'deleted')))
+    .prepare('select_media_access'),
+);
+
 export async function authorizeMember(
   executor: Executor,
   caller: Caller,
   eventId: string,
   minimumRole: Role = 'guest',
 ): Promise<MemberCaller> {
-  const [row] = await executor
-    .select({ event: events, membership: memberships })
-    .from(memberships)
-    .innerJoin(events, eq(events.id, memberships.eventId))
-    .where(and(eq(memberships.eventId, eventId), eq(memberships.userId, caller.userId)));
+  const [row] = await getMembershipQuery(executor).execute({ eventId, userId: caller.userId });
   if (!row) throw new NotFoundError(EVENT_NOT_FOUND_MESSAGE);
   if (!hasRole(row.membership.role, minimumRole)) {
     throw new ForbiddenError(
@@ -69,18 +101,7 @@ export async function authorizeMedia(
   caller: Caller,
   mediaId: string,
 ): Promise<MediaCaller> {
-  const [row] = await executor
-    .select({ item: media, role: memberships.role, blockedId: userBlocks.blockedId })
-    .from(media)
-    .leftJoin(
-      memberships,
-      and(eq(memberships.eventId, media.eventId), eq(memberships.userId, caller.userId)),
-    )
-    .leftJoin(
-      userBlocks,
-      and(eq(userBlocks.blockerId, caller.userId), eq(userBlocks.blockedId, media.uploaderId)),
-    )
-    .where(and(eq(media.id, mediaId), ne(media.state, 'deleted')));
+  const [row] = await getMediaAccessQuery(executor).execute({ mediaId, userId: caller.userId });
   if (!row) throw new NotFoundError(MEDIA_NOT_FOUND_MESSAGE);
   const { item, role, blockedId } = row;
   if (item.uploaderId !== caller.userId && !canReadOthersItem(item, role, blockedId !== null)) {

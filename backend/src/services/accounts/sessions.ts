@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import type { Session } from '@everyroll/contract/accounts';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Context } from '../../context';
-import { getSingleRow, type Executor } from '../../db/database';
+import { definePreparedQuery, getSingleRow, type Executor } from '../../db/database';
 import { sessions, type UserRow } from '../../db/schema/accounts';
 import type { Caller } from '../access';
 import { UnauthorizedError } from '../errors';
@@ -32,21 +33,26 @@ export async function createSession(
   };
 }
 
-async function requireSession(executor: Executor, condition: SQL): Promise<Caller> {
-  const [caller] = await executor
-    .select({ userId: sessions.userId, sessionId: sessions.id })
-    .from(sessions)
-    .where(condition);
-  if (!caller) throw new UnauthorizedError();
-  return caller;
+function defineSessionLookup(statementName: string, column: PgColumn) {
+  const getQuery = definePreparedQuery((executor) =>
+    executor
+      .select({ userId: sessions.userId, sessionId: sessions.id })
+      .from(sessions)
+      .where(eq(column, sql.placeholder('value')))
+      .prepare(statementName),
+  );
+  return async (executor: Executor, value: string): Promise<Caller> => {
+    const [caller] = await getQuery(executor).execute({ value });
+    if (!caller) throw new UnauthorizedError();
+    return caller;
+  };
 }
+
+export const authenticateSessionId = defineSessionLookup('select_session_by_id', sessions.id);
+const authenticateTokenHash = defineSessionLookup('select_session_by_token', sessions.tokenHash);
 
 export function authenticateToken(executor: Executor, token: string): Promise<Caller> {
-  return requireSession(executor, eq(sessions.tokenHash, hashToken(token)));
-}
-
-export function authenticateSessionId(executor: Executor, sessionId: string): Promise<Caller> {
-  return requireSession(executor, eq(sessions.id, sessionId));
+  return authenticateTokenHash(executor, hashToken(token));
 }
 
 /** Ends the user's sessions that match `condition`, or all of them, and closes their sockets. */

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import type { MediaFormat } from '@everyroll/contract/rules/media-formats';
+import pLimit from 'p-limit';
 
 import {
   detectMediaFormat,
@@ -33,6 +35,16 @@ async function readSample(chunks: AsyncIterator<Uint8Array>): Promise<Buffer> {
   return sample;
 }
 
+const runInOrder = pLimit(1);
+
+/**
+ * All uploads together handle one chunk per event loop iteration. A request needs an iteration for
+ * each query and read, so it stays fast however many uploads are running.
+ */
+function yieldToEventLoop(): Promise<void> {
+  return runInOrder(() => setImmediate());
+}
+
 /** Streams `body` to `key` while hashing it. Stops at the first byte that breaks a rule. */
 export async function storeOriginal(
   storage: Storage,
@@ -50,6 +62,7 @@ export async function storeOriginal(
       assertWithinSizeLimit(kind, bytes);
       hash.update(result.value);
       yield result.value;
+      await yieldToEventLoop();
       result = await chunks.next();
     }
   }
