@@ -5,7 +5,13 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { round } from 'es-toolkit';
-import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -25,6 +31,10 @@ const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
 /** An invite code may arrive inside a pasted link or message. */
 const MAX_PATH_PARAMETER_LENGTH = 2000;
 
+function handleUnknownPath(request: FastifyRequest, reply: FastifyReply) {
+  return handleError(new NotFoundError('There is nothing at this address.'), request, reply);
+}
+
 export async function buildApi(
   context: Context,
   metrics: Metrics | null = null,
@@ -37,13 +47,13 @@ export async function buildApi(
     trustProxy: context.settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BODY_BYTES,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    // A path with a broken escape or an overlong parameter.
+    frameworkErrors: (_error, request, reply) => void handleUnknownPath(request, reply),
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request, reply) =>
-    handleError(new NotFoundError('There is nothing at this address.'), request, reply),
-  );
+  app.setNotFoundHandler(handleUnknownPath);
   app.addHook('onResponse', async (request, reply) => {
     const completedRequest = {
       method: request.method,

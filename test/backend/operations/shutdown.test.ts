@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 
 import { SOCKET_CLOSE_CODES } from '@everyroll/contract/live';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { createEventWithGuest, createUser, uploadMedia } from '../../support/fixtures';
 import { withholdResults } from '../../support/media/method-gates';
@@ -17,12 +17,9 @@ const LONG_GRACE_SECONDS = 3600;
 const environment = await createServerEnvironment();
 afterAll(() => environment.remove());
 
-async function startServer(graceSeconds: number, role = 'api') {
+function startServer(graceSeconds: number, role = 'api') {
   const variables = { SHUTDOWN_GRACE_SECONDS: String(graceSeconds), PROCESS_ROLE: role };
-  const server = await startTestServer({ environment, variables });
-  // Work that outlives the server in this process starts the imaging subprocess again.
-  onTestFinished(() => server.context.imaging.close());
-  return server;
+  return startTestServer({ environment, variables });
 }
 
 async function startWithheldUpload(graceSeconds: number) {

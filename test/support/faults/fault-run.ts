@@ -79,23 +79,31 @@ async function catchUpGuest(guest: SimulatedGuest) {
   }
 }
 
-/** Brings every scheduled purge forward. Resolves to the work that the workers leave unfinished. */
-async function waitForWorkers({ environment }: Deployment, timeoutMs: number): Promise<string[]> {
-  const listUnfinishedWork = () =>
-    queryDatabase<{ name: string; count: string }>(
-      environment,
-      `select name, count(*) from pgboss.job where state < 'completed' group by name
-       union all select 'purge', count(*) from storage_deletions having count(*) > 0`,
-    );
+async function listUnfinishedWork({ environment }: Deployment): Promise<string[]> {
+  const rows = await queryDatabase<{ name: string; count: string }>(
+    environment,
+    `select name, count(*) from (
+       select name from pgboss.job where state < 'completed'
+       union all select 'purge' from storage_deletions
+       union all select 'score' from media where state = 'visible' and quality_score is null
+     ) as work group by name`,
+  );
+  return rows.map(({ name, count }) => `Unfinished: ${count} of ${name}`);
+}
+
+/** Brings every scheduled purge forward. Resolves to the work that is left after `timeoutMs`. */
+async function waitForWorkers(deployment: Deployment, timeoutMs: number): Promise<string[]> {
   const deadline = Date.now() + timeoutMs;
-  while ((await listUnfinishedWork()).length > 0 && Date.now() < deadline) {
+  let unfinishedWork;
+  do {
     await queryDatabase(
-      environment,
+      deployment.environment,
       'update storage_deletions set due_at = now() where due_at > now()',
     );
     await delay(POLL_INTERVAL_MS);
-  }
-  return (await listUnfinishedWork()).map(({ name, count }) => `Stuck: ${count} of ${name}`);
+    unfinishedWork = await listUnfinishedWork(deployment);
+  } while (unfinishedWork.length > 0 && Date.now() < deadline);
+  return unfinishedWork;
 }
 
 async function runScenario(state: RunState, options: FaultRunOptions) {
