@@ -4,6 +4,26 @@ import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer process for every new context.
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats what keeps a page steady and the browser silent.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export async function findChromium(): Promise<string> {
   const { CHROMIUM_PATH } = process.env;
   for (const command of CHROMIUM_PATH ? [CHROMIUM_PATH] : COMMAND_NAMES) {
@@ -17,7 +37,7 @@ export async function launchBrowser() {
   return chromium.launch({
     executablePath: await findChromium(),
     // Playwright itself disables background networking, component updates and sync.
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
     // Playwright's handler would keep the worker alive after Vitest's SIGTERM.
     handleSIGTERM: false,
   });

@@ -64,9 +64,10 @@ export async function setup(project: TestProject) {
   await copyFaceAssets();
   await exportDevApp();
   const serveFile = serveStatic(OUTPUT_DIRECTORY, { maxAge: '1h' });
-  const server = createServer((request, response) =>
-    serveFile(request, response, () => response.writeHead(404).end()),
-  );
+  const server = createServer((request, response) => {
+    if (request.url === '/blank') response.writeHead(200, { 'content-type': 'text/html' }).end();
+    else serveFile(request, response, () => response.writeHead(404).end());
+  });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   project.provide('devAppUrl', `http://127.0.0.1:${(server.address() as AddressInfo).port}`);
   return () => server.close().closeAllConnections();

@@ -13,8 +13,7 @@ export const VIEWPORTS = {
   desktop: { width: 1440, height: 900 },
 };
 
-/** Opens a page in a new context. It closes after the test, which fails on an uncaught error. */
-export async function openPage(options: BrowserContextOptions = {}): Promise<Page> {
+export async function createPage(options: BrowserContextOptions): Promise<Page> {
   const browser = await getBrowser();
   const context = await browser.newContext({
     viewport: VIEWPORTS.phone,
@@ -24,22 +23,35 @@ export async function openPage(options: BrowserContextOptions = {}): Promise<Pag
     ...options,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  return context.newPage();
+}
+
+/** Fails the current test on an uncaught error in `page`, and calls `releasePage` after it. */
+export function monitorPage(page: Page, releasePage: (hasTestFailed: boolean) => Promise<void>) {
+  const context = page.context();
   const pageErrors: string[] = [];
   const consoleErrors: string[] = [];
   context.on('weberror', (event) => pageErrors.push(event.error().stack || event.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error') consoleErrors.push(message.text());
   });
-  const page = await context.newPage();
 
   onTestFinished(async ({ task }) => {
-    if (task.result?.state === 'fail' && !page.isClosed()) {
+    const hasTestFailed = task.result?.state === 'fail';
+    if (hasTestFailed && !page.isClosed()) {
       const snapshot = await page.locator('body').ariaSnapshot().catch(String);
       console.error(['The page when the test failed:', snapshot, ...consoleErrors].join('\n'));
     }
-    await context.close();
+    context.removeAllListeners('weberror').removeAllListeners('console');
+    await releasePage(hasTestFailed);
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   });
+}
+
+/** Opens a page in a new context. It closes after the test, which fails on an uncaught error. */
+export async function openPage(options: BrowserContextOptions = {}): Promise<Page> {
+  const page = await createPage(options);
+  monitorPage(page, () => page.context().close());
   return page;
 }
 

@@ -1,7 +1,6 @@
 import type { Session } from '@everyroll/contract/accounts';
 import type { Instant } from '@everyroll/contract/rules/time-range';
 import type { BrowserContextOptions, Page } from 'playwright-core';
-import { inject } from 'vitest';
 
 import type { CaptureOptions } from '../../../dev/phone/phone-controls';
 import type { PhoneSetup } from '../../../dev/phone/phone-setup';
@@ -13,7 +12,8 @@ import {
 } from '../../../dev/stand-ins/phone-state';
 import { createJpeg } from '../fixtures';
 import type { TestServer } from '../test-server';
-import { openPage, pickFiles } from './page';
+import { pickFiles } from './page';
+import { openDevApp } from './page-pool';
 
 type Controls = SimulatedPhone['controls'];
 type PhoneServer = Pick<TestServer, 'url' | 'clock'>;
@@ -118,7 +118,7 @@ export type TestPhone = ReturnType<typeof createPhoneDriver>;
 export async function openPhone(server: PhoneServer, options: PhoneOptions = {}) {
   const {
     user,
-    timeZone = 'UTC',
+    timeZone,
     permissions,
     launchUrl,
     hasSystemUi = false,
@@ -142,9 +142,10 @@ export async function openPhone(server: PhoneServer, options: PhoneOptions = {})
       ...state,
     },
   };
-  const page = await openPage({ timezoneId: timeZone, ...contextOptions });
-  await page.addInitScript(`window.phoneSetup = ${JSON.stringify(setup)}`);
-  await page.goto(inject('devAppUrl'));
+  const page = await openDevApp(`window.phoneSetup = ${JSON.stringify(setup)}`, {
+    ...contextOptions,
+    ...(timeZone && { timezoneId: timeZone }),
+  });
   const phone = createPhoneDriver(server, page);
   await phone.getState();
   return phone;
