@@ -3,6 +3,10 @@ import { once } from 'es-toolkit';
 
 import type { Locale } from '@/device/system';
 
+/** A line must not break between a time and its AM or PM. */
+const DAY_PERIOD_SPACE_PATTERN = / (?=[ap]m$)/i;
+const NO_BREAK_SPACE = '\u00A0';
+
 function getHourCycle({ uses24HourClock }: Locale): Intl.DateTimeFormatOptions['hourCycle'] {
   if (uses24HourClock === null) return undefined;
   return uses24HourClock ? 'h23' : 'h12';
@@ -15,7 +19,8 @@ export function createFormatters(locale: Locale, timeZone: string) {
     const getFormat = once(
       () => new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone }),
     );
-    return (instant: Instant) => getFormat().format(toTimestamp(instant));
+    return (instant: Instant) =>
+      getFormat().format(toTimestamp(instant)).replace(DAY_PERIOD_SPACE_PATTERN, NO_BREAK_SPACE);
   }
 
   const getNumberFormat = once(() => new Intl.NumberFormat(locale.languageTag));

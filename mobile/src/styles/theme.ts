@@ -1,10 +1,21 @@
 import { memoize } from 'es-toolkit';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
+function getColors(): Colors {
+  return Appearance.getColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+function subscribeToAppearance(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** In a browser, `useColorScheme` resubscribes on every render and so misses changes. */
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useSyncExternalStore(subscribeToAppearance, getColors);
 }
 
 /** Returns a hook that gives the styles for the current theme; each theme's are built once. */

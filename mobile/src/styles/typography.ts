@@ -8,6 +8,9 @@ export const FONT_FAMILIES = {
   black: 'Inter_900Black',
 };
 
+/** For text over a photograph or in a bar, which cannot scroll. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;
+
 const { medium, bold, extraBold, black } = FONT_FAMILIES;
 
 export const TEXT_STYLES = {

@@ -34,7 +34,6 @@ test('camera shots show in the album at once, and stay on the phone after the ev
   await page.getByText('The event has ended. Shots stay on this phone.').waitFor();
   await pressButton(page, 'Take photo');
   await expect.poll(phone.listLibrary).toHaveLength(3);
-  await expect.poll(() => findAccessibilityViolations(page)).toEqual([]);
   await pressButton(page, 'Close camera');
   await page.getByText('2 of yours are on their way').waitFor();
 

@@ -26,8 +26,10 @@ export async function visitSettingsScreens(driver: TourDriver, scenario: TourSce
   const { pressButton, selectTab, goBack, inspectScreen } = driver;
   await selectTab('Settings');
   await inspectScreen('Settings', 'Pause everywhere');
+  await pressButton('Edit profile');
+  await inspectScreen('Edit profile', 'Add a photo');
+  await pressButton('Cancel');
   for (const [buttonName, expectedText] of [
-    ['Edit profile', 'Add a photo'],
     ['E-mail address', 'Send code'],
     ['My photos', scenario.endedTitle],
     ['Blocked people', 'Nobody is blocked'],

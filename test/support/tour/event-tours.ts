@@ -56,7 +56,7 @@ export async function visitEventHomeScreens(driver: TourDriver, scenario: TourSc
   await selectTab('Recap');
   await inspectScreen('Ready recap', 'Ready to watch');
   await pressButton('Play the highlight film');
-  await pressButton('Pause');
+  await driver.phone.page.getByRole('slider').waitFor();
   await inspectScreen('Recap player', scenario.endedTitle);
 }
 

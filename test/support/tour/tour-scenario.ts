@@ -53,8 +53,8 @@ export async function createTourScenario(server: TestServer, content: TourConten
     });
   await joinEvent(guest, event);
   await createSubEvent(host, event, content.subEventName);
-  await uploadPhoto(host, '14:10');
-  const guestPhoto = await uploadPhoto(guest, '14:20');
+  const hostPhoto = await uploadPhoto(host, '14:10');
+  await uploadPhoto(guest, '14:20');
   const messageId = await postMessage(guest, event, content.message);
   await host.callEndpoint(folderEndpoints.createFolder, {
     params: { id },
@@ -62,7 +62,7 @@ export async function createTourScenario(server: TestServer, content: TourConten
   });
 
   const body = { note: content.message };
-  await guest.callEndpoint(inboxEndpoints.reportMedia, { params: { id: guestPhoto.id }, body });
+  await guest.callEndpoint(inboxEndpoints.reportMedia, { params: { id: hostPhoto.id }, body });
   await host.callEndpoint(inboxEndpoints.reportMessage, { params: { id, messageId }, body });
   server.moderator.verdict = 'blocked';
   const blockedPhoto = await uploadPhoto(guest, '14:30');
@@ -70,7 +70,7 @@ export async function createTourScenario(server: TestServer, content: TourConten
   await guest.callEndpoint(inboxEndpoints.requestReview, { params: { id: blockedPhoto.id } });
 
   const { inviteUrl } = await createEvent(guest, {
-    title: content.liveTitle,
+    title: content.endedTitle,
     ...getTestRange('20:00', '23:00'),
   });
   return { ...content, host, guest, event, inviteUrl };

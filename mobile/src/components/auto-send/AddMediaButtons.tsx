@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAreUploadsOpen } from '@/hooks/use-auto-send';
 import { useFileDrops } from '@/hooks/use-file-drops';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useDevice } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { droppedFilesStore } from '@/stores/dropped-files-store';
@@ -16,6 +17,7 @@ export function AddMediaButtons({ event }: { event: Event }) {
   const { t } = useTranslation('autoSend');
   const navigation = useRootNavigation();
   const { camera } = useDevice();
+  const isTextLarge = useIsTextLarge();
   const areUploadsOpen = useAreUploadsOpen(event);
   const [isReadingDrop, setIsReadingDrop] = useState(false);
   const openAddMedia = () => navigation.navigate('AddMedia', { eventId: event.id });
@@ -31,7 +33,8 @@ export function AddMediaButtons({ event }: { event: Event }) {
     <View style={styles.row}>
       <Button
         variant={camera ? 'inverse' : 'primary'}
-        icon="plus"
+        icon={isTextLarge ? undefined : 'plus'}
+        isCompact={isTextLarge}
         label={t('addMedia')}
         isLoading={isReadingDrop}
         onPress={openAddMedia}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/use-formatters';
 import { getTimeZoneCity } from '@/services/events/time-zones';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { EventStatusBadge } from './EventStatusBadge';
 
@@ -12,10 +13,11 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 
 interface EventHeadlineProps {
   event: Pick<Event, 'title' | 'startAt' | 'endAt' | 'timeZone'>;
+  maxTitleLineCount?: number;
 }
 
 /** Status, title and times, for use over a cover. */
-export function EventHeadline({ event }: EventHeadlineProps) {
+export function EventHeadline({ event, maxTitleLineCount = 4 }: EventHeadlineProps) {
   const { t } = useTranslation('events');
   const range = useFormatters(event.timeZone).formatRange(event);
   const isDeviceTime = useFormatters().formatRange(event) === range;
@@ -26,11 +28,12 @@ export function EventHeadline({ event }: EventHeadlineProps) {
         role="heading"
         variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'pageTitle'}
         color="onMedia"
-        numberOfLines={5}
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        numberOfLines={maxTitleLineCount}
       >
         {event.title}
       </AppText>
-      <AppText variant="bodySmall" color="onMedia">
+      <AppText variant="bodySmall" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {isDeviceTime
           ? range
           : t('timeZone.range', { range, city: getTimeZoneCity(event.timeZone) })}

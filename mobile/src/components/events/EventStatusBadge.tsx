@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -17,7 +18,8 @@ function formatCountdown(t: TFunction<'events'>, remainingMs: number): string {
   if (roundedMs >= DAY_MS) return t('countdown.days', { count: Math.round(roundedMs / DAY_MS) });
   const hours = Math.floor(roundedMs / HOUR_MS);
   const minutes = (roundedMs % HOUR_MS) / MINUTE_MS;
-  return hours > 0 ? t('countdown.hours', { hours, minutes }) : t('countdown.minutes', { minutes });
+  if (hours === 0) return t('countdown.minutes', { minutes });
+  return t(minutes === 0 ? 'countdown.wholeHours' : 'countdown.hours', { hours, minutes });
 }
 
 /** The event's status and countdown by the device's clock, for use over a cover. */
@@ -29,11 +31,11 @@ export function EventStatusBadge({ window }: { window: TimeRange }) {
   return (
     <View style={styles.badge}>
       {status === 'live' && <View style={styles.liveDot} />}
-      <AppText variant="kicker" color="onMedia">
+      <AppText variant="kicker" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {t(`status.${status}`)}
       </AppText>
       {status === 'upcoming' && (
-        <AppText variant="caption" color="onMedia">
+        <AppText variant="caption" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
           {formatCountdown(t, toTimestamp(window.startAt) - currentTime)}
         </AppText>
       )}

@@ -18,7 +18,7 @@ export function InvitePreviewCard({ preview, minHeight = 280 }: InvitePreviewCar
     <CoverCard event={preview} minHeight={minHeight}>
       <Avatar user={{ displayName: preview.hostName, avatarUrl: null }} size={40} />
       <View style={styles.text}>
-        <AppText variant="label" color="onMedia">
+        <AppText variant="label" color="onMedia" numberOfLines={2}>
           {t('join.hostedBy', { name: preview.hostName })}
         </AppText>
         <AppText variant="bodySmall" color="onMediaSecondary">

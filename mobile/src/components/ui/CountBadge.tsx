@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
-import { FONT_FAMILIES } from '@/styles/typography';
+import { FONT_FAMILIES, MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { AppText } from './AppText';
 
@@ -14,7 +14,12 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View style={styles.badge}>
-      <AppText variant="caption" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.count}>
+      <AppText
+        variant="caption"
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        style={styles.count}
+      >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>

@@ -13,12 +13,15 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   description?: string;
+  maxDescriptionLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   /** Takes the place of the icon, for an avatar or thumbnail. */
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row; pass null for none. */
   trailing?: ReactNode;
+  /** A lower row, for menus. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   onPress?: () => void;
 }
@@ -26,14 +29,17 @@ export interface ListRowProps {
 export function ListRow({
   title,
   description,
+  maxDescriptionLineCount,
   icon,
   tone,
   leading,
   trailing,
+  isCompact,
   isDisabled,
   onPress,
 }: ListRowProps) {
   const isTextLarge = useIsTextLarge();
+  const style = [styles.row, isCompact && styles.compact];
   const content = (
     <>
       {!isTextLarge && (leading ?? (icon && <IconWell icon={icon} tone={tone} />))}
@@ -42,7 +48,11 @@ export function ListRow({
           {title}
         </AppText>
         {!!description && (
-          <AppText variant="bodySmall" color="textCaption">
+          <AppText
+            variant="bodySmall"
+            color="textCaption"
+            numberOfLines={isTextLarge ? undefined : maxDescriptionLineCount}
+          >
             {description}
           </AppText>
         )}
@@ -50,9 +60,9 @@ export function ListRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={style}>
       {content}
       {trailing === undefined && <Icon name="chevron-right" color="textCaption" />}
     </Touchable>
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
   },
+  compact: { minHeight: SIZES.button },
   text: { flex: 1, gap: 2 },
 });

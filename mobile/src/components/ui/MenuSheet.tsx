@@ -26,7 +26,13 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
         {items.map(
           (item, index) =>
             item && (
-              <ListRow key={index} trailing={null} {...item} onPress={() => selectItem(item)} />
+              <ListRow
+                key={index}
+                isCompact
+                trailing={null}
+                {...item}
+                onPress={() => selectItem(item)}
+              />
             ),
         )}
       </View>

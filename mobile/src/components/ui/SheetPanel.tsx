@@ -65,6 +65,9 @@ export function SheetPanel({
       if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onDismiss);
     });
 
+  const hasFixedFooter = !!footer && !scrollsAsWhole;
+  const bottomPadding = { paddingBottom: insets.bottom + 16 };
+  const contentStyle = [styles.content, !hasFixedFooter && bottomPadding];
   const heading = (
     <AppText role="heading" variant="title" numberOfLines={maxTitleLineCount}>
       {title}
@@ -86,7 +89,7 @@ export function SheetPanel({
       aria-label={title}
       importantForAccessibility={isTopmost ? 'auto' : 'no-hide-descendants'}
       tabIndex={-1}
-      style={[styles.panel, { paddingBottom: insets.bottom + 16 }, slideStyle]}
+      style={[styles.panel, slideStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View style={styles.header}>
@@ -95,13 +98,15 @@ export function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
           {content}
         </ScrollView>
       ) : (
-        <View style={[styles.content, styles.shrinkable]}>{content}</View>
+        <View style={[contentStyle, styles.shrinkable]}>{content}</View>
       )}
-      {!!footer && !scrollsAsWhole && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {!!footer && !scrollsAsWhole && (
+        <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
+      )}
     </Animated.View>
   );
 }

@@ -72,6 +72,7 @@ const useStyles = createStylesHook((colors) => ({
     maxHeight: 140,
     alignSelf: 'stretch',
     paddingVertical: 10,
+    paddingRight: 8,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
     color: colors.text,

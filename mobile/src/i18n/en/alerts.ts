@@ -2,7 +2,7 @@ export const alerts = {
   title: 'Alerts',
   buttonWithUnread_one: 'Alerts, {{count, number}} new',
   buttonWithUnread_other: 'Alerts, {{count, number}} new',
-  details: '{{eventTitle}} · {{time}}',
+  details: '{{time}} · {{eventTitle}}',
   emptyTitle: 'All quiet',
   emptyMessage: 'You’ll hear here when new photos arrive or a film is ready.',
   kinds: {

@@ -7,7 +7,7 @@ export const autoSend = {
   },
   consent: {
     title: 'Let the album fill itself',
-    message: 'Auto-send adds the photos and videos you take at this event to its album.',
+    message: 'Photos and videos you take at this event go to its album by themselves.',
     rangeMessage: 'The rest of your camera roll never leaves this phone.',
     startedMessage:
       'The rest of your camera roll never leaves this phone. You review earlier shots first.',

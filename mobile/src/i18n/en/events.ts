@@ -8,6 +8,7 @@ export const events = {
     days_one: 'Starts in {{count, number}} day',
     days_other: 'Starts in {{count, number}} days',
     hours: 'Starts in {{hours, number}} h {{minutes, number}} min',
+    wholeHours: 'Starts in {{hours, number}} h',
     minutes: 'Starts in {{minutes, number}} min',
   },
   list: {

@@ -16,7 +16,7 @@ export const gallery = {
   },
   search: {
     label: 'Search',
-    placeholder: 'Names, hashtags, dates',
+    placeholder: 'Names, tags, dates',
     close: 'Close search',
   },
   filters: {

@@ -1,7 +1,7 @@
 export const settings = {
   title: 'Settings',
   editProfile: 'Edit profile',
-  nameOnly: 'Guest without an e-mail',
+  nameOnly: 'Guest account',
   statistics: {
     events_one: 'Event',
     events_other: 'Events',

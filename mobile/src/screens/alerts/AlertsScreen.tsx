@@ -38,6 +38,7 @@ function AlertRow({ alert }: { alert: Alert }) {
       icon={ICON_BY_KIND[alert.kind]}
       tone={wasUnread ? 'accent' : 'neutral'}
       title={body}
+      maxDescriptionLineCount={2}
       description={t('details', {
         eventTitle: alert.eventTitle,
         time: formatDateTime(alert.createdAt),

@@ -11,6 +11,7 @@ import { formatPlaybackTime } from '@/i18n/formatters';
 import type { ColorName } from '@/styles/colors';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 const REFRESH_INTERVAL_MS = 500;
 
@@ -19,7 +20,13 @@ function Caption(props: { icon: IconName; iconColor?: ColorName; text: string })
   return (
     <View style={styles.caption}>
       <Icon name={props.icon} size={18} color={props.iconColor ?? 'onMedia'} />
-      <AppText variant="label" color="onMedia" numberOfLines={3} style={styles.text}>
+      <AppText
+        variant="label"
+        color="onMedia"
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        numberOfLines={3}
+        style={styles.text}
+      >
         {props.text}
       </AppText>
     </View>

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/use-runtime';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 interface ModeSwitchProps {
   value: MediaKind;
@@ -35,7 +36,7 @@ export function ModeSwitch({ value, isDisabled, onChange }: ModeSwitchProps) {
           onPress={() => selectMode(mode)}
           style={[styles.mode, mode === value && styles.selectedMode]}
         >
-          <AppText variant="kicker" color="onMedia" maxFontSizeMultiplier={1.5}>
+          <AppText variant="kicker" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
             {t(`mode.${mode}`)}
           </AppText>
         </Touchable>

@@ -18,6 +18,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { CoverDetails } from './CoverDetails';
 import { COLLAPSE_DURATION_MS } from './use-cover-collapse';
@@ -95,7 +96,12 @@ export function CollapsibleCover({
               onPress={onExpand}
               style={styles.titleButton}
             >
-              <AppText variant="cardTitle" color="onMedia" numberOfLines={1}>
+              <AppText
+                variant="cardTitle"
+                color="onMedia"
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+                numberOfLines={1}
+              >
                 {event.title}
               </AppText>
             </Touchable>

@@ -1,6 +1,6 @@
 import type { Event } from '@everyroll/contract/events';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AutoSendChip } from '@/components/auto-send/AutoSendChip';
 import { CoverScrim } from '@/components/events/CoverScrim';
@@ -12,14 +12,19 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useMembers } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { PublicAlbumChip } from './PublicAlbumChip';
 
 const AVATAR_COUNT = 3;
+/** In a shorter window, a long title would push the photos off the screen. */
+const MIN_FULL_TITLE_WINDOW_HEIGHT = 760;
 
 export function CoverDetails({ event }: { event: Event }) {
   const { t } = useTranslation('events');
   const navigation = useRootNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const isWindowShort = height / fontScale < MIN_FULL_TITLE_WINDOW_HEIGHT;
   const eventId = event.id;
   const { data: members = [] } = useMembers(eventId);
   const memberCountLabel = t('memberCount', { count: event.memberCount });
@@ -28,7 +33,7 @@ export function CoverDetails({ event }: { event: Event }) {
       <CoverScrim />
       <View style={styles.row}>
         <View style={styles.headline}>
-          <EventHeadline event={event} />
+          <EventHeadline event={event} maxTitleLineCount={isWindowShort ? 2 : undefined} />
         </View>
         {event.recapStatus === 'ready' && (
           <IconButton
@@ -51,11 +56,11 @@ export function CoverDetails({ event }: { event: Event }) {
               <Avatar key={member.id} user={member} size={26} />
             ))}
           </View>
-          <AppText variant="label" color="onMedia">
+          <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
             {memberCountLabel}
           </AppText>
         </Touchable>
-        <AppText variant="label" color="onMedia">
+        <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
           {t('itemCount', { count: event.mediaCount })}
         </AppText>
       </View>

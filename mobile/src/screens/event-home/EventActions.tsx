@@ -6,6 +6,7 @@ import { InviteSheet } from '@/components/events/InviteSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useInboxCount } from '@/hooks/use-inbox';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 import { EventMenu } from './EventMenu';
 
@@ -13,6 +14,7 @@ import { EventMenu } from './EventMenu';
 export function EventActions({ event, isCompact }: { event: Event; isCompact: boolean }) {
   const { t } = useTranslation(['events', 'common']);
   const [openSheet, setOpenSheet] = useState<'invite' | 'menu' | null>(null);
+  const isTextLarge = useIsTextLarge();
   const inboxCount = useInboxCount(event);
   const closeSheet = () => setOpenSheet(null);
   const inviteProps = {
@@ -23,7 +25,11 @@ export function EventActions({ event, isCompact }: { event: Event; isCompact: bo
   } as const;
   return (
     <>
-      {isCompact ? <IconButton {...inviteProps} /> : <Button isCompact {...inviteProps} />}
+      {isCompact || isTextLarge ? (
+        <IconButton {...inviteProps} />
+      ) : (
+        <Button isCompact {...inviteProps} />
+      )}
       <IconButton
         variant="glass"
         icon="dots-horizontal"

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/hooks/use-runtime';
 import { RADII, READABLE_COLUMN, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 export const EVENT_TABS = ['gallery', 'subEvents', 'chat', 'recap'] as const;
 export type EventTab = (typeof EVENT_TABS)[number];
@@ -47,7 +48,7 @@ export function EventTabBar({ selectedTab, unreadMessageCount, onSelect }: Event
                 variant="label"
                 color={isSelected ? 'accentText' : 'textSecondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
               >
                 {label}
               </AppText>

@@ -7,6 +7,7 @@ import { EventCover } from '@/components/events/EventCover';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
@@ -26,13 +27,14 @@ interface EventRowProps {
 export function EventRow({ event, status, onPress }: EventRowProps) {
   const { t } = useTranslation('events');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { formatDateTime } = useFormatters(event.timeZone);
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={[styles.entry, !isTextLarge && styles.row]}>
       <View style={styles.thumbnail}>
         <EventCover event={event} isThumbnail />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, !isTextLarge && styles.textInRow]}>
         <AppText variant="kicker" color={STATUS_COLORS[status]}>
           {t(`status.${status}`)}
         </AppText>
@@ -52,7 +54,8 @@ export function EventRow({ event, status, onPress }: EventRowProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 8 },
+  entry: { gap: 16, paddingVertical: 8 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
@@ -60,5 +63,6 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.placeholder,
   },
-  text: { flex: 1, gap: 3 },
+  text: { gap: 3 },
+  textInRow: { flex: 1 },
 }));

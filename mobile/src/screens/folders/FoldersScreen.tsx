@@ -12,6 +12,7 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { BackHeader } from '@/components/ui/ScreenHeader';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -28,7 +29,8 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
   const query = useQuery(createFoldersQuery(useServices().api, eventId));
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [isCreating, setIsCreating] = useState(false);
-  const cardWidth = useWindowDimensions().width >= SIZES.readableWidth ? '33.33%' : '50%';
+  const maxColumnCount = useWindowDimensions().width >= SIZES.readableWidth ? 3 : 2;
+  const columnCount = useIsTextLarge() ? maxColumnCount - 1 : maxColumnCount;
   const createProps = { label: t('folders.create'), onPress: () => setIsCreating(true) };
 
   return (
@@ -47,7 +49,10 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
           folders.length > 0 ? (
             <View style={styles.grid}>
               {folders.map((folder) => (
-                <View key={folder.id} style={[styles.card, { width: cardWidth }]}>
+                <View
+                  key={folder.id}
+                  style={[styles.card, { width: `${Math.floor(100 / columnCount)}%` }]}
+                >
                   <FolderCard folder={folder} />
                 </View>
               ))}

@@ -71,7 +71,9 @@ export function GalleryTab(props: EventTabProps) {
 
   return (
     <View style={styles.fill}>
-      <FilterBar eventId={event.id} filters={filters} />
+      {(event.mediaCount > 0 || hasFilters(filters.values)) && (
+        <FilterBar eventId={event.id} filters={filters} />
+      )}
       <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <FeedView key={feedKey} {...props} filters={filters} selection={selection} width={width} />
       </View>

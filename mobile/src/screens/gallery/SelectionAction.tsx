@@ -4,7 +4,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/styles/colors';
 import { SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
-import { FONT_FAMILIES } from '@/styles/typography';
+import { FONT_FAMILIES, MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 interface SelectionActionProps {
   icon: IconName;
@@ -37,7 +37,7 @@ export function SelectionAction({
         variant="caption"
         color={color}
         isCentered
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
         style={styles.label}
       >
         {label}

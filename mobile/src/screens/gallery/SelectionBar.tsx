@@ -21,6 +21,7 @@ import { createFoldersQuery } from '@/services/gallery/gallery-queries';
 import { showToast } from '@/stores/toast-store';
 import { RADII, READABLE_COLUMN, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { SelectionAction } from './SelectionAction';
 import type { Selection } from './use-selection';
@@ -90,7 +91,13 @@ export function SelectionBar({ event, selection, folderId }: SelectionBarProps) 
       ) : (
         <>
           <View style={styles.header}>
-            <AppText variant="rowTitle" color="onMedia" aria-live="polite" style={styles.count}>
+            <AppText
+              variant="rowTitle"
+              color="onMedia"
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+              aria-live="polite"
+              style={styles.count}
+            >
               {t('selection.count', { count: items.length })}
             </AppText>
             <IconButton

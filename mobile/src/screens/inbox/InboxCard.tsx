@@ -25,7 +25,7 @@ export function InboxCard({ kicker, title, note, children, approval, refusal }: 
   const { t } = useTranslation('inbox');
   return (
     <Card style={styles.card}>
-      <AppText variant="kicker" color="textSecondary">
+      <AppText variant="kicker" color="textSecondary" numberOfLines={2}>
         {kicker}
       </AppText>
       {children}

@@ -71,6 +71,13 @@ export function InviteDetails({ preview }: { preview: InvitePreview }) {
       {preview.isPublic && (
         <Banner icon="web" title={t('publicAlbum.title')} message={t('join.publicAlbum')} />
       )}
+      {preview.hasWall && (
+        <Banner
+          icon="projector-screen-outline"
+          title={t('liveWall.title')}
+          message={t('join.liveWall')}
+        />
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccount } from '@/hooks/use-account';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useServices } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { queryKeys } from '@/services/api/query-keys';
@@ -34,6 +35,7 @@ export function ProfileSummary() {
   const { t } = useTranslation('settings');
   const { api } = useServices();
   const account = useAccount();
+  const isTextLarge = useIsTextLarge();
   const navigation = useRootNavigation();
   const { data: statistics } = useQuery({
     queryKey: [...queryKeys.account, 'statistics'],
@@ -50,7 +52,7 @@ export function ProfileSummary() {
         onPress={() => navigation.navigate('EditProfile')}
         style={styles.profile}
       >
-        <Avatar user={account} size={80} />
+        {!isTextLarge && <Avatar user={account} size={80} />}
         <View style={styles.names}>
           <AppText variant="title" numberOfLines={2}>
             {account.displayName}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RemoteImage } from '@/components/ui/RemoteImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
@@ -26,19 +27,25 @@ interface SubEventCardProps {
 export function SubEventCard({ subEvent, ordinal, timeZone, onOpen, onEdit }: SubEventCardProps) {
   const { t } = useTranslation('events');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { formatRange, formatNumber } = useFormatters(timeZone);
   const { name, mediaCount, thumbnails } = subEvent;
   return (
     <View>
       <Touchable onPress={onOpen}>
         <Card style={styles.card}>
-          <View style={styles.header}>
+          <View style={[styles.header, isTextLarge && styles.wrappedHeader]}>
             <View style={styles.disc}>
               <AppText variant="rowTitle" color="onAccent" allowFontScaling={false}>
                 {formatNumber(ordinal)}
               </AppText>
             </View>
-            <View style={[styles.text, onEdit && styles.textBesideButton]}>
+            <View
+              style={[
+                styles.text,
+                isTextLarge ? styles.fullWidthText : onEdit && styles.textBesideButton,
+              ]}
+            >
               <AppText variant="cardTitle">{name}</AppText>
               <AppText variant="bodySmall" color="textSecondary">
                 {formatRange(subEvent)}
@@ -84,6 +91,7 @@ export function SubEventCard({ subEvent, ordinal, timeZone, onOpen, onEdit }: Su
 const useStyles = createStylesHook((colors) => ({
   card: { padding: CARD_PADDING },
   header: { flexDirection: 'row', gap: 12 },
+  wrappedHeader: { flexWrap: 'wrap' },
   disc: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
@@ -94,6 +102,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   text: { flex: 1, gap: 2 },
   textBesideButton: { marginRight: SIZES.touchTarget + 8 },
+  fullWidthText: { minWidth: '100%' },
   thumbnails: { flexDirection: 'row', gap: 8 },
   thumbnail: {
     flex: 1,

@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { replaceGalleryFilters } from '@/stores/gallery-filter-store';
 import { SIZES } from '@/styles/metrics';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { HashtagSheet } from './HashtagSheet';
 
@@ -38,7 +39,7 @@ function Hashtags({ item }: { item: GalleryItem }) {
     >
       {item.hashtags.map((hashtag) => (
         <Touchable key={hashtag} onPress={() => filterByHashtag(hashtag)} style={styles.link}>
-          <AppText variant="label" color="onMedia">
+          <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
             {formatHashtags([hashtag])}
           </AppText>
         </Touchable>
@@ -47,7 +48,11 @@ function Hashtags({ item }: { item: GalleryItem }) {
         <>
           <Touchable onPress={() => setIsEditing(true)} style={styles.link}>
             <Icon name="pencil-outline" size={16} color="onMediaSecondary" />
-            <AppText variant="bodySmall" color="onMediaSecondary">
+            <AppText
+              variant="bodySmall"
+              color="onMediaSecondary"
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            >
               {t(item.hashtags.length > 0 ? 'hashtags.edit' : 'hashtags.add')}
             </AppText>
           </Touchable>
@@ -71,10 +76,21 @@ export function ViewerCaption({ item, timeZone, isInAlbum }: ViewerCaptionProps)
     <View style={styles.caption}>
       {isInAlbum && <PersonTags item={item} />}
       <View style={styles.text}>
-        <AppText variant="kicker" color="onMediaSecondary" numberOfLines={2}>
-          {compact([item.subEventName, formatDateTime(item.capturedAt)]).join(' · ')}
+        <AppText
+          variant="kicker"
+          color="onMediaSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          numberOfLines={2}
+        >
+          {compact([formatDateTime(item.capturedAt), item.subEventName]).join(' · ')}
         </AppText>
-        <AppText role="heading" variant="title" color="onMedia" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="title"
+          color="onMedia"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          numberOfLines={2}
+        >
           {item.uploaderName}
         </AppText>
       </View>

@@ -11,6 +11,7 @@ import { useScreenKeyHandlers } from '@/hooks/use-key-handlers';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 interface PlayerLayoutProps {
   title: string;
@@ -39,7 +40,13 @@ export function PlayerLayout({ title, actions, footer, children }: PlayerLayoutP
         />
         <View style={styles.titleArea}>
           <View style={styles.titlePill}>
-            <AppText role="heading" variant="label" color="onMedia" numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="label"
+              color="onMedia"
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+              numberOfLines={1}
+            >
               {title}
             </AppText>
           </View>
