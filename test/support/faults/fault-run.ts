@@ -4,7 +4,7 @@ import type { Event } from '@everyroll/contract/events';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@everyroll/contract/limits';
 import { countBy, mapAsync, range, sumBy } from 'es-toolkit';
 
-import { raceWithSignal } from '@/services/auto-send/tasks';
+import { raceWithSignal } from '@/services/tasks';
 
 import { createEvent, createUser } from '../fixtures';
 import { queryDatabase } from '../operations/server-state';
