@@ -101,6 +101,14 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_invite_code_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+CREATE TABLE "former_members" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_removed" boolean NOT NULL,
+	"excluded_from_public" boolean NOT NULL,
+	CONSTRAINT "former_members_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -115,12 +123,6 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"last_scan_at" timestamp (3) with time zone,
 	CONSTRAINT "memberships_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
-);
---> statement-breakpoint
-CREATE TABLE "removed_members" (
-	"event_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
-	CONSTRAINT "removed_members_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "sub_events" (
@@ -371,10 +373,10 @@ ALTER TABLE "chat_sequences" ADD CONSTRAINT "chat_sequences_event_id_events_id_f
 ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_members" ADD CONSTRAINT "former_members_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_members" ADD CONSTRAINT "former_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "removed_members" ADD CONSTRAINT "removed_members_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "removed_members" ADD CONSTRAINT "removed_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sub_events" ADD CONSTRAINT "sub_events_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_fingerprints" ADD CONSTRAINT "media_fingerprints_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_fingerprints" ADD CONSTRAINT "media_fingerprints_better_id_media_fingerprints_media_id_fk" FOREIGN KEY ("better_id") REFERENCES "public"."media_fingerprints"("media_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -421,10 +423,13 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "alerts_user_id_created_at_index" ON "alerts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "alerts_event_id_index" ON "alerts" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "media_arrivals_event_id_index" ON "media_arrivals" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_event_id_sequence_index" ON "chat_messages" USING btree ("event_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_sender_id_event_id_client_id_index" ON "chat_messages" USING btree ("sender_id","event_id","client_id");--> statement-breakpoint
 CREATE INDEX "chat_read_positions_user_id_index" ON "chat_read_positions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "platform_identities_user_id_index" ON "platform_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_host_id_index" ON "events" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "former_members_user_id_index" ON "former_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sub_events_event_id_start_at_index" ON "sub_events" USING btree ("event_id","start_at");--> statement-breakpoint
 CREATE INDEX "media_fingerprints_event_id_captured_at_index" ON "media_fingerprints" USING btree ("event_id","captured_at");--> statement-breakpoint
@@ -438,6 +443,7 @@ CREATE INDEX "media_deletions_event_id_deleted_at_index" ON "media_deletions" US
 CREATE INDEX "media_hashtags_event_id_search_key_captured_at_media_id_index" ON "media_hashtags" USING btree ("event_id","search_key","captured_at","media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_uploader_id_event_id_device_asset_id_index" ON "media" USING btree ("uploader_id","event_id","device_asset_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "media_event_id_content_hash_index" ON "media" USING btree ("event_id","content_hash");--> statement-breakpoint
+CREATE INDEX "media_sub_event_id_index" ON "media" USING btree ("sub_event_id");--> statement-breakpoint
 CREATE INDEX "media_processing_index" ON "media" USING btree ("kind","uploader_id") WHERE state = 'processing';--> statement-breakpoint
 CREATE INDEX "media_outdated_score_index" ON "media" USING btree ("state") WHERE (state = 'visible') = (quality_score is null);--> statement-breakpoint
 CREATE INDEX "media_blocked_index" ON "media" USING btree ("event_id") WHERE moderation = 'blocked';--> statement-breakpoint
@@ -455,11 +461,15 @@ CREATE INDEX "person_tags_user_id_index" ON "person_tags" USING btree ("user_id"
 CREATE INDEX "tag_rejections_user_id_index" ON "tag_rejections" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "recap_schedules_next_run_at_index" ON "recap_schedules" USING btree ("next_run_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "recap_segments_event_id_hash_index" ON "recap_segments" USING btree ("event_id","hash");--> statement-breakpoint
+CREATE INDEX "recap_update_requests_event_id_index" ON "recap_update_requests" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "recaps_user_id_index" ON "recaps" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_event_id_index" ON "reports" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_media_id_reporter_id_index" ON "reports" USING btree ("media_id","reporter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_message_id_reporter_id_index" ON "reports" USING btree ("message_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "album_exports_expires_at_index" ON "album_exports" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "album_exports_event_id_index" ON "album_exports" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "album_exports_user_id_index" ON "album_exports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "storage_deletions_due_at_index" ON "storage_deletions" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "resumable_uploads_user_id_media_id_index" ON "resumable_uploads" USING btree ("user_id","media_id");--> statement-breakpoint
 CREATE INDEX "resumable_uploads_event_id_media_id_index" ON "resumable_uploads" USING btree ("event_id","media_id");--> statement-breakpoint

@@ -1,14 +1,24 @@
 import { z } from 'zod';
 
 import { MAX_PAGE_SIZE } from './limits';
+import { toTimestamp } from './rules/time-range';
 
-export const idSchema = z.uuid();
+const MAX_TIMESTAMP = Date.UTC(3000, 0);
+
+/** Lowercase, as PostgreSQL returns it, so that equal ids compare as equal strings. */
+export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const instantSchema = z.iso.datetime({
   offset: true,
   error: 'Give the time in ISO 8601 with a UTC offset, such as 2027-06-12T14:00:00Z.',
 });
+
+/** An instant in a request. PostgreSQL refuses some of the years that ISO 8601 can express. */
+export const boundedInstantSchema = instantSchema.refine(
+  (instant) => toTimestamp(instant) >= 0 && toTimestamp(instant) < MAX_TIMESTAMP,
+  'Choose a year between 1970 and 2999.',
+);
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { EndpointGroup } from './endpoint';
 import {
+  boundedInstantSchema,
   createListSchema,
   createPageSchema,
   idParamsSchema,
@@ -147,7 +148,7 @@ export const galleryEndpoints = {
     path: '/me/media-deletions',
     summary: "List the items deleted from the caller's events, so that a client can evict them",
     access: 'user',
-    query: z.object({ since: instantSchema.optional() }),
+    query: z.object({ since: boundedInstantSchema.optional() }),
     response: deletionListSchema,
   },
 } as const satisfies EndpointGroup;

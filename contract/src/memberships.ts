@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { userSchema } from './accounts';
 import type { EndpointGroup } from './endpoint';
-import { createListSchema, idParamsSchema, idSchema, instantSchema } from './fields';
+import {
+  boundedInstantSchema,
+  createListSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from './fields';
 import { ROLES } from './rules/roles';
 import { windowSchema } from './time-ranges';
 
@@ -14,7 +20,7 @@ const preferencesSchema = z.object({
   muted: z.boolean(),
   /** Keeps this member's items out of the public album. */
   excludedFromPublic: z.boolean(),
-  lastScanAt: instantSchema.nullable(),
+  lastScanAt: boundedInstantSchema.nullable(),
 });
 
 export const membershipSchema = preferencesSchema.extend({
@@ -31,7 +37,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 const memberSchema = userSchema.extend({ role: z.enum(ROLES), joinedAt: instantSchema });
 export type Member = z.infer<typeof memberSchema>;
 
-const memberParamsSchema = idParamsSchema.extend({ userId: idSchema.toLowerCase() });
+const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
 
 /** The error code of a join that the event refuses because the account has no e-mail address. */
 export const EMAIL_REQUIRED_CODE = 'email_required';

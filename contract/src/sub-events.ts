@@ -32,7 +32,7 @@ export type SubEventFields = z.infer<typeof subEventFieldsSchema>;
 
 export const subEventFormSchema = subEventFieldsSchema.superRefine(validateWindow);
 
-const subEventParamsSchema = idParamsSchema.extend({ subEventId: idSchema.toLowerCase() });
+const subEventParamsSchema = idParamsSchema.extend({ subEventId: idSchema });
 
 export const subEventEndpoints = {
   listSubEvents: {

@@ -1,13 +1,13 @@
 import { sendDueBatches } from '@everyroll/backend/services/alerts/alert-batches';
 import { alertEndpoints } from '@everyroll/contract/alerts';
 import { blockEndpoints } from '@everyroll/contract/blocks';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { beforeEach, expect, test } from 'vitest';
 
 import { listAlerts } from '../support/alerts/alert-feed';
 import { removeMember, updateEvent } from '../support/events/requests';
 import { createEventWithGuest, getTestTime, uploadProcessedMedia } from '../support/fixtures';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
@@ -74,7 +74,7 @@ test('one later alert counts what arrived in between', async () => {
 test('an item deleted before its batch is not counted', async () => {
   await uploadAndSweep(guest);
   const { id } = await uploadAndSweep(guest);
-  await guest.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
+  await deleteMedia(guest, { id });
 
   await sweepAt('15:20');
 

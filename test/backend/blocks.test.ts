@@ -55,3 +55,9 @@ test('a stranger cannot be blocked, which would reveal their name', async () => 
     guest.callEndpoint(blockEndpoints.blockUser, { params: { id } }),
   ).rejects.toMatchObject({ status: 404 });
 });
+
+test('nobody can block themselves, whatever the case of their id', async () => {
+  await expect(
+    guest.callEndpoint(blockEndpoints.blockUser, { params: { id: guest.id.toUpperCase() } }),
+  ).rejects.toMatchObject({ status: 422 });
+});

@@ -11,9 +11,10 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { fetchMedia } from '../support/events/requests';
 import { createEvent, createUser, getTestTime } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
-import { createMosaic, getItem } from '../support/tagging/fixtures';
+import { createMosaic } from '../support/tagging/fixtures';
 
 // No worker runs, so each test decides when and in which order items are analyzed.
 const server = await startSuiteServer({ variables: { PROCESS_ROLE: 'api' } });
@@ -65,7 +66,7 @@ function deleteItem(item: { id: string }) {
 }
 
 async function isMarkedDown(item: { id: string; baseScore: number }): Promise<boolean> {
-  const { qualityScore } = await getItem(host, item);
+  const { qualityScore } = await fetchMedia(host, item);
   expect(qualityScore).toBeGreaterThan(0);
   return qualityScore < item.baseScore / 2;
 }

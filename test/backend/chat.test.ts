@@ -1,8 +1,12 @@
+import { authorizeMember } from '@everyroll/backend/services/access';
+import { sendMessage } from '@everyroll/backend/services/chat/message-sending';
+import { removeMember as saveMemberRemoval } from '@everyroll/backend/services/events/members';
 import { chatEndpoints } from '@everyroll/contract/chat';
 import { SOCKET_CLOSE_CODES } from '@everyroll/contract/live';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { listMessageTexts, openChat, postMessage } from '../support/chat/chat-client';
+import { lockTable } from '../support/database-locks';
 import { removeMember } from '../support/events/requests';
 import { createEventWithGuest } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
@@ -153,4 +157,20 @@ test("a removed member's open socket closes", async () => {
   await removeMember(host, event, guest);
 
   expect(await chat.closeCode).toBe(SOCKET_CLOSE_CODES.accessRevoked);
+});
+
+test("a removed member's socket gets no message while its access check is delayed", async () => {
+  const { context } = server;
+  const guestChat = await openChat(guest, event);
+  const hostChat = await openChat(host, event);
+  const caller = await authorizeMember(context.database, { userId: host.id }, event.id);
+  const unlockTable = await lockTable(server, 'sessions');
+
+  await saveMemberRemoval(context, caller, guest.id);
+  await sendMessage(context, caller, { clientId: 'client-1', text: 'Private' });
+  await hostChat.waitForText('Private');
+  await unlockTable();
+  await guestChat.closeCode;
+
+  expect(guestChat.frames).toEqual([{ type: 'ready' }]);
 });

@@ -1,10 +1,10 @@
 import { folderEndpoints } from '@everyroll/contract/folders';
 import { eventEndpoints } from '@everyroll/contract/events';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { expect, test } from 'vitest';
 
 import { createEvent, createUser, getTestTime, joinEvent } from '../support/fixtures';
 import { insertItem, listAllIds } from '../support/gallery/album-items';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
 
 const { listFolders, createFolder, renameFolder, deleteFolder, addFolderItems, removeFolderItems } =
@@ -124,7 +124,7 @@ test('deleting a folder keeps its items in the album', async () => {
 test('deleted and hidden items leave a folder, its count and its cover at once', async () => {
   const { params, newerId, listFolderIds } = await createFilledFolder();
 
-  await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: newerId } });
+  await deleteMedia(host, { id: newerId });
   await host.callEndpoint(eventEndpoints.updateEvent, {
     params,
     body: { startAt: getTestTime('14:30') },

@@ -1,12 +1,12 @@
 import { runTransaction } from '@everyroll/backend/db/database';
 import { deleteUserHearts } from '@everyroll/backend/services/gallery/hearts';
 import { galleryEndpoints } from '@everyroll/contract/gallery';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { describe, expect, test } from 'vitest';
 
 import { createEvent, createUser, getTestTime, joinEvent } from '../support/fixtures';
 import { insertItem, type ItemFields } from '../support/gallery/album-items';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
 
 const { addHeart, removeHeart, getGalleryItem, listOwnMedia, listDeletions } = galleryEndpoints;
@@ -106,11 +106,11 @@ describe('own items', () => {
 describe('the deletion log', () => {
   test('lists only what was deleted since the last call', async () => {
     const [earlier, later] = [await createEventWithItem(), await createEventWithItem()];
-    await host.callEndpoint(mediaEndpoints.deleteMedia, { params: earlier.params });
+    await deleteMedia(host, earlier.params);
     server.clock.setTime(getTestTime('16:00'));
     const { nextSince: since } = await guest.callEndpoint(listDeletions, { query: {} });
 
-    await host.callEndpoint(mediaEndpoints.deleteMedia, { params: later.params });
+    await deleteMedia(host, later.params);
 
     expect(await guest.callEndpoint(listDeletions, { query: { since } })).toMatchObject({
       mediaIds: [later.params.id],
@@ -119,7 +119,7 @@ describe('the deletion log', () => {
 
   test("tells a stranger nothing about other people's events", async () => {
     const { params } = await createEventWithItem();
-    await host.callEndpoint(mediaEndpoints.deleteMedia, { params });
+    await deleteMedia(host, params);
     const stranger = await createUser(server);
 
     expect(await stranger.callEndpoint(listDeletions, { query: {} })).toMatchObject({

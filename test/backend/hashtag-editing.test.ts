@@ -1,11 +1,12 @@
 import { galleryEndpoints } from '@everyroll/contract/gallery';
 import { hashtagEndpoints } from '@everyroll/contract/hashtags';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { beforeEach, expect, test } from 'vitest';
 
+import { fetchMedia } from '../support/events/requests';
 import { createEventWithGuest, uploadMedia, type TestUser } from '../support/fixtures';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
-import { getItem, uploadScoredMedia, waitUntilScored } from '../support/tagging/fixtures';
+import { uploadScoredMedia, waitUntilScored } from '../support/tagging/fixtures';
 
 const server = await startSuiteServer();
 const { host, guest, event } = await createEventWithGuest(server);
@@ -26,7 +27,7 @@ test("an uploader's edit replaces the suggested hashtags for everyone", async ()
 
   await setHashtags(guest, item, '#Cake, first dance');
 
-  expect((await getItem(host, item)).hashtags).toEqual(['cake', 'firstdance']);
+  expect((await fetchMedia(host, item)).hashtags).toEqual(['cake', 'firstdance']);
 });
 
 test('the gallery filter finds an edited hashtag', async () => {
@@ -62,7 +63,7 @@ test('a refused edit keeps the previous hashtags', async () => {
     message: 'Use 5 hashtags or fewer.',
   });
 
-  expect((await getItem(guest, item)).hashtags).toEqual(['dog']);
+  expect((await fetchMedia(guest, item)).hashtags).toEqual(['dog']);
 });
 
 test("the host cannot edit a guest's hashtags", async () => {
@@ -73,7 +74,7 @@ test("the host cannot edit a guest's hashtags", async () => {
 
 test('a deleted item cannot be given hashtags', async () => {
   const item = await uploadScoredMedia(guest, event);
-  await guest.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: item.id } });
+  await deleteMedia(guest, item);
 
   await expect(setHashtags(guest, item, 'cake')).rejects.toMatchObject({ status: 404 });
 });

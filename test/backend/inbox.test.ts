@@ -1,12 +1,13 @@
 import { inboxEndpoints } from '@everyroll/contract/inbox';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { listAlerts } from '../support/alerts/alert-feed';
 import { postMessage } from '../support/chat/chat-client';
 import { fetchMedia } from '../support/events/requests';
 import { createEventWithGuest, uploadProcessedMedia } from '../support/fixtures';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
+import { openLiveSocket } from '../support/test-socket';
 
 const server = await startSuiteServer();
 let host, guest, event, item;
@@ -56,6 +57,15 @@ describe('review of a blocked item', () => {
     await decideReview(host, 'allowed');
 
     expect(await fetchMedia(host, item)).toMatchObject({ state: 'visible', moderation: 'ok' });
+  });
+
+  test("deleting it updates the hosts' inbox", async () => {
+    await requestReview();
+    const socket = await openLiveSocket(host);
+
+    await deleteMedia(guest, item);
+
+    expect(await socket.waitForFrame('resource.changed')).toMatchObject({ resource: 'inbox' });
   });
 
   test('a rejection is final', async () => {
@@ -109,7 +119,7 @@ describe('reports', () => {
   });
 
   test('deleting the item closes the report', async () => {
-    await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: item.id } });
+    await deleteMedia(host, item);
 
     expect((await getInbox()).mediaReports).toEqual([]);
   });

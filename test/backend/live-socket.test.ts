@@ -4,15 +4,9 @@ import { expect, test } from 'vitest';
 
 import { createEvent, createUser, joinEvent } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
-import { openTestSocket } from '../support/test-socket';
+import { openLiveSocket, openTestSocket } from '../support/test-socket';
 
 const server = await startSuiteServer();
-
-async function openLiveSocket(user) {
-  const socket = await openTestSocket(user, '/me/live');
-  await socket.waitForFrame('ready');
-  return socket;
-}
 
 test('refuses the handshake without a session', async () => {
   await expect(openTestSocket({ serverUrl: server.url }, '/me/live')).rejects.toThrow('401');

@@ -1,11 +1,16 @@
+import { personTags } from '@everyroll/backend/db/schema/person-tags';
 import { personTagEndpoints, TAG_ERROR_CODES } from '@everyroll/contract/person-tags';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
+import { lockTable, waitUntilBlocked } from '../support/database-locks';
+import { leaveEvent } from '../support/events/requests';
 import { addOwnTag, listTaggedIds, setFaceConsent } from '../support/faces/face-api';
 import { createEventWithGuest, uploadProcessedMedia } from '../support/fixtures';
+import { listAllIds } from '../support/gallery/album-items';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
-import { openTestSocket } from '../support/test-socket';
-import { waitUntil } from '../support/wait-until';
+import { openLiveSocket } from '../support/test-socket';
 
 const { eraseFaceData, listMediaIds, listTags, removeOwnTag } = personTagEndpoints;
 const server = await startSuiteServer();
@@ -50,8 +55,7 @@ test('confidence must be from 0.8 to 1', async () => {
 
 test('members are told when a tag changes', async () => {
   const { host, guest, item } = await createScenario();
-  const socket = await openTestSocket(host, '/me/live');
-  await socket.waitForFrame('ready');
+  const socket = await openLiveSocket(host);
   await addOwnTag(guest, item);
   await expect
     .poll(() => socket.frames)
@@ -96,26 +100,33 @@ test("Erase removes the caller's tags and nobody else's", async () => {
 
 test('a tag whose transaction began before Erase does not outlive it', async () => {
   const { guest, event, item } = await createScenario();
-  const pool = server.context.database.$client;
-  const waitUntilBlocked = (queryPattern: string) =>
-    waitUntil(`a query like ${queryPattern} waits for a lock`, async () => {
-      const { rowCount } = await pool.query(
-        `select from pg_stat_activity
-         where datname = current_database() and wait_event_type = 'Lock' and query like $1`,
-        [queryPattern],
-      );
-      return rowCount;
-    });
-  const blocker = await pool.connect();
-  await blocker.query('begin; lock table tag_rejections');
-
+  const unlockTable = await lockTable(server, 'tag_rejections');
   const tagging = addOwnTag(guest, item);
-  await waitUntilBlocked('%tag_rejections%');
+  await waitUntilBlocked(server, '%tag_rejections%');
   const erasure = guest.callEndpoint(eraseFaceData);
-  await waitUntilBlocked('update "users"%').finally(() => blocker.release(true));
-  await Promise.all([tagging, erasure]);
+  await waitUntilBlocked(server, 'update "users"%');
+
+  await Promise.all([unlockTable(), tagging, erasure]);
 
   expect(await listTaggedIds(guest, event)).toEqual([]);
+});
+
+test('deleting an item deletes its tags', async () => {
+  const { host, guest, item } = await createScenario();
+  await addOwnTag(guest, item);
+
+  await deleteMedia(host, item);
+
+  expect(await server.context.database.$count(personTags, eq(personTags.mediaId, item.id))).toBe(0);
+});
+
+test('the person filter finds nothing for a former member', async () => {
+  const { host, guest, event, item } = await createScenario();
+  await addOwnTag(guest, item);
+
+  await leaveEvent(guest, event);
+
+  expect(await listAllIds(host, event, { person: guest.id })).toEqual([]);
 });
 
 test('a tag from an erased enrolment is refused after a new enrolment', async () => {

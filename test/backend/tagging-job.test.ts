@@ -5,7 +5,6 @@ import { reconcileScores } from '@everyroll/backend/services/tagging/score-recon
 import { tagItem } from '@everyroll/backend/services/tagging/tagging-job';
 import { eventEndpoints, type Event } from '@everyroll/contract/events';
 import { galleryEndpoints } from '@everyroll/contract/gallery';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { eq } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -16,9 +15,10 @@ import {
   uploadMedia,
   uploadProcessedMedia,
 } from '../support/fixtures';
+import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
 import { uploadScoredMedia, waitUntilScored } from '../support/tagging/fixtures';
-import { openTestSocket } from '../support/test-socket';
+import { openLiveSocket } from '../support/test-socket';
 
 const server = await startSuiteServer();
 const { context } = server;
@@ -30,10 +30,6 @@ beforeEach(async () => {
   server.tagger.labels = { hashtags: ['cake'], personCount: 0 };
 });
 afterEach(() => vi.restoreAllMocks());
-
-function deleteItem(id: string) {
-  return host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
-}
 
 async function readDerivedData(item: { id: string }) {
   const [row] = await context.database
@@ -63,7 +59,7 @@ async function createItemBehindBacklog() {
   await setEventStart('14:45');
   server.moderator.verdict = 'unavailable';
   const pendingItem = await uploadMedia(host, event, { capturedAt: getTestTime('14:50') });
-  onTestFinished(() => deleteItem(pendingItem.id));
+  onTestFinished(() => deleteMedia(host, pendingItem));
   await setEventStart('14:00');
   return item;
 }
@@ -156,7 +152,7 @@ test('tagging stops waiting for pending photos ten minutes after the upload', as
 test('nothing derived from the picture remains for a deleted item', async () => {
   const item = await uploadScoredMedia(host, event);
 
-  await deleteItem(item.id);
+  await deleteMedia(host, item);
   await reconcileScores(context);
 
   expect(await readDerivedData(item)).toEqual({ hashtags: [], score: null, hash: null });
@@ -164,7 +160,7 @@ test('nothing derived from the picture remains for a deleted item', async () => 
 
 test('nothing is stored for an item that is deleted while it is being tagged', async () => {
   vi.spyOn(server.tagger, 'labelImage').mockImplementationOnce(async () => {
-    await deleteItem((await upload).id);
+    await deleteMedia(host, await upload);
     return { hashtags: ['cake'], personCount: 1 };
   });
   const upload = uploadProcessedMedia(host, event);
@@ -177,8 +173,7 @@ test('nothing is stored for an item that is deleted while it is being tagged', a
 });
 
 test('only the first use of a hashtag in an event announces a change of filters', async () => {
-  const socket = await openTestSocket(host, '/me/live');
-  await socket.waitForFrame('ready');
+  const socket = await openLiveSocket(host);
 
   await uploadScoredMedia(host, event);
   await uploadScoredMedia(host, event);

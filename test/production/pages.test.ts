@@ -6,6 +6,7 @@ import { decodeScreenshot } from '../support/browser/qr-codes';
 import { createSubEvent, updateEvent } from '../support/events/requests';
 import { createEvent, createUser, uploadProcessedMedia } from '../support/fixtures';
 import { seedAlbum } from '../support/gallery/album-seeder';
+import { deleteMedia } from '../support/media/requests';
 import { createVideo } from '../support/media/video-files';
 import { startProductionServer } from '../support/production-server';
 import {
@@ -13,7 +14,7 @@ import {
   SMALL_FILM_VARIABLES,
   waitUntilReady,
 } from '../support/recaps/recap-fixtures';
-import { deleteItem, renewInvite, revokeWall, saveWall } from '../support/sharing/requests';
+import { renewInvite, revokeWall, saveWall } from '../support/sharing/requests';
 import { DEVICES, openStrictPage } from '../support/sharing/strict-page';
 import { captureDownload, joinWithName } from '../support/sharing/web-app';
 
@@ -199,7 +200,7 @@ describe('an open wall', () => {
     await page.context().setOffline(true);
     await page.getByText('Reconnecting…').waitFor();
 
-    await deleteItem(host, item);
+    await deleteMedia(host, item);
     await page.context().setOffline(false);
     await page.getByText('Reconnecting…').waitFor({ state: 'hidden' });
 

@@ -1,3 +1,4 @@
+import { createImagingProcess } from '@everyroll/backend/integrations/imaging/imaging-process';
 import {
   createIntegrations,
   type Integrations,
@@ -5,6 +6,7 @@ import {
 import { startServer } from '@everyroll/backend/server';
 import { parseSettings } from '@everyroll/backend/settings/settings';
 import { sweeps } from '@everyroll/backend/tasks/tasks';
+import { asyncNoop } from 'es-toolkit';
 import getPort from 'get-port';
 
 import { createAdjustableClock } from '../../dev/server/adjustable-clock';
@@ -12,6 +14,9 @@ import { createFakeModerator, createFakeTagger } from './fake-engines';
 import { getTestTime } from './fixtures';
 import { createServerEnvironment, type ServerEnvironment } from './server-environment';
 import { startSmtpInbox } from './smtp-inbox';
+
+/** Stateless, and slow to start from sources, so the servers of all test files share one process. */
+const sharedImaging = createImagingProcess();
 
 export interface TestServerOptions {
   /** Another server's environment, to run a second server on the same database and storage. */
@@ -42,6 +47,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   fakes.clock.setTime(getTestTime('15:00'));
   const { context, stop } = await startServer(settings, {
     ...createIntegrations(settings),
+    imaging: { ...sharedImaging, close: asyncNoop },
     ...fakes,
     ...options.integrations,
   });

@@ -24,3 +24,10 @@ export async function openTestSocket(user: { serverUrl: string; token?: string }
     close: () => socket.close(),
   };
 }
+
+/** Resolves once every later live update will be delivered. */
+export async function openLiveSocket(user: { serverUrl: string; token: string }) {
+  const socket = await openTestSocket(user, '/me/live');
+  await socket.waitForFrame('ready');
+  return socket;
+}

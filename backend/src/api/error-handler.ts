@@ -2,7 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ZodError } from 'zod';
 
-import { isTransientDatabaseError } from '../db/database-errors';
+import { isForeignKeyViolation, isTransientDatabaseError } from '../db/database-errors';
 import { NotFoundError, RateLimitError, RequestError, ValidationError } from '../services/errors';
 
 const OUTAGE_RETRY_AFTER_SECONDS = 5;
@@ -16,6 +16,8 @@ function createValidationError(fieldName: string, message: string): ValidationEr
 /** Returns null for an error that the client did not cause. */
 export function toRequestError(error: unknown): RequestError | null {
   if (error instanceof RequestError) return error;
+  // The event, item or account was deleted after the request passed the access gate.
+  if (isForeignKeyViolation(error)) return new NotFoundError();
   if (error instanceof ZodError && error.issues[0]) {
     return createValidationError(error.issues[0].path.join('.'), error.issues[0].message);
   }

@@ -11,6 +11,7 @@ import type {
 import type { Context } from '../context';
 import type { Caller, CallerByAccessLevel } from '../services/access';
 import { authorizeRequest } from './authentication';
+import { addNormalizationHooks } from './request-normalization';
 import { createSocketConnection, type SocketConnection } from './socket-connection';
 
 export type RouteInput<E extends Endpoint> = ParsedRequest<E> & {
@@ -54,6 +55,7 @@ function createRouteSchema(endpoint: Endpoint): FastifySchema {
 
 export function createRouter(app: FastifyInstance, context: Context): Router {
   const callers = new WeakMap<FastifyRequest, Caller | null>();
+  addNormalizationHooks(app);
 
   function createRouteOptions(endpoint: Endpoint) {
     return {

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { Readable } from 'node:stream';
 
 import { create as formatContentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
@@ -44,7 +45,11 @@ export async function sendObject(
   }
 
   const range = getRequestedRange(reply, size, etag);
-  const body = await storage.readObject(object.key, range);
+  // Fastify would answer HEAD by reading the whole object.
+  const body =
+    reply.request.method === 'HEAD'
+      ? Readable.from([])
+      : await storage.readObject(object.key, range);
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   if (object.fileName)
     reply.header('content-disposition', formatContentDisposition(object.fileName));

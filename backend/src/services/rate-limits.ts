@@ -1,12 +1,12 @@
 import { hash } from 'node:crypto';
 
 import { addMilliseconds, differenceInSeconds } from 'date-fns';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Context } from '../context';
 import { getSingleRow } from '../db/database';
 import { rateLimitCounters as counters } from '../db/schema/rate-limits';
-import { RateLimitError } from './errors';
+import { RateLimitError, RequestError } from './errors';
 
 /** A fixed-window limit. Counters live in PostgreSQL, so all API processes share them. */
 export interface RateLimit {
@@ -18,6 +18,10 @@ export interface RateLimit {
 // Hashed, because a subject can be an e-mail or IP address.
 function getCounterKey(limit: RateLimit, subject: string): string {
   return `${limit.name}:${hash('sha256', subject, 'base64url')}`;
+}
+
+function createLimitError(expiresAt: Date, now: Date): RateLimitError {
+  return new RateLimitError(differenceInSeconds(expiresAt, now) + 1);
 }
 
 /** Counts one use by `subject` (an account, session, invite or address); throws past the limit. */
@@ -44,27 +48,33 @@ export async function consumeRateLimit(
     })
     .returning()
     .then(getSingleRow);
-  if (counter.count > limit.maxCount) {
-    throw new RateLimitError(differenceInSeconds(counter.expiresAt, now) + 1);
-  }
+  if (counter.count > limit.maxCount) throw createLimitError(counter.expiresAt, now);
 }
 
-/**
- * Counts `operation` against the limit only if it throws. The use is reserved first, so that
- * concurrent attempts cannot exceed the limit.
- */
+async function assertBelowLimit(context: Context, limit: RateLimit, subject: string) {
+  const now = context.clock.getDate();
+  const [counter] = await context.database
+    .select()
+    .from(counters)
+    .where(and(eq(counters.key, getCounterKey(limit, subject)), gt(counters.expiresAt, now)));
+  if (counter && counter.count >= limit.maxCount) throw createLimitError(counter.expiresAt, now);
+}
+
+/** Counts `operation` against the limit only if it refuses the request. */
 export async function limitFailures<T>(
   context: Context,
   limit: RateLimit,
   subject: string,
   operation: () => Promise<T>,
 ): Promise<T> {
-  await consumeRateLimit(context, limit, subject);
-  const result = await operation();
-  await context.database
-    .update(counters)
-    .set({ count: sql`greatest(${counters.count} - 1, 0)` })
-    .where(eq(counters.key, getCounterKey(limit, subject)));
+  await assertBelowLimit(context, limit, subject);
+  const result = await operation().catch(async (error: unknown) => {
+    const isRefusal = error instanceof RequestError && error.status < 500;
+    if (isRefusal) await consumeRateLimit(context, limit, subject);
+    throw error;
+  });
+  // Concurrent guesses all pass the first check. Past the limit, right and wrong ones look alike.
+  await assertBelowLimit(context, limit, subject);
   return result;
 }
 

@@ -2,11 +2,18 @@ import { accountEndpoints } from '@everyroll/contract/accounts';
 import { galleryEndpoints } from '@everyroll/contract/gallery';
 import { beforeAll, expect, test } from 'vitest';
 
-import { submitImage } from '../../support/access/resources';
 import { listMessageTexts, postMessage } from '../../support/chat/chat-client';
+import { lockTable, waitUntilBlocked } from '../../support/database-locks';
+import { uploadImage } from '../../support/events/image-uploads';
 import { fetchEvent } from '../../support/events/requests';
 import { listRetainedKeys } from '../../support/events/server-state';
-import { createEventWithGuest, createJpeg, uploadProcessedMedia } from '../../support/fixtures';
+import {
+  createEvent,
+  createEventWithGuest,
+  createJpeg,
+  createUser,
+  uploadProcessedMedia,
+} from '../../support/fixtures';
 import { tagItems } from '../../support/recaps/recap-fixtures';
 import { startSuiteServer } from '../../support/suite-server';
 
@@ -21,7 +28,7 @@ const hostItem = await uploadProcessedMedia(host, event);
 let retainedKeys;
 
 beforeAll(async () => {
-  await submitImage(host, '/me/avatar');
+  await uploadImage(host, '/me/avatar');
   await tagItems(host, [guestItem]);
   await tagItems(guest, [hostItem]);
   await host.callEndpoint(galleryEndpoints.addHeart, { params: { id: guestItem.id } });
@@ -80,4 +87,27 @@ test("the other member's album is whole", async () => {
 
 test('the event passes to the remaining member', async () => {
   expect(await fetchEvent(guest, event)).toMatchObject({ hostId: guest.id, mediaCount: 1 });
+});
+
+test('an event whose creation is under way is deleted with the account', async () => {
+  const user = await createUser(server);
+  const unlockTable = await lockTable(server, 'albums');
+  const creation = createEvent(user, { title: 'Late event' });
+  await waitUntilBlocked(server, 'insert into "albums"%');
+  const deletion = user.callEndpoint(accountEndpoints.deleteAccount);
+  await waitUntilBlocked(server, '%from "users"%for update');
+
+  await Promise.allSettled([unlockTable(), creation, deletion]);
+
+  expect(await listTablesContaining('Late event')).toEqual([]);
+});
+
+test('every foreign key has an index, so that no deletion scans a whole table', async () => {
+  const { rows: unindexedKeys } = await server.context.database.$client.query(`
+    select conname from pg_constraint
+    where contype = 'f' and connamespace = 'public'::regnamespace and not exists (
+      select from pg_index where indrelid = conrelid and indkey[0] = conkey[1] and indpred is null
+    )`);
+
+  expect(unindexedKeys).toEqual([]);
 });

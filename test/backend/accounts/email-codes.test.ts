@@ -1,3 +1,5 @@
+import { confirmEmail as saveConfirmedEmail } from '@everyroll/backend/services/accounts/profile';
+import { authenticateToken } from '@everyroll/backend/services/accounts/sessions';
 import { accountEndpoints } from '@everyroll/contract/accounts';
 import { expect, test } from 'vitest';
 
@@ -128,6 +130,22 @@ test("whoever registered another person's address has no way in once its owner s
 
   expect((await impostor.fetchPath('/me')).status).toBe(401);
   await expect(logIn(impostor)).rejects.toMatchObject({ status: 401 });
+});
+
+test('a change of address that is under way does not outlast the recovery', async () => {
+  const impostor = await createUser(server);
+  await waitForMailedCode(server, impostor.email, 'confirm your e-mail address');
+  const email = `impostor-${impostor.email}`;
+  await impostor.callEndpoint(accountEndpoints.requestEmailConfirmation, { body: { email } });
+  const code = await waitForMailedCode(server, email, 'confirm your e-mail address');
+  // A request passes the access gate before its body arrives.
+  const caller = await authenticateToken(server.context.database, impostor.token);
+
+  await logInWithCode(impostor, await receiveSignInCode(impostor));
+
+  await expect(saveConfirmedEmail(server.context, caller, { email, code })).rejects.toMatchObject({
+    status: 401,
+  });
 });
 
 test("signing in by code keeps a confirmed account's password and sessions", async () => {

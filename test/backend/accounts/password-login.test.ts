@@ -126,6 +126,15 @@ test("one account's failures do not limit another account at the same address", 
   await expect(logIn(await createUser(server))).resolves.toHaveProperty('token');
 });
 
+test('concurrent logins with the right password count as no failure', async () => {
+  const user = await createUser(server);
+  await failLogins(user, 14);
+
+  const sessions = await Promise.all([1, 2, 3].map(() => logIn(user)));
+
+  expect(sessions.map((session) => session.user.id)).toEqual([user.id, user.id, user.id]);
+});
+
 test('no platform provider is offered unless it is configured', async () => {
   expect(await client.callEndpoint(platformSignInEndpoints.listProviders)).toEqual({ items: [] });
 });

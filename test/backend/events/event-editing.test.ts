@@ -1,7 +1,6 @@
 import { alertEndpoints } from '@everyroll/contract/alerts';
 import { blockEndpoints } from '@everyroll/contract/blocks';
 import { eventEndpoints } from '@everyroll/contract/events';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { getConsentedRange } from '@everyroll/contract/rules/eligibility';
 import { describe, expect, test } from 'vitest';
 
@@ -22,8 +21,9 @@ import {
   uploadMedia,
   uploadProcessedMedia,
 } from '../../support/fixtures';
+import { deleteMedia } from '../../support/media/requests';
 import { startSuiteServer } from '../../support/suite-server';
-import { openTestSocket } from '../../support/test-socket';
+import { openLiveSocket } from '../../support/test-socket';
 
 const server = await startSuiteServer();
 const user = await createUser(server);
@@ -117,7 +117,7 @@ describe('window', () => {
     server.moderator.verdict = 'blocked';
     await uploadProcessedMedia(user, event);
     await updateEvent(user, event, NARROW_WINDOW);
-    await user.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: deletedItem.id } });
+    await deleteMedia(user, deletedItem);
 
     expect((await updateEvent(user, event, { startAt: event.startAt })).mediaCount).toBe(1);
     expect((await fetchMedia(user, item)).state).toBe('visible');
@@ -143,7 +143,7 @@ describe('featured photo', () => {
     const event = await createEvent(user);
     const { id } = await uploadProcessedMedia(user, event);
     expect((await fetchEvent(user, event)).featuredPhoto?.id).toBe(id);
-    await user.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
+    await deleteMedia(user, { id });
     expect((await fetchEvent(user, event)).featuredPhoto).toBeNull();
   });
 
@@ -173,8 +173,7 @@ describe('deletion', () => {
 
   test('deleting an event tells connected members', async () => {
     const { host, guest, event } = await createEventWithGuest(server);
-    const socket = await openTestSocket(guest, '/me/live');
-    await socket.waitForFrame('ready');
+    const socket = await openLiveSocket(guest);
     await deleteEvent(host, event);
     expect(await socket.waitForFrame('membership.ended')).toMatchObject({ eventId: event.id });
     socket.close();

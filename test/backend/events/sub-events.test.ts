@@ -1,3 +1,4 @@
+import { subEvents } from '@everyroll/backend/db/schema/events';
 import type { Event } from '@everyroll/contract/events';
 import type { Media } from '@everyroll/contract/media';
 import {
@@ -96,6 +97,21 @@ test('an edit that overlaps is refused with the name of the other sub-event', as
 test('of concurrent overlapping sub-events, one is created', async () => {
   await Promise.allSettled(range(8).map(() => createSubEvent(host, event)));
   expect(await listSubEvents()).toHaveLength(1);
+});
+
+test('an event has 100 sub-events at most', async () => {
+  const rows = range(99).map((index) => ({
+    eventId: event.id,
+    name: `Part ${index}`,
+    startAt: new Date(index),
+    endAt: new Date(index + 1),
+  }));
+  await server.context.database.insert(subEvents).values(rows);
+  await createSubEvent(host, event);
+
+  await expect(
+    createSubEvent(host, event, 'Dinner', getTestRange('15:00', '16:00')),
+  ).rejects.toMatchObject({ status: 422, message: 'An event can have 100 sub-events at most.' });
 });
 
 test('a sub-event wholly outside the event is refused', async () => {

@@ -16,7 +16,7 @@ import { replaceMethod, withholdResults } from '../../support/media/method-gates
 import { deleteMedia, listStoredKeys } from '../../support/media/requests';
 import { createVideo } from '../../support/media/video-files';
 import { startSuiteServer } from '../../support/suite-server';
-import { openTestSocket } from '../../support/test-socket';
+import { openLiveSocket } from '../../support/test-socket';
 
 // Without a worker, each test runs the attempts of a job itself.
 const server = await startSuiteServer({ variables: { PROCESS_ROLE: 'api' } });
@@ -78,8 +78,7 @@ test('an item stays pending while its file cannot be read', async () => {
 });
 
 test('the uploader is told when an item is blocked', async () => {
-  const socket = await openTestSocket(guest, '/me/live');
-  await socket.waitForFrame('ready');
+  const socket = await openLiveSocket(guest);
   const item = await uploadMedia(guest, event);
   server.moderator.verdict = 'blocked';
 

@@ -1,7 +1,6 @@
 import { users } from '@everyroll/backend/db/schema/accounts';
 import { hasPublicRecap } from '@everyroll/backend/services/recaps/public-recap';
 import { alertEndpoints } from '@everyroll/contract/alerts';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import { eq } from 'drizzle-orm';
@@ -10,6 +9,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { leaveEvent } from '../../support/events/requests';
 import { createUser, joinEvent } from '../../support/fixtures';
+import { deleteMedia } from '../../support/media/requests';
 import { listMarkers } from '../../support/recaps/film-inspection';
 import {
   downloadFilm,
@@ -121,7 +121,7 @@ describe('the group recap', () => {
     const { host, event, greenItem, recap } = await createGroupRecap();
     expect(await listMarkers(await downloadFilm(host, recap))).toEqual(['red', 'green']);
 
-    await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: greenItem.id } });
+    await deleteMedia(host, greenItem);
 
     expect((await requestFilm(host, recap)).status).toBe(404);
     expect(await listMarkers(await downloadFilm(host, await waitUntilReady(host, event)))).toEqual([
@@ -134,7 +134,7 @@ describe('the group recap', () => {
     await downloadFilm(host, recap);
     const segmentFiles = await listRecapFiles(server, event, 'segments');
 
-    await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id: greenItem.id } });
+    await deleteMedia(host, greenItem);
 
     await expect.poll(() => listFilesAfterPurge(event, 'films')).toEqual([]);
     // The item's scene, and the soundtrack of the longer film.

@@ -25,10 +25,11 @@ import {
   joinEvent,
   uploadProcessedMedia,
 } from '../../support/fixtures';
+import { deleteMedia } from '../../support/media/requests';
 import { tagItems } from '../../support/recaps/recap-fixtures';
 import { extractArchive } from '../../support/sharing/archives';
 import { createGeotaggedJpeg, hasLocation } from '../../support/sharing/geotagged-photo';
-import { createExport, deleteItem, fetchStatuses } from '../../support/sharing/requests';
+import { createExport, fetchStatuses } from '../../support/sharing/requests';
 import { startSuiteServer } from '../../support/suite-server';
 import { waitUntil } from '../../support/wait-until';
 
@@ -157,7 +158,7 @@ describe('during a download', () => {
   test('an item that is deleted is left out of a valid archive', async () => {
     const { response, firstFile } = await startHeldDownload();
 
-    await deleteItem(host, hostItem);
+    await deleteMedia(host, hostItem);
     firstFile.end(guestContent);
 
     expect([...(await readFiles(response)).keys()]).toEqual([matchItem(guestItem)]);

@@ -12,9 +12,10 @@ import {
   uploadProcessedMedia,
 } from '../../support/fixtures';
 import { seedAlbum } from '../../support/gallery/album-seeder';
+import { deleteMedia } from '../../support/media/requests';
 import { SMALL_FILM_VARIABLES, waitUntilReady } from '../../support/recaps/recap-fixtures';
 import { createGeotaggedJpeg, hasLocation } from '../../support/sharing/geotagged-photo';
-import { deleteItem, excludeOwnItems, fetchStatuses } from '../../support/sharing/requests';
+import { excludeOwnItems, fetchStatuses } from '../../support/sharing/requests';
 import { startSuiteServer } from '../../support/suite-server';
 
 const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
@@ -103,7 +104,7 @@ test('switching off ends the page, JSON and files, and switching on does not rev
 });
 
 test.each([
-  ['it is deleted', (item) => deleteItem(guest, item)],
+  ['it is deleted', (item) => deleteMedia(guest, item)],
   ['the window no longer holds it', () => updateEvent(host, event, getTestRange('14:45', '18:00'))],
   ['its uploader keeps their items out', () => excludeOwnItems(guest, event)],
   ['its uploader leaves', () => leaveEvent(guest, event)],

@@ -12,8 +12,8 @@ import {
   joinEvent,
   uploadProcessedMedia,
 } from '../../support/fixtures';
+import { deleteMedia } from '../../support/media/requests';
 import {
-  deleteItem,
   excludeOwnItems,
   fetchStatuses,
   renewInvite,
@@ -57,7 +57,7 @@ test('the latest arrival comes first, whenever it was taken', async () => {
 });
 
 test.each([
-  ['it is deleted', (item) => deleteItem(host, item)],
+  ['it is deleted', (item) => deleteMedia(host, item)],
   ['its uploader keeps their items out', () => excludeOwnItems(guest, event)],
   ['its uploader leaves', () => leaveEvent(guest, event)],
 ])('a photo leaves the playlist and loses its link when %s', async (_name, withdrawItem) => {

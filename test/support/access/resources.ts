@@ -3,6 +3,7 @@ import { folderEndpoints } from '@everyroll/contract/folders';
 import { inboxEndpoints } from '@everyroll/contract/inbox';
 import { TUS_VERSION } from '@everyroll/contract/uploads';
 
+import { uploadImage } from '../events/image-uploads';
 import { fetchEvent } from '../events/requests';
 import { createJpeg, getTestTime, type TestUser } from '../fixtures';
 import { waitUntil } from '../wait-until';
@@ -21,19 +22,15 @@ export async function createFileForm(fields: Record<string, string> = {}): Promi
   return form;
 }
 
-export async function submitImage(user: TestUser, path: string): Promise<void> {
-  await user.fetchPath(path, { method: 'POST', body: await createFileForm() });
-}
-
 export async function createCover(host: TestUser, event: Entity): Promise<string> {
-  await submitImage(host, `/events/${event.id}/cover`);
+  await uploadImage(host, `/events/${event.id}/cover`);
   return getLastSegment(
     await waitUntil('the cover is approved', async () => (await fetchEvent(host, event)).coverUrl),
   );
 }
 
 export async function createAvatar(user: TestUser): Promise<string> {
-  await submitImage(user, '/me/avatar');
+  await uploadImage(user, '/me/avatar');
   return getLastSegment(
     await waitUntil(
       'the avatar is approved',

@@ -5,6 +5,7 @@ import { purgeDueObjects } from '@everyroll/backend/services/storage-deletions';
 import { DAY_MS } from '@everyroll/contract/limits';
 
 import { createTestClient } from '../api-client';
+import { listStoredKeys } from '../media/requests';
 import type { TestServer } from '../test-server';
 
 /** Inserts an account without e-mail or password, which costs no password hash. */
@@ -19,13 +20,8 @@ export async function insertNameOnlyUser({ context, url, clock }: TestServer) {
 }
 
 /** Lists the keys below `prefix` that remain after a day's purges. */
-export async function listRetainedKeys(
-  { context, clock }: TestServer,
-  prefix: string,
-): Promise<string[]> {
-  clock.advanceTime(DAY_MS);
-  await purgeDueObjects(context);
-  const keys = [];
-  for await (const key of context.storage.listKeys(prefix)) keys.push(key);
-  return keys;
+export async function listRetainedKeys(server: TestServer, prefix: string): Promise<string[]> {
+  server.clock.advanceTime(DAY_MS);
+  await purgeDueObjects(server.context);
+  return listStoredKeys(server, prefix);
 }

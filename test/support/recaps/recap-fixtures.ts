@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@everyroll/contract/limits';
 import type { Media } from '@everyroll/contract/media';
-import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import { recapEndpoints, type ReadyRecap, type RecapKind } from '@everyroll/contract/recaps';
 
+import { addOwnTag, setFaceConsent } from '../faces/face-api';
 import { createJpeg, type TestUser } from '../fixtures';
 import { uploadScoredMedia } from '../tagging/fixtures';
 import { waitUntil } from '../wait-until';
@@ -38,13 +38,8 @@ export function uploadMarkedPhotos(
 }
 
 export async function tagItems(user: TestUser, items: { id: string }[]): Promise<void> {
-  await user.callEndpoint(personTagEndpoints.updateFaceConsent, { body: { enabled: true } });
-  for (const { id } of items) {
-    await user.callEndpoint(personTagEndpoints.addOwnTag, {
-      params: { id },
-      body: { confidence: 0.9 },
-    });
-  }
+  await setFaceConsent(user, true);
+  for (const item of items) await addOwnTag(user, item);
 }
 
 export function getRecaps(user: TestUser, { id }: { id: string }) {

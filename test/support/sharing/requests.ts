@@ -1,6 +1,5 @@
 import { exportEndpoints, type ExportScope } from '@everyroll/contract/exports';
 import { inviteEndpoints } from '@everyroll/contract/invites';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { wallEndpoints } from '@everyroll/contract/wall';
 
@@ -26,10 +25,6 @@ export function createExport(user: TestUser, { id }: Entity, scope: ExportScope 
 export function excludeOwnItems(user: TestUser, { id }: Entity) {
   const request = { params: { id }, body: { excludedFromPublic: true } };
   return user.callEndpoint(membershipEndpoints.updateMembership, request);
-}
-
-export function deleteItem(user: TestUser, { id }: Entity) {
-  return user.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
 }
 
 export function renewInvite(host: TestUser, { id }: Entity) {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { mediaEndpoints, type Media } from '@everyroll/contract/media';
+import type { Media } from '@everyroll/contract/media';
 import fc from 'fast-check';
 import sharp from 'sharp';
 
+import { fetchMedia } from '../events/requests';
 import { uploadMedia, type TestUser, type UploadOptions } from '../fixtures';
 import { waitUntil } from '../wait-until';
 
@@ -22,13 +23,9 @@ export function createMosaic({ seed = 1, blurSigma = 0.3, brightness = 1 } = {})
     .toBuffer();
 }
 
-export function getItem(user: TestUser, item: { id: string }): Promise<Media> {
-  return user.callEndpoint(mediaEndpoints.getMedia, { params: { id: item.id } });
-}
-
 export function waitUntilScored(user: TestUser, item: { id: string }): Promise<Media> {
   return waitUntil(`media ${item.id} has a quality score`, async () => {
-    const currentItem = await getItem(user, item);
+    const currentItem = await fetchMedia(user, item);
     return currentItem.qualityScore !== null && currentItem;
   });
 }

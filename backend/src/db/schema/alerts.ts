@@ -4,7 +4,7 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 import { defineIdColumn, defineInstantColumn } from '../columns';
 import { defineUserReference } from './accounts';
 import { defineEventReference } from './events';
-import { media } from './media';
+import { defineMediaReference } from './media';
 
 export const alerts = pgTable(
   'alerts',
@@ -24,9 +24,7 @@ export const alerts = pgTable(
 export const mediaArrivals = pgTable(
   'media_arrivals',
   {
-    mediaId: uuid()
-      .primaryKey()
-      .references(() => media.id, { onDelete: 'cascade' }),
+    mediaId: defineMediaReference().primaryKey(),
     eventId: uuid().notNull(),
   },
   (table) => [index().on(table.eventId)],

@@ -1,4 +1,4 @@
-import { pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 
 import { defineUserReference } from './accounts';
 
@@ -6,5 +6,8 @@ import { defineUserReference } from './accounts';
 export const userBlocks = pgTable(
   'user_blocks',
   { blockerId: defineUserReference(), blockedId: defineUserReference() },
-  (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] })],
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
 );

@@ -5,25 +5,29 @@ import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-
 import { defineIdColumn, defineInstantColumn } from '../columns';
 import { defineUserReference, users } from './accounts';
 
-export const events = pgTable('events', {
-  id: defineIdColumn(),
-  title: text().notNull(),
-  startAt: defineInstantColumn().notNull(),
-  endAt: defineInstantColumn().notNull(),
-  timeZone: text().notNull(),
-  hostId: uuid()
-    .notNull()
-    .references(() => users.id),
-  /** Null while the album is private. */
-  publicSlug: text().unique('events_public_slug_unique'),
-  inviteCode: text().notNull().unique('events_invite_code_unique'),
-  allowsNameOnlyGuests: boolean().notNull().default(true),
-  /** The image that passed moderation; see services/images. */
-  coverImageId: uuid(),
-  /** The state of the group recap. */
-  recapStatus: text({ enum: RECAP_STATUSES }).notNull().default('none'),
-  createdAt: defineInstantColumn().notNull(),
-});
+export const events = pgTable(
+  'events',
+  {
+    id: defineIdColumn(),
+    title: text().notNull(),
+    startAt: defineInstantColumn().notNull(),
+    endAt: defineInstantColumn().notNull(),
+    timeZone: text().notNull(),
+    hostId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Null while the album is private. */
+    publicSlug: text().unique('events_public_slug_unique'),
+    inviteCode: text().notNull().unique('events_invite_code_unique'),
+    allowsNameOnlyGuests: boolean().notNull().default(true),
+    /** The image that passed moderation; see services/images. */
+    coverImageId: uuid(),
+    /** The state of the group recap. */
+    recapStatus: text({ enum: RECAP_STATUSES }).notNull().default('none'),
+    createdAt: defineInstantColumn().notNull(),
+  },
+  (table) => [index().on(table.hostId)],
+);
 export type EventRow = typeof events.$inferSelect;
 
 /** A required reference whose row is deleted with the event. */
@@ -54,11 +58,17 @@ export const memberships = pgTable(
 );
 export type MembershipRow = typeof memberships.$inferSelect;
 
-/** Accounts that a host removed, which cannot join again. */
-export const removedMembers = pgTable(
-  'removed_members',
-  { eventId: defineEventReference(), userId: defineUserReference() },
-  (table) => [primaryKey({ columns: [table.eventId, table.userId] })],
+/** What must outlast a membership. Joining again deletes the row. */
+export const formerMembers = pgTable(
+  'former_members',
+  {
+    eventId: defineEventReference(),
+    userId: defineUserReference(),
+    /** An account that a host removed cannot join again. */
+    isRemoved: boolean().notNull(),
+    excludedFromPublic: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId] }), index().on(table.userId)],
 );
 
 export const subEvents = pgTable(

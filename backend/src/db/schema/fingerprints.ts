@@ -10,15 +10,13 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { defineInstantColumn } from '../columns';
-import { media } from './media';
+import { defineMediaReference } from './media';
 
 /** What is needed to rank a scored item among its near-duplicates. */
 export const mediaFingerprints = pgTable(
   'media_fingerprints',
   {
-    mediaId: uuid()
-      .primaryKey()
-      .references(() => media.id, { onDelete: 'cascade' }),
+    mediaId: defineMediaReference().primaryKey(),
     eventId: uuid().notNull(),
     capturedAt: defineInstantColumn().notNull(),
     perceptualHash: bit({ dimensions: 64 }).notNull(),

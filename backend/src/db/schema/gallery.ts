@@ -4,13 +4,7 @@ import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm
 import { defineIdColumn, defineInstantColumn } from '../columns';
 import { defineUserReference } from './accounts';
 import { defineEventReference } from './events';
-import { media } from './media';
-
-function defineMediaReference() {
-  return uuid()
-    .notNull()
-    .references(() => media.id, { onDelete: 'cascade' });
-}
+import { defineMediaReference } from './media';
 
 export const hearts = pgTable(
   'hearts',

@@ -71,6 +71,7 @@ export const media = pgTable(
   (table) => [
     uniqueIndex().on(table.uploaderId, table.eventId, table.deviceAssetId),
     uniqueIndex().on(table.eventId, table.contentHash),
+    index().on(table.subEventId),
     index('media_processing_index')
       .on(table.kind, table.uploaderId)
       .where(sql`state = 'processing'`),
@@ -88,6 +89,13 @@ export const media = pgTable(
   ],
 );
 export type MediaRow = typeof media.$inferSelect;
+
+/** A required reference whose row is deleted with the item's. A tombstone does not cascade. */
+export function defineMediaReference() {
+  return uuid()
+    .notNull()
+    .references(() => media.id, { onDelete: 'cascade' });
+}
 
 /** One row per event. It is apart from `events` so that ingest never locks the event's row. */
 export const albums = pgTable('albums', {

@@ -1,15 +1,9 @@
-import { index, integer, pgTable, primaryKey, real, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, real } from 'drizzle-orm/pg-core';
 
 import { defineInstantColumn } from '../columns';
 import { defineUserReference } from './accounts';
 import { defineEventReference } from './events';
-import { media } from './media';
-
-function defineMediaReference() {
-  return uuid()
-    .notNull()
-    .references(() => media.id, { onDelete: 'cascade' });
-}
+import { defineMediaReference } from './media';
 
 /** A user can only tag themselves, so `userId` is also the tag's creator. */
 export const personTags = pgTable(

@@ -72,7 +72,8 @@ export const recapSchedules = pgTable(
 export type RecapScheduleRow = typeof recapSchedules.$inferSelect;
 
 /** Append-only, so that concurrent writers never wait for each other. The sweep empties it. */
-export const recapUpdateRequests = pgTable('recap_update_requests', {
-  id: defineIdColumn(),
-  eventId: defineEventReference(),
-});
+export const recapUpdateRequests = pgTable(
+  'recap_update_requests',
+  { id: defineIdColumn(), eventId: defineEventReference() },
+  (table) => [index().on(table.eventId)],
+);

@@ -22,6 +22,7 @@ export const reports = pgTable(
   },
   (table) => [
     index().on(table.eventId),
+    index().on(table.reporterId),
     uniqueIndex().on(table.mediaId, table.reporterId),
     uniqueIndex().on(table.messageId, table.reporterId),
   ],

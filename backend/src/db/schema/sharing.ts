@@ -22,5 +22,5 @@ export const albumExports = pgTable(
     scope: jsonb().$type<ExportScope>().notNull(),
     expiresAt: defineInstantColumn().notNull(),
   },
-  (table) => [index().on(table.expiresAt)],
+  (table) => [index().on(table.expiresAt), index().on(table.eventId), index().on(table.userId)],
 );

@@ -11,6 +11,7 @@ import { UnauthorizedError } from '../errors';
 import { publishResourceChange, publishToUser } from '../live-updates';
 import { isVisible } from '../media/media-state';
 import { redeemEmailCode, requestEmailCode } from './email-codes';
+import { authenticateSessionId } from './sessions';
 import { serializeAccount } from './user-serializer';
 import { createEmailTakenError, findUserByEmail, listJoinedEventIds } from './users';
 
@@ -27,6 +28,8 @@ export async function updateAccount(
       .where(eq(users.id, caller.userId))
       .returning();
     if (!user) throw new UnauthorizedError();
+    // A recovery may have revoked the session since it passed the access gate.
+    await authenticateSessionId(transaction, caller.sessionId);
     await publishToUser(transaction, user.id, { type: 'account.changed' });
     if (changes.displayName) {
       for (const eventId of await listJoinedEventIds(transaction, user.id)) {

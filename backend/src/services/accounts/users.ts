@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
+import type { LockStrength } from 'drizzle-orm/pg-core';
 
-import type { Executor } from '../../db/database';
+import type { Executor, Transaction } from '../../db/database';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/events';
 import { NotFoundError, RequestError } from '../errors';
@@ -12,6 +13,19 @@ export function createEmailTakenError(): RequestError {
 export async function getUser(executor: Executor, userId: string): Promise<UserRow> {
   const [user] = await executor.select().from(users).where(eq(users.id, userId));
   if (!user) throw new NotFoundError('This account no longer exists.');
+  return user;
+}
+
+/**
+ * Serializes the changes to an account. `update` also blocks new rows that reference it, and
+ * `key share` only its deletion. Resolves to undefined if the account no longer exists.
+ */
+export async function lockUser(
+  transaction: Transaction,
+  userId: string,
+  strength: LockStrength = 'no key update',
+): Promise<UserRow | undefined> {
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for(strength);
   return user;
 }
 

@@ -7,7 +7,8 @@ import { alertBatches, mediaArrivals } from '../../db/schema/alerts';
 import { memberships } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import { isNotBlocked } from '../blocks/conditions';
-import { isVisible, lockEventForItemUpdate } from '../media/media-state';
+import { lockEvent } from '../events/event-lock';
+import { isVisible } from '../media/media-state';
 import { createAlerts } from './alert-creation';
 
 const BATCH_INTERVAL_MINUTES = 15;
@@ -46,7 +47,7 @@ function isBatchDue(now: Date) {
 async function sendBatch(context: Context, eventId: string) {
   const now = context.clock.getDate();
   await runTransaction(context.database, async (transaction) => {
-    await lockEventForItemUpdate(transaction, eventId);
+    if (!(await lockEvent(transaction, eventId, 'share'))) return;
     // Only one of several concurrent workers gets to write this row.
     const claim = await transaction
       .insert(alertBatches)

@@ -86,6 +86,8 @@ export function subscribeToChat(context: Context, subscriber: ChatSubscriber): (
     }),
     messageBus.subscribeToTopic(getUserTopic(caller.userId), (update: LiveUpdate) => {
       if (update.type === 'account.changed') enqueueStep(loadBlockedIds);
+      // The socket closes only after a query, which a later message could overtake.
+      if (update.type === 'membership.ended' && update.eventId === caller.event.id) unsubscribe();
     }),
   ];
 

@@ -7,18 +7,20 @@ import { events, type EventRow } from '../../db/schema/events';
 import { authorizeMember, type MemberCaller } from '../access';
 
 /**
- * Excludes other edits, and the uploads and joins that read the event FOR SHARE. Unlike FOR UPDATE,
- * it does not block foreign key checks, so chat messages and alerts cannot deadlock with an edit.
+ * The default strength is for edits of the event. Uploads, joins and changes to single items take
+ * `share`, which waits for edits but not for each other. Unlike `update`, neither blocks foreign key
+ * checks, so chat messages and alerts cannot deadlock with them.
  */
 export async function lockEvent(
   transaction: Transaction,
   eventId: string,
+  strength: 'no key update' | 'share' = 'no key update',
 ): Promise<EventRow | undefined> {
   const [event] = await transaction
     .select()
     .from(events)
     .where(eq(events.id, eventId))
-    .for('no key update');
+    .for(strength);
   return event;
 }
 

@@ -20,7 +20,7 @@ import { generateInviteCode } from './access-codes';
 import { withEventLock } from './event-lock';
 import { getEvent } from './event-queries';
 
-/** A whole venue shares one address, and each lookup holds one count while it runs. */
+/** Generous, because a whole venue shares one address. */
 const LOOKUP_FAILURE_LIMIT: RateLimit = {
   name: 'invite-failures-by-address',
   maxCount: 1000,

@@ -9,13 +9,14 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { events, memberships, removedMembers, type EventRow } from '../../db/schema/events';
+import { formerMembers, memberships, type EventRow } from '../../db/schema/events';
 import { authorizeMember, type Caller } from '../access';
 import { getUser } from '../accounts/users';
 import { ForbiddenError, RequestError } from '../errors';
 import { publishResourceChange, publishToUser } from '../live-updates';
 import { consumeRateLimit, type RateLimit } from '../rate-limits';
 import { isMembershipOf } from './conditions';
+import { lockEvent } from './event-lock';
 import { getInvitedEvent, InvalidInviteError } from './invites';
 import { serializeMembership } from './memberships';
 import { toConsentColumns } from './time-ranges';
@@ -34,14 +35,7 @@ const INVITE_LIMIT: RateLimit = {
   windowMs: LIMIT_WINDOW_MS,
 };
 
-async function assertCanJoin(transaction: Transaction, event: EventRow, userId: string) {
-  const removalCount = await transaction.$count(
-    removedMembers,
-    and(eq(removedMembers.eventId, event.id), eq(removedMembers.userId, userId)),
-  );
-  if (removalCount > 0) {
-    throw new ForbiddenError('A host removed you from this event, so you cannot join it again.');
-  }
+async function assertHasRequiredEmail(transaction: Transaction, event: EventRow, userId: string) {
   if (event.allowsNameOnlyGuests) return;
   const { email } = await getUser(transaction, userId);
   if (email === null) {
@@ -60,7 +54,15 @@ async function addGuest(
   { userId, consentedRange, ...preferences }: JoinOptions & { userId: string },
 ) {
   const eventId = event.id;
-  await assertCanJoin(transaction, event, userId);
+  const [formerMember] = await transaction
+    .delete(formerMembers)
+    .where(and(eq(formerMembers.eventId, eventId), eq(formerMembers.userId, userId)))
+    .returning();
+  if (formerMember?.isRemoved) {
+    // The error rolls the deletion back.
+    throw new ForbiddenError('A host removed you from this event, so you cannot join it again.');
+  }
+  await assertHasRequiredEmail(transaction, event, userId);
   await transaction
     .insert(memberships)
     .values({
@@ -69,6 +71,7 @@ async function addGuest(
       eventId,
       userId,
       role: 'guest',
+      excludedFromPublic: formerMember?.excludedFromPublic,
       joinedAt: context.clock.getDate(),
     })
     .onConflictDoNothing();
@@ -88,16 +91,12 @@ export async function joinEvent(
 ): Promise<Membership> {
   const { userId } = caller;
   await consumeRateLimit(context, ACCOUNT_LIMIT, userId);
-  const { inviteCode } = await getInvitedEvent(context, inviteText, clientAddress);
+  const { id: eventId, inviteCode } = await getInvitedEvent(context, inviteText, clientAddress);
   await consumeRateLimit(context, INVITE_LIMIT, inviteCode);
   return runTransaction(context.database, async (transaction) => {
-    // FOR SHARE waits for a renewal or removal that is under way, but not for other joins.
-    const [event] = await transaction
-      .select()
-      .from(events)
-      .where(eq(events.inviteCode, inviteCode))
-      .for('share');
-    if (!event) throw new InvalidInviteError();
+    // The lock waits for a renewal or removal that is under way.
+    const event = await lockEvent(transaction, eventId, 'share');
+    if (event?.inviteCode !== inviteCode) throw new InvalidInviteError();
     const membershipCount = await transaction.$count(memberships, isMembershipOf(event.id, userId));
     if (membershipCount === 0) await addGuest(context, transaction, event, { ...options, userId });
     const { membership } = await authorizeMember(transaction, caller, event.id);

@@ -2,8 +2,9 @@ import { and, desc, eq, ne } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { events, memberships, type EventRow } from '../../db/schema/events';
+import { events, formerMembers, memberships, type EventRow } from '../../db/schema/events';
 import type { MemberCaller } from '../access';
+import { listJoinedEventIds } from '../accounts/users';
 import { ValidationError } from '../errors';
 import { publishMembershipEnd, publishResourceChange } from '../live-updates';
 import { requestRecapUpdate } from '../recaps/recap-schedule';
@@ -16,8 +17,17 @@ export async function deleteMembership(
   transaction: Transaction,
   eventId: string,
   userId: string,
+  { isRemoved = false } = {},
 ): Promise<void> {
-  await transaction.delete(memberships).where(isMembershipOf(eventId, userId));
+  const [membership] = await transaction
+    .delete(memberships)
+    .where(isMembershipOf(eventId, userId))
+    .returning();
+  if (!membership) return;
+  const { excludedFromPublic } = membership;
+  await transaction
+    .insert(formerMembers)
+    .values({ eventId, userId, isRemoved, excludedFromPublic });
   await requestRecapUpdate(transaction, eventId);
   await publishMembershipEnd(transaction, userId, eventId);
   await publishResourceChange(transaction, eventId, 'members');
@@ -55,21 +65,13 @@ export function leaveEvent(context: Context, caller: MemberCaller): Promise<void
   });
 }
 
-/**
- * Ends all of a user's memberships, and deletes the events that have no other member. Call this
- * before changing the user's media in `transaction`: events are always locked before their items.
- */
+/** Ends all of a user's memberships, and deletes the events that have no other member. */
 export async function removeUserFromEvents(
   context: Context,
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const rows = await transaction
-    .select({ eventId: memberships.eventId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId))
-    .orderBy(memberships.eventId);
-  for (const { eventId } of rows) {
+  for (const eventId of await listJoinedEventIds(transaction, userId)) {
     const event = await lockEvent(transaction, eventId);
     if (!event) continue;
     const hasOtherHost = event.hostId !== userId || (await transferHostRole(transaction, event));

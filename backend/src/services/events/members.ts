@@ -6,7 +6,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { users } from '../../db/schema/accounts';
-import { memberships, removedMembers } from '../../db/schema/events';
+import { memberships } from '../../db/schema/events';
 import type { MemberCaller } from '../access';
 import { serializeUser } from '../accounts/user-serializer';
 import { ForbiddenError, NotFoundError, ValidationError } from '../errors';
@@ -88,7 +88,6 @@ export function removeMember(
     if (userId === caller.userId) {
       throw new ValidationError('You cannot remove yourself. Leave the event instead.');
     }
-    await transaction.insert(removedMembers).values({ eventId, userId });
-    await deleteMembership(transaction, eventId, userId);
+    await deleteMembership(transaction, eventId, userId, { isRemoved: true });
   });
 }

@@ -1,6 +1,6 @@
 import { findSubEventError } from '@everyroll/contract/rules/sub-events';
 import type { SubEvent, SubEventFields } from '@everyroll/contract/sub-events';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
@@ -12,7 +12,7 @@ import { publishResourceChange, publishToEvent } from '../live-updates';
 import { updateMediaState } from '../media/media-state';
 import { requestRecapUpdate } from '../recaps/recap-schedule';
 import { withEventLock } from './event-lock';
-import { getSubEvent, SubEventNotFoundError } from './sub-event-queries';
+import { getSubEvent, listSubEventRows, SubEventNotFoundError } from './sub-event-queries';
 import { isCapturedIn, mergeRangeChanges, toDateRange } from './time-ranges';
 
 const MAX_SUB_EVENT_COUNT = 100;
@@ -39,11 +39,8 @@ async function reassignMedia(
 
 /** The event's lock serializes the overlap check with concurrent edits and uploads. */
 async function saveSubEvent(transaction: Transaction, event: EventRow, subEvent: SubEventRow) {
-  const otherSubEvents = await transaction
-    .select()
-    .from(subEvents)
-    .where(and(eq(subEvents.eventId, event.id), ne(subEvents.id, subEvent.id)))
-    .orderBy(subEvents.startAt);
+  const storedSubEvents = await listSubEventRows(transaction, event.id);
+  const otherSubEvents = storedSubEvents.filter(({ id }) => id !== subEvent.id);
   if (otherSubEvents.length >= MAX_SUB_EVENT_COUNT) {
     throw new ValidationError(`An event can have ${MAX_SUB_EVENT_COUNT} sub-events at most.`);
   }

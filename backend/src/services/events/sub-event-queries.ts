@@ -3,7 +3,8 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import { groupBy, keyBy } from 'es-toolkit';
 
 import type { Context } from '../../context';
-import { subEvents } from '../../db/schema/events';
+import type { Executor } from '../../db/database';
+import { subEvents, type SubEventRow } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import type { MemberCaller } from '../access';
 import { NotFoundError } from '../errors';
@@ -16,9 +17,17 @@ export class SubEventNotFoundError extends NotFoundError {
   }
 }
 
+/** In order of time. */
+export function listSubEventRows(executor: Executor, eventId: string): Promise<SubEventRow[]> {
+  return executor
+    .select()
+    .from(subEvents)
+    .where(eq(subEvents.eventId, eventId))
+    .orderBy(subEvents.startAt);
+}
+
 export async function listSubEvents(context: Context, caller: MemberCaller): Promise<SubEvent[]> {
   const { database } = context;
-  const isInEvent = eq(subEvents.eventId, caller.event.id);
   const isInAlbum = eq(media.eventId, caller.event.id);
   const featured = selectFeaturedItems(
     database,
@@ -27,7 +36,7 @@ export async function listSubEvents(context: Context, caller: MemberCaller): Pro
     SUB_EVENT_THUMBNAIL_COUNT,
   );
   const [rows, counts, thumbnails] = await Promise.all([
-    database.select().from(subEvents).where(isInEvent).orderBy(subEvents.startAt),
+    listSubEventRows(database, caller.event.id),
     database
       .select({ subEventId: media.subEventId, mediaCount: count() })
       .from(media)
@@ -37,7 +46,7 @@ export async function listSubEvents(context: Context, caller: MemberCaller): Pro
       .select({ subEventId: subEvents.id, id: featured.id, thumbhash: featured.thumbhash })
       .from(subEvents)
       .innerJoinLateral(featured, sql`true`)
-      .where(isInEvent),
+      .where(eq(subEvents.eventId, caller.event.id)),
   ]);
   const countsById = keyBy(counts, ({ subEventId }) => subEventId ?? '');
   const thumbnailsById = groupBy(thumbnails, ({ subEventId }) => subEventId);

@@ -1,14 +1,13 @@
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
-import { eq } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
 
 import type { Context } from '../../context';
-import { subEvents } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import { authorizeMember, type MemberCaller } from '../access';
 import { authenticateSessionId } from '../accounts/sessions';
+import { listSubEventRows } from '../events/sub-event-queries';
 import { getAccessTopic } from '../live-updates';
 import { iterateArchiveFiles } from './archive-files';
 import { createPathAllocator, getArchiveName } from './archive-names';
@@ -38,11 +37,7 @@ async function writeEntries(
   const rootName = getArchiveName(caller.event.title);
   // This entry starts the response, however long the first file takes to prepare.
   zipFile.addEmptyDirectory(rootName, { mtime: context.clock.getDate() });
-  const subEventRows = await context.database
-    .select()
-    .from(subEvents)
-    .where(eq(subEvents.eventId, caller.event.id))
-    .orderBy(subEvents.startAt);
+  const subEventRows = await listSubEventRows(context.database, caller.event.id);
   const allocatePath = createPathAllocator(rootName, subEventRows);
 
   for await (const file of iterateArchiveFiles(context, caller, mediaIds)) {

@@ -3,24 +3,13 @@ import { and, count, eq, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { runTransaction, type Executor, type Transaction } from '../../db/database';
-import { users, type UserRow } from '../../db/schema/accounts';
+import { users } from '../../db/schema/accounts';
 import { media } from '../../db/schema/media';
 import { faceErasures, personTags } from '../../db/schema/person-tags';
 import { UnauthorizedError } from '../errors';
 import { publishResourceChange, publishToEvent, publishToUser } from '../live-updates';
 import { isVisible } from '../media/media-state';
 import { deletePersonalRecaps } from '../recaps/recap-deletion';
-
-/** Serializes a user's tag and consent changes, so that no tag commits after an erasure. */
-export async function lockFaceOwner(transaction: Transaction, userId: string): Promise<UserRow> {
-  const [user] = await transaction
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw new UnauthorizedError();
-  return user;
-}
 
 export async function getErasureCount(executor: Executor, userId: string): Promise<number> {
   const [row] = await executor.select().from(faceErasures).where(eq(faceErasures.userId, userId));
@@ -39,7 +28,7 @@ export async function getFaceConsent(executor: Executor, userId: string): Promis
   return { ...row, erasureCount: await getErasureCount(executor, userId) };
 }
 
-/** The update takes the same row lock as `lockFaceOwner`. */
+/** The update takes the row lock that tagging takes, so that no tag commits after an erasure. */
 async function writeFaceConsent(transaction: Transaction, userId: string, isEnabled: boolean) {
   const updatedRows = await transaction
     .update(users)

@@ -8,10 +8,12 @@ import { memberships } from '../../db/schema/events';
 import type { MediaRow } from '../../db/schema/media';
 import { personTags, tagRejections } from '../../db/schema/person-tags';
 import type { MediaCaller } from '../access';
-import { ForbiddenError, RequestError } from '../errors';
+import { lockUser } from '../accounts/users';
+import { ForbiddenError, NotFoundError, RequestError, UnauthorizedError } from '../errors';
 import { publishResourceChange, publishToEvent } from '../live-updates';
+import { lockItems } from '../media/media-state';
 import { requestRecapUpdate } from '../recaps/recap-schedule';
-import { getErasureCount, lockFaceOwner } from './face-consent';
+import { getErasureCount } from './face-consent';
 
 function matchCallerRow(table: typeof personTags | typeof tagRejections, caller: MediaCaller) {
   return and(eq(table.mediaId, caller.item.id), eq(table.userId, caller.userId));
@@ -65,8 +67,11 @@ export async function addOwnTag(
   if (role === null) throw new ForbiddenError('Only members of this event can tag themselves.');
 
   return runTransaction(context.database, async (transaction) => {
-    const user = await lockFaceOwner(transaction, userId);
+    const user = await lockUser(transaction, userId);
+    if (!user) throw new UnauthorizedError();
     await assertConsent(transaction, user, erasureCount);
+    const [currentItem] = await lockItems(transaction, [item.id]);
+    if (currentItem?.state === 'deleted') throw new NotFoundError();
     const isCallerRejection = matchCallerRow(tagRejections, caller);
     if (source === 'manual') {
       await transaction.delete(tagRejections).where(isCallerRejection);
@@ -92,7 +97,7 @@ export async function addOwnTag(
 export async function removeOwnTag(context: Context, caller: MediaCaller): Promise<void> {
   const { item, userId } = caller;
   await runTransaction(context.database, async (transaction) => {
-    await lockFaceOwner(transaction, userId);
+    await lockUser(transaction, userId);
     await transaction
       .insert(tagRejections)
       .values({ mediaId: item.id, userId })

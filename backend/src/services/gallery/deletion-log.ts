@@ -4,21 +4,23 @@ import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
-import { memberships } from '../../db/schema/events';
 import { folderItems, hearts, mediaDeletions, mediaHashtags } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
+import { personTags, tagRejections } from '../../db/schema/person-tags';
+import { reports } from '../../db/schema/reports';
 import type { Caller } from '../access';
+import { listJoinedEventIds } from '../accounts/users';
 
 const MAX_LISTED_DELETION_COUNT = 1000;
 /** A deletion is timestamped before it commits, so consecutive lists overlap by this much. */
 const OVERLAP_MINUTES = 5;
 
-/** Logs items that have just become tombstones, and drops their hearts, hashtags and folders. */
+/** Logs items that have just become tombstones, and deletes the rows that describe them. */
 export async function recordMediaDeletions(transaction: Transaction, mediaIds: string[]) {
   if (mediaIds.length === 0) return;
   // One array parameter, because an account can own more items than a statement has parameters.
   const anyMediaId = sql`any(${sql.param(mediaIds)}::uuid[])`;
-  for (const table of [hearts, mediaHashtags, folderItems]) {
+  for (const table of [hearts, mediaHashtags, folderItems, personTags, tagRejections, reports]) {
     await transaction.delete(table).where(eq(table.mediaId, anyMediaId));
   }
   const tombstones = transaction
@@ -34,11 +36,7 @@ export async function listDeletions(
   since: string | undefined,
 ): Promise<DeletionList> {
   const nextSince = subMinutes(clock.getDate(), OVERLAP_MINUTES).toISOString();
-  const joinedEvents = await database
-    .select({ id: memberships.eventId })
-    .from(memberships)
-    .where(eq(memberships.userId, caller.userId));
-  const eventIds = joinedEvents.map(({ id }) => id);
+  const eventIds = await listJoinedEventIds(database, caller.userId);
   const deletions = await database
     .select({ mediaId: mediaDeletions.mediaId })
     .from(mediaDeletions)

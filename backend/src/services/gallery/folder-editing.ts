@@ -100,7 +100,7 @@ export function addFolderItems(
       await transaction.insert(folderItems).values(rows).onConflictDoNothing();
     }
     const addedIds = new Set(items.map((item) => item.mediaId));
-    return { unavailableIds: mediaIds.filter((id) => !addedIds.has(id.toLowerCase())) };
+    return { unavailableIds: mediaIds.filter((id) => !addedIds.has(id)) };
   });
 }
 

@@ -4,9 +4,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 
 import type { Context } from '../../context';
-import { subEvents } from '../../db/schema/events';
+import { memberships, subEvents } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import type { MemberCaller } from '../access';
+import { isMembershipOf } from '../events/conditions';
 import { listEventDays } from './event-days';
 import {
   createFolderSource,
@@ -50,6 +51,9 @@ export async function resolveFilters(
   const conditions = compact([
     filters.uploader && eq(media.uploaderId, filters.uploader),
     filters.kind && eq(media.kind, filters.kind),
+    // A former member's tags are shown to nobody.
+    filters.person &&
+      sql`exists (select from ${memberships} where ${isMembershipOf(eventId, filters.person)})`,
     filters.sort === 'loved' && sql`${media.heartCount} > 0`,
   ]);
   // The first clause drives the query, so the filters that usually match least come first.

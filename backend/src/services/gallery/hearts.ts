@@ -2,10 +2,10 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import { runTransaction, type Transaction } from '../../db/database';
-import { users } from '../../db/schema/accounts';
 import { hearts } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
 import type { MediaCaller } from '../access';
+import { lockUser } from '../accounts/users';
 import { NotFoundError } from '../errors';
 import { publishToEvent } from '../live-updates';
 import { isVisible } from '../media/media-state';
@@ -19,7 +19,7 @@ export async function setHeart(context: Context, caller: MediaCaller, isHearted:
   const { id: mediaId, eventId } = caller.item;
   await runTransaction(context.database, async (transaction) => {
     // Locks the account and then the item, in the same order as account and item deletion.
-    await transaction.select().from(users).where(eq(users.id, userId)).for('key share');
+    await lockUser(transaction, userId, 'key share');
     const [item] = await transaction
       .select({ heartCount: media.heartCount })
       .from(media)
@@ -40,9 +40,8 @@ export async function setHeart(context: Context, caller: MediaCaller, isHearted:
   });
 }
 
-/** Takes a user's hearts out of the counts. Call it before deleting the account's row. */
+/** Takes a user's hearts out of the counts. `transaction` must hold the user's `update` lock. */
 export async function deleteUserHearts(transaction: Transaction, userId: string): Promise<void> {
-  await transaction.select().from(users).where(eq(users.id, userId)).for('update');
   const heartedIds = transaction
     .select({ id: media.id })
     .from(media)

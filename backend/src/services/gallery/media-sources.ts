@@ -2,11 +2,10 @@ import type { TimeRange } from '@everyroll/contract/rules/time-range';
 import { and, eq, gte, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { userBlocks } from '../../db/schema/blocks';
 import { folderItems, mediaHashtags } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
 import { personTags } from '../../db/schema/person-tags';
-import { isVisible } from '../media/media-state';
+import { isVisibleTo } from '../events/conditions';
 
 /** A set of items that one index lists in capture order. */
 export interface MediaSource {
@@ -45,13 +44,7 @@ export function isInRange(column: PgColumn, range: TimeRange<Date>): SQL | undef
 
 /** The items that a member sees: the visible ones, except those of people they have blocked. */
 export function isInMemberAlbum(caller: { userId: string; event: { id: string } }) {
-  const blockedIds = sql`select ${userBlocks.blockedId} from ${userBlocks}
-    where ${userBlocks.blockerId} = ${caller.userId}`;
-  return and(
-    eq(media.eventId, caller.event.id),
-    isVisible,
-    sql`${media.uploaderId} <> all(array(${blockedIds}))`,
-  );
+  return and(eq(media.eventId, caller.event.id), isVisibleTo(caller.userId));
 }
 
 function isInSource({ linkTable, condition }: MediaSource): SQL | undefined {

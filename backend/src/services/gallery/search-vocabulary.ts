@@ -4,9 +4,10 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../db/database';
 import { users } from '../../db/schema/accounts';
-import { memberships, subEvents } from '../../db/schema/events';
+import { memberships } from '../../db/schema/events';
 import { mediaHashtags } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
+import { listSubEventRows } from '../events/sub-event-queries';
 import { isVisible } from '../media/media-state';
 import { createHashtagSource, createPersonSource, type MediaSource } from './media-sources';
 import { splitSearchWords } from './search-text';
@@ -61,7 +62,7 @@ export async function loadVocabulary(
       select 'uploader', id::text, display_name from ${users} where id = any(${uploaderIds})
       union all
       select 'hashtag', search_key, search_key from unnest(${searchKeys}) as search_key`),
-    executor.select().from(subEvents).where(eq(subEvents.eventId, eventId)),
+    listSubEventRows(executor, eventId),
   ]);
   return [
     ...nameRows.map(({ type, value, name }) => ({

@@ -3,8 +3,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../db/database';
 import { users } from '../../db/schema/accounts';
-import { events, memberships } from '../../db/schema/events';
+import { events } from '../../db/schema/events';
 import type { TargetSize } from '../../integrations/imaging/imaging';
+import { listJoinedEventIds, lockUser } from '../accounts/users';
 import { lockEvent } from '../events/event-lock';
 import { publishResourceChange, publishToUser } from '../live-updates';
 
@@ -46,20 +47,14 @@ export function createAvatarOwner(userId: string): ImageOwner {
     storagePrefix: `users/${userId}/avatars`,
     targetSize: { width: IMAGE_MAX_EDGES.avatar, height: IMAGE_MAX_EDGES.avatar, fit: 'cover' },
     async lockRow(transaction) {
-      const [user] = await transaction
-        .select({ imageId: users.avatarImageId })
-        .from(users)
-        .where(eq(users.id, userId))
-        .for('no key update');
-      return user;
+      const user = await lockUser(transaction, userId);
+      return user && { imageId: user.avatarImageId };
     },
     async setImageId(transaction, avatarImageId) {
       await transaction.update(users).set({ avatarImageId }).where(eq(users.id, userId));
-      const rows = await transaction
-        .select()
-        .from(memberships)
-        .where(eq(memberships.userId, userId));
-      for (const { eventId } of rows) await publishResourceChange(transaction, eventId, 'members');
+      for (const eventId of await listJoinedEventIds(transaction, userId)) {
+        await publishResourceChange(transaction, eventId, 'members');
+      }
     },
     publishChange: (transaction) => publishToUser(transaction, userId, { type: 'account.changed' }),
   };

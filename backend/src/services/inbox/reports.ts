@@ -9,6 +9,7 @@ import type { MediaCaller, MemberCaller } from '../access';
 import { alertHosts } from '../alerts/alert-creation';
 import { getMessage } from '../chat/message-queries';
 import { ValidationError } from '../errors';
+import { lockEvent } from '../events/event-lock';
 import { publishResourceChange } from '../live-updates';
 import { consumeRateLimit } from '../rate-limits';
 
@@ -21,6 +22,8 @@ async function createReport(
 ) {
   await consumeRateLimit(context, REPORT_LIMIT, report.reporterId);
   await runTransaction(context.database, async (transaction) => {
+    // The lock keeps the hosts' accounts from being deleted before their alerts commit.
+    await lockEvent(transaction, report.eventId, 'share');
     const { rowCount } = await transaction
       .insert(reports)
       .values({ ...report, createdAt: context.clock.getDate() })

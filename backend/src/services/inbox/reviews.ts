@@ -9,8 +9,9 @@ import type { MediaCaller } from '../access';
 import { alertHosts, createAlerts } from '../alerts/alert-creation';
 import { recordArrivals } from '../alerts/media-arrivals';
 import { ForbiddenError, ValidationError } from '../errors';
+import { lockEvent } from '../events/event-lock';
 import { publishResourceChange, publishToUser } from '../live-updates';
-import { lockEventForItemUpdate, updateMediaState } from '../media/media-state';
+import { updateMediaState } from '../media/media-state';
 
 function publishToUploader(transaction: Transaction, { id, eventId, uploaderId }: MediaRow) {
   return publishToUser(transaction, uploaderId, { type: 'media.changed', eventId, mediaId: id });
@@ -27,7 +28,7 @@ export async function requestReview(
   if (item.moderation !== 'blocked')
     throw new ValidationError('This was not held back, so it needs no review.');
   await runTransaction(context.database, async (transaction) => {
-    await lockEventForItemUpdate(transaction, item.eventId);
+    await lockEvent(transaction, item.eventId, 'share');
     const changedItems = await updateMediaState(
       transaction,
       and(eq(media.id, item.id), isNull(media.review)),
@@ -47,7 +48,7 @@ export async function decideReview(
   if (role === null || !hasRole(role, 'cohost'))
     throw new ForbiddenError('Only hosts can do this.');
   await runTransaction(context.database, async (transaction) => {
-    await lockEventForItemUpdate(transaction, item.eventId);
+    await lockEvent(transaction, item.eventId, 'share');
     const transitions = await updateMediaState(
       transaction,
       and(eq(media.id, item.id), eq(media.review, 'requested')),

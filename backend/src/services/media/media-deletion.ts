@@ -8,10 +8,12 @@ import { runTransaction, type Transaction } from '../../db/database';
 import { media, type MediaRow } from '../../db/schema/media';
 import type { MediaCaller } from '../access';
 import { ForbiddenError } from '../errors';
+import { lockEvent } from '../events/event-lock';
 import { recordMediaDeletions } from '../gallery/deletion-log';
+import { publishResourceChange } from '../live-updates';
 import { scheduleStorageDeletion } from '../storage-deletions';
 import { addStorageUsage } from '../uploads/quotas';
-import { lockEventForItemUpdate, updateMediaState, type StateTransition } from './media-state';
+import { updateMediaState, type StateTransition } from './media-state';
 import { getMediaPrefix } from './storage-keys';
 
 /** Lets a job that is already running for the item finish, so that its output is purged too. */
@@ -27,6 +29,7 @@ const ERASED_COLUMNS = {
   durationSec: null,
   thumbhash: null,
   hashtags: [],
+  heartCount: 0,
   moderation: 'pending' as const,
   review: null,
   failureMessage: null,
@@ -60,6 +63,9 @@ export async function deleteMatchingMedia(
     transaction,
     deletedItems.map((item) => item.id),
   );
+  for (const eventId of new Set(deletedItems.map((item) => item.eventId))) {
+    await publishResourceChange(transaction, eventId, 'inbox');
+  }
 }
 
 export async function deleteMedia(context: Context, caller: MediaCaller): Promise<void> {
@@ -67,7 +73,7 @@ export async function deleteMedia(context: Context, caller: MediaCaller): Promis
     throw new ForbiddenError('You can only delete your own photos and videos.');
   }
   await runTransaction(context.database, async (transaction) => {
-    await lockEventForItemUpdate(transaction, caller.item.eventId);
+    await lockEvent(transaction, caller.item.eventId, 'share');
     await deleteMatchingMedia(context, transaction, eq(media.id, caller.item.id));
   });
 }

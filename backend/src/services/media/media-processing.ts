@@ -13,10 +13,11 @@ import {
 import type { JobAttempt } from '../../jobs/job-types';
 import { alertHosts } from '../alerts/alert-creation';
 import { recordArrivals } from '../alerts/media-arrivals';
+import { lockEvent } from '../events/event-lock';
 import { taggingQueue } from '../tagging/tagging-queue';
 import { findItemOrPurgeFiles } from './media-deletion';
 import { createRenditions, type ProcessedColumns } from './media-renditions';
-import { lockEventForItemUpdate, updateMediaState } from './media-state';
+import { updateMediaState } from './media-state';
 import type { MediaJobPayload } from './processing-queues';
 
 const MAX_INTERRUPTED_ATTEMPT_COUNT = 3;
@@ -65,7 +66,7 @@ function commitOutcome(
   outcome: ProcessingOutcome,
 ): Promise<boolean> {
   return runTransaction(context.database, async (transaction) => {
-    await lockEventForItemUpdate(transaction, item.eventId);
+    await lockEvent(transaction, item.eventId, 'share');
     const isStillPending = and(eq(media.id, item.id), eq(media.moderation, 'pending'));
     const [transition] = await updateMediaState(transaction, isStillPending, outcome);
     if (!transition) return false;

@@ -1,9 +1,8 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 
 import { getSingleRow, type Transaction } from '../../db/database';
-import { events } from '../../db/schema/events';
 import { albums, media, type MediaRow } from '../../db/schema/media';
 import { publishToEvent, publishToUser } from '../live-updates';
 
@@ -51,13 +50,14 @@ async function notifyUploaders(transaction: Transaction, transitions: StateTrans
   }
 }
 
-/** Waits for edits of the event, which lock its items and its album in an order of their own. */
-export async function lockEventForItemUpdate(transaction: Transaction, eventId: string) {
-  await transaction
-    .select({ id: events.id })
-    .from(events)
-    .where(eq(events.id, eventId))
-    .for('share');
+/** Locks items in the order that `updateMediaState` uses, to avoid deadlocks. */
+export function lockItems(transaction: Transaction, mediaIds: string[]): Promise<MediaRow[]> {
+  return transaction
+    .select()
+    .from(media)
+    .where(inArray(media.id, mediaIds))
+    .orderBy(media.id)
+    .for('no key update');
 }
 
 /**

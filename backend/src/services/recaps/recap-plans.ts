@@ -6,13 +6,14 @@ import { compact, keyBy, sumBy } from 'es-toolkit';
 
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
-import { events, memberships, subEvents } from '../../db/schema/events';
+import { events, memberships } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import { personTags } from '../../db/schema/person-tags';
 import { recapSchedules, type Film } from '../../db/schema/recaps';
 import { createFilmFormat, getDurationSec } from '../../integrations/film/film-format';
 import type { Scene } from '../../integrations/film/scenes';
 import type { Soundtrack } from '../../integrations/film/soundtrack-encoder';
+import { listSubEventRows } from '../events/sub-event-queries';
 import { rankItems, selectItems, type RecapItem } from './item-selection';
 import { createStoryboard } from './storyboard';
 
@@ -72,11 +73,7 @@ export async function loadRecapSources({ database, settings }: Context, eventId:
     visibleItems: items.filter((item) => item.state === 'visible'),
     hasUnscoredItems: items.some((item) => item.qualityScore === null),
     taggedMembers: await listTaggedMembers(database, eventId),
-    subEvents: await database
-      .select()
-      .from(subEvents)
-      .where(eq(subEvents.eventId, eventId))
-      .orderBy(subEvents.startAt),
+    subEvents: await listSubEventRows(database, eventId),
   };
 }
 export type RecapSources = NonNullable<Awaited<ReturnType<typeof loadRecapSources>>>;

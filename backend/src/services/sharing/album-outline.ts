@@ -6,9 +6,10 @@ import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../../context';
 import type { Executor } from '../../db/database';
-import { subEvents, type SubEventRow } from '../../db/schema/events';
+import type { SubEventRow } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import { selectFeaturedItems } from '../events/featured-items';
+import { listSubEventRows } from '../events/sub-event-queries';
 import { isPastCursor } from '../gallery/media-pages';
 import { hasPublicRecap } from '../recaps/public-recap';
 import { isShareableIn } from './shareable-items';
@@ -79,11 +80,7 @@ function createSection(subEvent: SubEventRow | null, albumBlockEnds: BlockEnd[])
 async function listSections(executor: Executor, eventId: string): Promise<AlbumSection[]> {
   const [blockEnds, subEventRows] = await Promise.all([
     listBlockEnds(executor, eventId),
-    executor
-      .select()
-      .from(subEvents)
-      .where(eq(subEvents.eventId, eventId))
-      .orderBy(subEvents.startAt),
+    listSubEventRows(executor, eventId),
   ]);
   return [...subEventRows, null]
     .map((subEvent) => createSection(subEvent, blockEnds))

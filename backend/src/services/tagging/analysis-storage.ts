@@ -2,13 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import { runTransaction, type Database } from '../../db/database';
 import { media, type MediaRow } from '../../db/schema/media';
-import {
-  addFingerprint,
-  findOutrankedIds,
-  lockEventScores,
-  lockItems,
-  type Fingerprint,
-} from './bursts';
+import { lockItems } from '../media/media-state';
+import { addFingerprint, findOutrankedIds, lockEventScores, type Fingerprint } from './bursts';
 import { saveSuggestedHashtags } from './hashtags';
 
 export interface Analysis {

@@ -2,11 +2,11 @@
 // its result does not depend on the order in which items arrive or leave.
 
 import { addSeconds, subSeconds } from 'date-fns';
-import { and, between, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, between, eq, not, sql } from 'drizzle-orm';
 
 import { getSingleRow, type Transaction } from '../../db/database';
 import { mediaFingerprints as fingerprints } from '../../db/schema/fingerprints';
-import { media, type MediaRow } from '../../db/schema/media';
+import { media } from '../../db/schema/media';
 
 const BURST_WINDOW_SECONDS = 60;
 /** Of the perceptual hash's 64 bits. */
@@ -20,16 +20,6 @@ export async function lockEventScores(transaction: Transaction, eventId: string)
   await transaction.execute(
     sql`select pg_advisory_xact_lock(hashtextextended(${`scores:${eventId}`}, 0))`,
   );
-}
-
-/** Locks items in the order that `updateMediaState` uses, to avoid deadlocks. */
-export function lockItems(transaction: Transaction, mediaIds: string[]): Promise<MediaRow[]> {
-  return transaction
-    .select()
-    .from(media)
-    .where(inArray(media.id, mediaIds))
-    .orderBy(media.id)
-    .for('no key update');
 }
 
 /** Equal scores are ranked by id, so that exactly one of identical pictures is the best. */

@@ -5,8 +5,8 @@ import type { Context } from '../../context';
 import { runTransaction, type Database, type Transaction } from '../../db/database';
 import { mediaFingerprints as fingerprints } from '../../db/schema/fingerprints';
 import { media } from '../../db/schema/media';
-import { isVisible } from '../media/media-state';
-import { lockEventScores, lockItems, rankItem } from './bursts';
+import { isVisible, lockItems } from '../media/media-state';
+import { lockEventScores, rankItem } from './bursts';
 import { MAX_DEFERRAL_MINUTES } from './tagging-job';
 import { taggingQueue } from './tagging-queue';
 
