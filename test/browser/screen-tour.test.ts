@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
+import { openPage } from '../support/browser/page';
 import { openPhone } from '../support/browser/phone';
 import { createJpeg } from '../support/fixtures';
 import { SMALL_FILM_VARIABLES } from '../support/recaps/recap-fixtures';
@@ -71,4 +72,12 @@ test.each([
 test('text that the pseudo-locale has not marked is reported as hard-coded', async () => {
   const { page } = await openPhone(server);
   expect(await findHardCodedText(page)).toContain('Create account');
+});
+
+test('a button without a name is reported by axe', async () => {
+  const page = await openPage();
+  await page.setContent('<button></button>');
+  expect(await findAccessibilityViolations(page)).toContainEqual(
+    expect.stringContaining('button-name'),
+  );
 });

@@ -54,13 +54,18 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: 2,
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: SIZES.chip,
     maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: 4,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.banner,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

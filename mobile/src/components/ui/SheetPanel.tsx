@@ -104,7 +104,7 @@ export function SheetPanel({
       ) : (
         <View style={[contentStyle, styles.shrinkable]}>{content}</View>
       )}
-      {!!footer && !scrollsAsWhole && (
+      {hasFixedFooter && (
         <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
       )}
     </Animated.View>

@@ -81,7 +81,7 @@ export const autoSend = {
     notice_other: '{{count, number}} photos to review',
     noticeMessage: 'Nothing you took earlier is sent until you have looked.',
     title: 'Before they go',
-    subtitle: 'You took these during {{title}}. Tap any that should stay on this phone.',
+    subtitle: 'Tap any that should stay on this phone. The rest go to {{title}}.',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',
     send_one: 'Send {{count, number}} to the album',

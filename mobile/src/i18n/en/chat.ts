@@ -9,7 +9,7 @@ export const chat = {
   bubbleLabel: '{{sender}}: {{text}}. {{status}}',
   pending: 'Pending',
   failed: 'Not sent',
-  offline: 'You are offline. Messages go out when you are back.',
+  offline: 'Offline. Messages go when you are back.',
   loadEarlier: 'Show earlier messages',
   tooLong_one: '{{count, number}} character too many',
   tooLong_other: '{{count, number}} characters too many',

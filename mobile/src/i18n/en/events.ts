@@ -126,7 +126,6 @@ export const events = {
     title: 'Invite guests',
     message: 'Anyone with this code or link can join.',
     qrCode: 'Invite QR code',
-    code: 'Invite code',
     shareMessage: 'Join “{{title}}” on Everyroll and add your photos: {{url}}',
     renew: 'Renew invite',
     renewTitle: 'Renew the invite?',

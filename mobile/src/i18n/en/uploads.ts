@@ -101,7 +101,10 @@ export const uploads = {
       title: 'Waiting for Wi-Fi',
       reason: 'Your phone cannot tell whether this network is Wi-Fi.',
     },
-    offline: { title: 'Waiting for a connection', reason: 'It goes as soon as you are online.' },
+    offline: {
+      title: 'Waiting for a connection',
+      reason: 'Sending continues as soon as you are online.',
+    },
     'no-internet': {
       title: 'Waiting for a connection',
       reason: 'This network has no internet. You may need to sign in to it.',

@@ -12,12 +12,13 @@ import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { BackHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { createFoldersQuery } from '@/services/gallery/gallery-queries';
-import { SIZES } from '@/styles/metrics';
+import { RADII, SIZES } from '@/styles/metrics';
 
 import { FolderCard } from './FolderCard';
 
@@ -44,7 +45,16 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
     >
       <PageTitle title={t('folders.title')} subtitle={t('folders.subtitle')} />
       {query.data && <OfflineBanner />}
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <Skeleton
+            blockCount={columnCount}
+            style={styles.skeleton}
+            blockStyle={styles.skeletonCard}
+          />
+        }
+      >
         {(folders) =>
           folders.length > 0 ? (
             <View style={styles.grid}>
@@ -80,4 +90,6 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -CARD_PADDING, flexDirection: 'row', flexWrap: 'wrap', rowGap: 24 },
   card: { paddingHorizontal: CARD_PADDING },
+  skeleton: { flexDirection: 'row' },
+  skeletonCard: { flex: 1, height: 160, borderRadius: RADII.card },
 });

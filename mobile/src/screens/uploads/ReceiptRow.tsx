@@ -5,6 +5,7 @@ import { ItemThumbnail } from '@/components/auto-send/ItemThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import type { QueueEntry } from '@/services/auto-send/queue/queue-entries';
 import { RADII, READABLE_COLUMN, SIZES } from '@/styles/metrics';
 
@@ -12,6 +13,7 @@ import { useEntryText } from './use-entry-text';
 
 export function ReceiptRow({ entry, onPress }: { entry: QueueEntry; onPress: () => void }) {
   const { title, reason, details } = useEntryText(entry);
+  const isTextLarge = useIsTextLarge();
   const { icon, color } = GROUP_APPEARANCES[entry.group];
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
@@ -23,7 +25,7 @@ export function ReceiptRow({ entry, onPress }: { entry: QueueEntry; onPress: () 
             {reason}
           </AppText>
         )}
-        <AppText variant="bodySmall" color="textCaption" numberOfLines={1}>
+        <AppText variant="bodySmall" color="textCaption" numberOfLines={isTextLarge ? 2 : 1}>
           {details}
         </AppText>
       </View>
