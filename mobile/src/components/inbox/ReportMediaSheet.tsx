@@ -2,10 +2,9 @@ import { inboxEndpoints } from '@everyroll/contract/inbox';
 import type { Media } from '@everyroll/contract/media';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/hooks/use-runtime';
 
-import { ReportFields } from './ReportFields';
+import { ReportSheet } from './ReportSheet';
 
 interface ReportMediaSheetProps {
   item: Media;
@@ -17,19 +16,15 @@ export function ReportMediaSheet({ item, isVisible, onDismiss }: ReportMediaShee
   const { t } = useTranslation('inbox');
   const { api } = useServices();
   return (
-    <Sheet
+    <ReportSheet
       isVisible={isVisible}
       onDismiss={onDismiss}
       title={t('report.mediaTitle')}
-      message={t('report.explanation')}
-    >
-      <ReportFields
-        reasons={['shows-me', 'inappropriate']}
-        sendReport={(body) =>
-          api.callEndpoint(inboxEndpoints.reportMedia, { params: { id: item.id }, body })
-        }
-        onSent={onDismiss}
-      />
-    </Sheet>
+
+      reasons={['shows-me', 'inappropriate']}
+      sendReport={(body) =>
+        api.callEndpoint(inboxEndpoints.reportMedia, { params: { id: item.id }, body })
+      }
+    />
   );
 }

@@ -4,9 +4,8 @@ import { hasRole } from '@everyroll/contract/rules/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportFields } from '@/components/inbox/ReportFields';
+import { ReportSheet } from '@/components/inbox/ReportSheet';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
-import { Sheet } from '@/components/ui/Sheet';
 import { useBlocks } from '@/hooks/use-blocks';
 import { useMessageDeletion } from '@/hooks/use-chat';
 import { useClipboard } from '@/hooks/use-clipboard';
@@ -79,23 +78,19 @@ export function MessageMenu({ event, entry, ...sheetProps }: MessageMenuProps) {
     <>
       <MenuSheet {...sheetProps} title={t('menu.title')} items={items} />
       {message && (
-        <Sheet
+        <ReportSheet
           isVisible={isReporting}
           onDismiss={closeReport}
           title={t('inbox:report.messageTitle')}
-          message={t('inbox:report.explanation')}
-        >
-          <ReportFields
-            reasons={['inappropriate']}
-            sendReport={(body) =>
-              api.callEndpoint(inboxEndpoints.reportMessage, {
-                params: { id: event.id, messageId: message.id },
-                body,
-              })
-            }
-            onSent={closeReport}
-          />
-        </Sheet>
+
+          reasons={['inappropriate']}
+          sendReport={(body) =>
+            api.callEndpoint(inboxEndpoints.reportMessage, {
+              params: { id: event.id, messageId: message.id },
+              body,
+            })
+          }
+        />
       )}
     </>
   );

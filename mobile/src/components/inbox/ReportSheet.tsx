@@ -6,18 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/stores/toast-store';
 
-interface ReportFieldsProps {
+interface ReportSheetProps {
+  title: string;
+  isVisible: boolean;
   /** The first is preselected; with only one, no choice is shown. */
   reasons: ReportForm['reason'][];
   sendReport: (form: ReportForm) => Promise<void>;
-  onSent: () => void;
+  onDismiss: () => void;
 }
 
-export function ReportFields({ reasons, sendReport, onSent }: ReportFieldsProps) {
+function ReportFields({ reasons, sendReport, onDismiss }: ReportSheetProps) {
   const { t } = useTranslation('inbox', { keyPrefix: 'report' });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reportFormSchema),
@@ -32,7 +35,7 @@ export function ReportFields({ reasons, sendReport, onSent }: ReportFieldsProps)
     meta: { showsOwnError: true },
     onSuccess() {
       showToast(t('sent'));
-      onSent();
+      onDismiss();
     },
   });
   return (
@@ -56,6 +59,22 @@ export function ReportFields({ reasons, sendReport, onSent }: ReportFieldsProps)
         onSubmit={handleSubmit((form) => report.mutate(form))}
       />
     </>
+  );
+}
+
+/** The fields mount with the sheet, so each report starts empty. */
+export function ReportSheet(props: ReportSheetProps) {
+  const { t } = useTranslation('inbox');
+  const { title, isVisible, onDismiss } = props;
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onDismiss={onDismiss}
+      title={title}
+      message={t('report.explanation')}
+    >
+      <ReportFields {...props} />
+    </Sheet>
   );
 }
 
