@@ -69,7 +69,7 @@ test('a queued file is sent after a reload', async () => {
     uploadCount += 1;
     if (uploadCount > 1) await route.continue();
   });
-  await page.getByRole('button', { name: 'Send 1 item' }).click();
+  await page.getByRole('button', { name: 'Send 1 to the album' }).click();
   await expect.poll(() => uploadCount).toBe(1);
 
   await page.reload();

@@ -89,7 +89,7 @@ describe.each(DEVICES)('on a %s', (_name, device) => {
 
     await getButton(page, 'Add photos').first().click();
     await pickFiles(page, files, () => getButton(page, 'Choose photos and videos').click());
-    await getButton(page, 'Send 1 item').click();
+    await getButton(page, 'Send 1 to the album').click();
 
     await page.getByText('1 sent', { exact: true }).waitFor();
     await expect.poll(() => listCaptureTimes(event)).toEqual([START_TIME]);
@@ -245,7 +245,7 @@ test("a photographer's shifted batch continues after a reload, without duplicate
   await page.route(`**/events/${event.id}/media`, async (route) => {
     if (allowedUploadCount-- > 0) await route.continue();
   });
-  await getButton(page, 'Send 8 items').click();
+  await getButton(page, 'Send 8 to the album').click();
   await expect.poll(() => listCaptureTimes(event)).toHaveLength(3);
   await page.getByRole('progressbar', { name: 'Added from this device' }).waitFor();
 
