@@ -195,7 +195,7 @@ test("a guest is told of a private album's wall, and keeps their items off it", 
   await page.getByRole('button', { name: 'Photos show on a live wall' }).click();
   const [response] = await Promise.all([
     page.waitForResponse(`**/events/${event.id}/membership`),
-    page.getByRole('switch', { name: 'Keep my items out' }).click(),
+    page.getByRole('switch', { name: 'Keep my photos out' }).click(),
   ]);
 
   expect(await response.json()).toMatchObject({ excludedFromPublic: true });

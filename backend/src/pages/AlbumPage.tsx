@@ -44,7 +44,7 @@ function Section(props: AlbumPageProps & { section: AlbumSection; index: number 
           <h2 dir="auto">{getSectionName(section, index)}</h2>
           <p class="caption">
             {section.subEvent && `${formatters.formatTimeRange(section.subEvent)} · `}
-            {formatters.formatCount(section.itemCount, 'item')}
+            {formatters.formatCount(section.itemCount, 'photo')}
           </p>
         </div>
       </header>
@@ -109,7 +109,7 @@ export function createAlbumPage(props: AlbumPageProps): Page {
   const { sections, coverUrl, recapUrl } = outline;
   const dateRange = formatters.formatDateRange(event);
   const itemCount = sumBy(sections, (section) => section.itemCount);
-  const countText = formatters.formatCount(itemCount, 'item');
+  const countText = formatters.formatCount(itemCount, 'photo');
   const body = (
     <>
       <main class="album">

@@ -25,7 +25,7 @@ export function createPageFormatters(locale: string, timeZone: string) {
     formatDateRange: createRangeFormatter({ timeZone, dateStyle: 'long' }),
     formatTimeRange: createRangeFormatter(dateTimeOptions),
     formatZonedTimeRange: createRangeFormatter({ ...dateTimeOptions, timeZoneName: 'short' }),
-    formatCount: (count: number, noun: 'item' | 'member') =>
+    formatCount: (count: number, noun: 'photo' | 'member') =>
       `${count.toLocaleString(locale)}\u00A0${noun}${count === 1 ? '' : 's'}`,
   };
 }
