@@ -71,6 +71,15 @@ export function NetworkSection({ phone: { store } }: SectionProps) {
 
 export function PermissionsSection({ phone }: SectionProps) {
   const permissions = useStore(phone.store, (state) => state.permissions);
+
+  /** A user leaves the app for the system settings, and the app reads permissions on its return. */
+  function changePermission(name: PermissionName, status: PermissionStatus) {
+    const { isForeground } = phone.store.getState();
+    phone.store.setState({ isForeground: false });
+    phone.controls.setPermission(name, status);
+    phone.store.setState({ isForeground });
+  }
+
   return (
     <PanelSection title="Permissions">
       {PERMISSION_LABELS.map(([name, label]) => (
@@ -81,7 +90,7 @@ export function PermissionsSection({ phone }: SectionProps) {
               ([status]) => status !== 'limited' || name === 'library',
             )}
             value={permissions[name]}
-            onChange={(status) => phone.controls.setPermission(name, status)}
+            onChange={(status) => changePermission(name, status)}
           />
         </ControlRow>
       ))}

@@ -59,7 +59,8 @@ async function openSimulator() {
 async function openSimulatorWithAutoSend() {
   const simulator = await openSimulator();
   const { firstPhone } = simulator;
-  await firstPhone.getByRole('button', { name: 'Picnic' }).click();
+  // An alert's banner can carry the event's title too.
+  await firstPhone.getByRole('button', { name: /Live.*Picnic/ }).click();
   await getConsentSheet(firstPhone).getByRole('button', { name: 'Continue' }).click();
   await firstPhone
     .getByRole('alertdialog', { name: 'photo library' })
@@ -89,7 +90,7 @@ test('the panel says why the app holds a capture', async () => {
   const { panel } = await openSimulatorWithAutoSend();
 
   await panel.getByRole('button', { name: 'Screenshot' }).click();
-  await expectCaptureStatus(panel, 'creenshot');
+  await expectCaptureStatus(panel, 'Screenshot.');
 
   await panel.getByRole('radio', { name: 'At a chosen time' }).click();
   const timeInput = panel.getByLabel('Capture time');
@@ -109,6 +110,15 @@ test('a photo taken in airplane mode outlasts a kill, and goes on Wi-Fi', async 
   await panel.getByRole('radio', { name: 'Wi-Fi' }).click();
 
   await expect.poll(() => firstPhone.getByText('1 sent').count()).toBe(1);
+});
+
+test('the app notices a permission that the panel denies', async () => {
+  const { panel, firstPhone } = await openSimulatorWithAutoSend();
+
+  const libraryPermission = panel.getByRole('radiogroup', { name: 'Photo library' });
+  await libraryPermission.getByRole('radio', { name: 'Deny' }).click();
+
+  await expect.poll(() => firstPhone.getByText('No access to your photos').count()).toBe(1);
 });
 
 test("the panel moves the server's clock", async () => {

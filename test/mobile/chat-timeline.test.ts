@@ -2,19 +2,22 @@ import { expect, test } from 'vitest';
 
 import { buildTimeline } from '@/services/chat/chat-timeline';
 
-function createMessage(sequence, fields = {}) {
+function createMessage(sequence: number, fields = {}) {
   return {
+    id: `message-${sequence}`,
     eventId: 'event',
     senderId: 'user',
     clientId: `client-${sequence}`,
     sequence,
     text: `Message ${sequence}`,
-    sentAt: 0,
+    senderName: 'Maya',
+    sentAt: new Date(0).toISOString(),
+    createdAt: 0,
     ...fields,
   };
 }
 
-function listTexts(sources) {
+function listTexts(sources: Partial<Parameters<typeof buildTimeline>[0]>) {
   const defaults = {
     eventId: 'event',
     userId: 'user',
@@ -27,9 +30,11 @@ function listTexts(sources) {
 
 test('orders the history, then received messages, then pending ones', () => {
   const texts = listTexts({
-    historyPages: [{ items: [createMessage(2), createMessage(1)], lastSequence: 2 }],
+    historyPages: [
+      { items: [createMessage(2), createMessage(1)], lastSequence: 2, nextBefore: null },
+    ],
     receivedMessages: [createMessage(4), createMessage(3), createMessage(2)],
-    pendingMessages: [{ eventId: 'event', clientId: 'new', text: 'Pending' }],
+    pendingMessages: [{ eventId: 'event', clientId: 'new', text: 'Pending', createdAt: 0 }],
   });
 
   expect(texts).toEqual(['Message 1', 'Message 2', 'Message 3', 'Message 4', 'Pending']);
@@ -38,7 +43,7 @@ test('orders the history, then received messages, then pending ones', () => {
 test('drops a received message that a later history leaves out', () => {
   expect(
     listTexts({
-      historyPages: [{ items: [], lastSequence: 1 }],
+      historyPages: [{ items: [], lastSequence: 1, nextBefore: null }],
       receivedMessages: [createMessage(1)],
     }),
   ).toEqual([]);

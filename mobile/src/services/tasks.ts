@@ -43,6 +43,15 @@ export function raceWithSignal<T>(operation: Promise<T>, signal: AbortSignal): P
   });
 }
 
+/** Settles like `operation`, or resolves as soon as `signal` aborts. */
+export async function waitUntilDoneOrAborted(operation: Promise<void>, signal: AbortSignal) {
+  try {
+    await raceWithSignal(operation, signal);
+  } catch (error) {
+    if (!signal.aborted) throw error;
+  }
+}
+
 /** Calls `callback` once, a delay after the first of any number of `scheduleCall` calls. */
 export function createDeferredCall(stopSignal: AbortSignal, callback: () => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;

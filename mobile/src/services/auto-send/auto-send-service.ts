@@ -1,7 +1,7 @@
 import type { LiveUpdate } from '@everyroll/contract/live';
 
 import type { AccountScope, StopReason } from '@/services/session/account-scope';
-import { raceWithSignal, runDetached } from '@/services/tasks';
+import { runDetached, waitUntilDoneOrAborted } from '@/services/tasks';
 
 import { createConsentActions } from './consent/consent-actions';
 import { recordSessionEnd, recordSessionStart } from './consent/session-boundaries';
@@ -92,12 +92,8 @@ export async function startAutoSendService(scope: AccountScope) {
   }
 
   async function runBackgroundWork(signal: AbortSignal) {
-    try {
-      await raceWithSignal(sendReadyItems(), signal);
-    } catch (error) {
-      if (!signal.aborted) throw error;
-      if (!device.lifecycle.isForeground()) queue.setSuspended(true);
-    }
+    await waitUntilDoneOrAborted(sendReadyItems(), signal);
+    if (signal.aborted && !device.lifecycle.isForeground()) queue.setSuspended(true);
   }
 
   const subscriptions = [

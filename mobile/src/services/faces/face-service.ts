@@ -5,7 +5,7 @@ import type { FaceDevice } from '@/device/faces';
 import type { LocalFile } from '@/device/files';
 import { NetworkError } from '@/services/api/api-error';
 import type { AccountScope, StopReason } from '@/services/session/account-scope';
-import { createCoalescedTask, raceWithSignal } from '@/services/tasks';
+import { createCoalescedTask, waitUntilDoneOrAborted } from '@/services/tasks';
 
 import { createFaceConsent } from './face-consent';
 import { openFacePreferences } from './face-preferences';
@@ -105,9 +105,7 @@ export async function startFaceService(scope: AccountScope, autoSend: AutoSendSe
   async function runBackgroundWork(windowSignal: AbortSignal) {
     isInBackgroundWindow = true;
     try {
-      await raceWithSignal(completePendingWork(), windowSignal);
-    } catch (error) {
-      if (!windowSignal.aborted) throw error;
+      await waitUntilDoneOrAborted(completePendingWork(), windowSignal);
     } finally {
       isInBackgroundWindow = false;
     }
