@@ -6,7 +6,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@/': fileURLToPath(new URL('./mobile/src/', import.meta.url)) } },
   test: {
-    // The backend's worker threads load TypeScript sources outside Vite's module graph.
+    // The backend's subprocesses load TypeScript sources outside Vite's module graph.
     execArgv: ['--import', 'tsx'],
     // Each file starts its own server and database, so files can share the imported modules.
     isolate: false,
