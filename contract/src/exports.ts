@@ -13,7 +13,7 @@ const exportScopeSchema = z
     person: idSchema,
     mediaIds: z
       .array(idSchema)
-      .max(MAX_SELECTED_ITEM_COUNT, 'Select fewer items, or download the whole album.'),
+      .max(MAX_SELECTED_ITEM_COUNT, 'Select fewer photos, or download the whole album.'),
   })
   .partial();
 export type ExportScope = z.infer<typeof exportScopeSchema>;

@@ -178,7 +178,7 @@ test.skipIf(!hasSharedData)(
         content: await readFile(resolveSharedPath('media/scenes', fileName)),
       });
     }
-    await hostPage.getByText(`${fileNames.length} items`, { exact: true }).last().waitFor();
+    await hostPage.getByText(`${fileNames.length} photos`, { exact: true }).last().waitFor();
     await openViewer(hostPage);
     await expect.poll(() => hostPage.getByText(`/ ${fileNames.length}`).count()).toBe(1);
   },

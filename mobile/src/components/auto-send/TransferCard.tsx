@@ -54,7 +54,7 @@ export function TransferCard({ run }: { run: QueueRun }) {
           <AppText variant="kicker" color="accentText" style={styles.badge}>
             {t('transfer.badge')}
           </AppText>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="cardTitle" numberOfLines={2}>
             {event?.title}
           </AppText>
           <AppText variant="bodySmall" color="textSecondary">

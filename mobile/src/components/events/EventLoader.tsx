@@ -2,11 +2,11 @@ import type { Event } from '@everyroll/contract/events';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingScreen } from '@/components/ui/LoadingScreen';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { useEvent } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { hasErrorStatus } from '@/services/api/api-error';

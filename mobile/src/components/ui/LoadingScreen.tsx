@@ -1,6 +1,6 @@
+import { BackHeader } from './BackHeader';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
-import { BackHeader } from './ScreenHeader';
 import { Skeleton } from './Skeleton';
 
 interface LoadingScreenProps {

@@ -1,10 +1,10 @@
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
+import { BackHeader } from './BackHeader';
 import { OfflineBanner } from './OfflineBanner';
 import { PageTitle } from './PageTitle';
 import { QueryView, type QueryViewProps } from './QueryView';
 import { Screen } from './Screen';
-import { BackHeader } from './ScreenHeader';
 
 /** A titled screen that shows one query, with pull to refresh and all of the query's states. */
 export function QueryScreen<Data>({

@@ -3,17 +3,14 @@ export const sharing = {
   link: {
     open: 'Open',
     openLabel: 'Open {{name}}',
-    copy: 'Copy link',
     copyLabel: 'Copy link to {{name}}',
-    share: 'Share',
     shareLabel: 'Share {{name}}',
-    copied: 'Link copied',
   },
   publicAlbum: {
     title: 'Public album',
     linkName: 'the public album',
     description:
-      'Anyone with the link can see and save the photos and videos, with no account. Names, tags and the chat stay private, and each member can keep their items out.',
+      'Anyone with the link can see and save the photos and videos, with no account. Names, tags and the chat stay private, and each member can keep their photos out.',
     endTitle: 'Make the album private?',
     endMessage: 'Its link stops working at once. Making it public again gives it a new link.',
     endConfirm: 'Make private',
@@ -50,7 +47,7 @@ export const sharing = {
     largeTitle: 'Download about {{size}}?',
     largeMessage: 'Use Wi-Fi if you can, and check that this device has the space.',
     largeConfirm: 'Download',
-    started_one: 'Your browser is downloading {{count, number}} item',
-    started_other: 'Your browser is downloading {{count, number}} items',
+    started_one: 'Your browser is downloading {{count, number}} original',
+    started_other: 'Your browser is downloading {{count, number}} originals',
   },
 };

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { CameraAccessButton } from '@/components/camera/CameraAccessButton';
 import { EventLoader } from '@/components/events/EventLoader';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import type { Camera } from '@/device/camera';
 import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useDevice } from '@/hooks/use-runtime';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OwnerGate } from '@/components/faces/OwnerGate';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { useDevice } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 

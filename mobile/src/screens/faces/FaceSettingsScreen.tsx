@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FaceStatusCard } from '@/components/faces/FaceStatusCard';
 import { OwnerGate } from '@/components/faces/OwnerGate';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Spinner } from '@/components/ui/Spinner';
 import { SwitchRow } from '@/components/ui/SwitchRow';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FolderNameSheet } from '@/components/gallery/FolderNameSheet';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,7 +12,6 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';

@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { EventCover } from '@/components/events/EventCover';
 import { EventLoader } from '@/components/events/EventLoader';
 import { AppText } from '@/components/ui/AppText';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useZipDownload } from '@/hooks/use-zip-download';
 import { useRootNavigation, type ScreenProps } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
@@ -40,15 +41,18 @@ function EmptyAlbum() {
 
 function Downloads({ event }: { event: Event }) {
   const { t } = useTranslation(['sharing', 'events']);
+  const isTextLarge = useIsTextLarge();
   const download = useZipDownload(event.id);
   const pendingScope = download.isPending ? download.variables : null;
   return (
     <>
       <Card style={styles.card}>
         <View style={styles.summary}>
-          <View style={styles.cover}>
-            <EventCover event={event} isThumbnail />
-          </View>
+          {!isTextLarge && (
+            <View style={styles.cover}>
+              <EventCover event={event} isThumbnail />
+            </View>
+          )}
           <View style={styles.text}>
             <AppText variant="cardTitle" numberOfLines={3}>
               {event.title}

@@ -5,23 +5,21 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { useClipboard } from '@/hooks/use-clipboard';
 import { useDevice } from '@/hooks/use-runtime';
-import { showErrorToast, showToast } from '@/stores/toast-store';
+import { showErrorToast } from '@/stores/toast-store';
 import { SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
 type LinkKind = 'publicAlbum' | 'wall' | 'card';
 
 function LinkButtons({ kind, url }: { kind: LinkKind; url: string }) {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation(['sharing', 'common']);
   const styles = useStyles();
   const { links, sharing } = useDevice();
-  const { copyText, shareText } = sharing;
+  const { shareText } = sharing;
+  const { copyLink } = useClipboard();
   const name = t(`${kind}.linkName`);
-
-  function copyLink() {
-    copyText(url).then(() => showToast(t('link.copied')), showErrorToast);
-  }
 
   return (
     <View style={styles.buttons}>
@@ -35,16 +33,16 @@ function LinkButtons({ kind, url }: { kind: LinkKind; url: string }) {
       <Button
         isCompact
         variant="secondary"
-        label={t('link.copy')}
+        label={t('common:actions.copyLink')}
         accessibilityLabel={t('link.copyLabel', { name })}
-        onPress={copyLink}
+        onPress={() => copyLink(url)}
         style={[styles.button, styles.secondaryButton]}
       />
       {shareText && (
         <Button
           isCompact
           variant="secondary"
-          label={t('link.share')}
+          label={t('common:actions.share')}
           accessibilityLabel={t('link.shareLabel', { name })}
           onPress={() => void shareText(url).catch(showErrorToast)}
           style={[styles.button, styles.secondaryButton]}

@@ -5,11 +5,11 @@ import { hasRole } from '@everyroll/contract/rules/roles';
 import { useTranslation } from 'react-i18next';
 
 import { EventLoader } from '@/components/events/EventLoader';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 

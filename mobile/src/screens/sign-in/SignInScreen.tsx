@@ -10,10 +10,10 @@ import {
   createSubmitKeyProps,
   EMAIL_INPUT,
 } from '@/components/accounts/input-props';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { TextField } from '@/components/ui/TextField';
 import { useSignIn } from '@/hooks/use-sign-in';

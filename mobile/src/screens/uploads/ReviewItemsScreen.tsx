@@ -8,11 +8,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { EventLoader } from '@/components/events/EventLoader';
+import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { BackHeader } from '@/components/ui/ScreenHeader';
 import { useQueueEntries } from '@/hooks/use-auto-send';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
