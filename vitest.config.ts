@@ -10,7 +10,8 @@ export default defineConfig({
     execArgv: ['--import', 'tsx'],
     // Each file starts its own server and database, so files can share the imported modules.
     isolate: false,
-    maxWorkers: availableParallelism(),
+    // A test server can open 21 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },

@@ -96,7 +96,7 @@ function canReadOthersItem(item: MediaRow, role: Role | null, isUploaderBlocked:
   return item.state === 'visible' && !isUploaderBlocked;
 }
 
-export async function authorizeMedia(
+async function authorizeMedia(
   executor: Executor,
   caller: Caller,
   mediaId: string,

@@ -2,7 +2,7 @@ import { getUploadDeadline } from './event-window';
 import { containsInstant, toTimestamp, type Instant, type TimeRange } from './time-range';
 
 export const MEDIA_SOURCES = ['auto', 'camera', 'manual'] as const;
-export type MediaSource = (typeof MEDIA_SOURCES)[number];
+type MediaSource = (typeof MEDIA_SOURCES)[number];
 
 /** Also the error `code` with which the server refuses the upload. */
 export type IneligibilityReason = 'outside_window' | 'outside_consent' | 'uploads_closed';

@@ -2,10 +2,10 @@ import { applyOperator, createConstant, type OptionField, type Tensor } from './
 
 const OPERATOR_CODES = { add: 0, average: 1, convolution: 3, max: 17, reshape: 22, pad: 34 };
 const OPTION_TYPES = { convolution: 1, pooling: 5, add: 11 };
-export const PADDING_CODES = { same: 0, valid: 1 };
-export const ACTIVATION_CODES = { none: 0, relu: 1, relu6: 3 };
+const PADDING_CODES = { same: 0, valid: 1 };
+const ACTIVATION_CODES = { none: 0, relu: 1, relu6: 3 };
 
-export type Padding = keyof typeof PADDING_CODES;
+type Padding = keyof typeof PADDING_CODES;
 export type Activation = keyof typeof ACTIVATION_CODES;
 
 export interface Weights {
@@ -19,7 +19,7 @@ interface WindowOptions {
 }
 
 /** Returns the NHWC shape that results from sliding a square window over `input`. */
-export function getWindowedShape(
+function getWindowedShape(
   input: Tensor,
   { size, stride, padding }: WindowOptions & { size: number },
   channelCount = input.shape[3] ?? 0,
@@ -31,7 +31,7 @@ export function getWindowedShape(
 }
 
 /** Returns the leading fields that all convolution and pooling options share. */
-export function getWindowFields({ stride, padding }: WindowOptions): OptionField[] {
+function getWindowFields({ stride, padding }: WindowOptions): OptionField[] {
   return [
     ['int8', PADDING_CODES[padding]],
     ['int32', stride],

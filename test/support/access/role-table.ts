@@ -6,7 +6,7 @@ import { getTestRange } from '../events/requests';
 import { TUS_CREATION_HEADERS, UPLOAD_FIELDS } from './resources';
 
 /** `ok` is any status below 400, or an accepted socket. */
-export type Outcome = 'ok' | number;
+type Outcome = 'ok' | number;
 type Outcomes = [
   host: Outcome,
   cohost: Outcome,

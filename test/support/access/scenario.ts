@@ -48,7 +48,7 @@ export async function createScenario(server: TestServer) {
   };
 }
 
-export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+type Scenario = Awaited<ReturnType<typeof createScenario>>;
 type ResourceFactory = (scenario: Scenario, owner: TestUser) => Promise<string> | string;
 
 async function createItem({ event }: Scenario, owner: TestUser): Promise<string> {

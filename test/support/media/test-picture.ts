@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 type Rgb = [red: number, green: number, blue: number];
 
-export const COLORS = {
+const COLORS = {
   red: [200, 60, 60],
   green: [60, 170, 70],
   blue: [60, 80, 190],
@@ -13,7 +13,7 @@ export const COLORS = {
 export const PICTURE_SIZE = { width: 192, height: 128 };
 
 /** The quadrants of the picture: top left, top right, bottom left, bottom right. */
-export const UPRIGHT_LAYOUT = ['red', 'green', 'blue', 'yellow'] as const;
+const UPRIGHT_LAYOUT = ['red', 'green', 'blue', 'yellow'] as const;
 
 /** A picture whose four colours show every rotation, mirroring and colour shift. */
 export function createPicture() {

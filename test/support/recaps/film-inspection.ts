@@ -50,7 +50,7 @@ function decodeFilm(film: Buffer, outputArguments: string[]): Promise<Buffer> {
 }
 
 /** Resolves to the concatenated raw frames that `filters` output. */
-export function decodeFrames(film: Buffer, filters: string): Promise<Buffer> {
+function decodeFrames(film: Buffer, filters: string): Promise<Buffer> {
   return decodeFilm(film, ['-vf', filters, '-f', 'rawvideo']);
 }
 

@@ -6,7 +6,7 @@ export const OPENING_BEAT_COUNT = 6;
 /** The length of the end plate and of the soundtrack's last chord. */
 export const CLOSING_BEAT_COUNT = 6;
 
-export interface SceneItem extends Size {
+interface SceneItem extends Size {
   id: string;
 }
 
