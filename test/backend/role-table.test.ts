@@ -70,11 +70,11 @@ test.each(ROLE_TABLE)('%s answers %j', async (request, expectedOutcomes, options
   const outcomes = [];
   let target;
 
-  for (const callerName of CALLER_NAMES) {
-    // A write that succeeded has changed the scenario, so the next caller gets a new one.
-    if (!target || (!isReadOnly && outcomes.at(-1) === 'ok'))
-      target = await prepareTarget(pathTemplate, options.owner);
-    outcomes.push(await sendRequest(target.scenario[callerName], method, target.path, options));
+  // Callers with the fewest rights go first, because refused requests can share one scenario.
+  for (const callerName of CALLER_NAMES.toReversed()) {
+    const wasScenarioChanged = !isReadOnly && outcomes[0] === 'ok';
+    if (!target || wasScenarioChanged) target = await prepareTarget(pathTemplate, options.owner);
+    outcomes.unshift(await sendRequest(target.scenario[callerName], method, target.path, options));
   }
 
   expect(outcomes).toEqual(expectedOutcomes);

@@ -2,9 +2,10 @@ import { buildPath } from '@everyroll/contract/endpoint';
 import { exportEndpoints, type AlbumExport, type ExportScope } from '@everyroll/contract/exports';
 import { DAY_MS, HOUR_MS } from '@everyroll/contract/limits';
 import { addMilliseconds } from 'date-fns';
-import { and, count, eq, gt, lte, sql, sum } from 'drizzle-orm';
+import { and, count, eq, gt, lte, sum } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/conditions';
 import { getSingleRow } from '../../db/database';
 import { media } from '../../db/schema/media';
 import { albumExports } from '../../db/schema/sharing';
@@ -24,7 +25,7 @@ export async function resolveScope(context: Context, caller: MemberCaller, scope
   const { mediaIds, ...filters } = scope;
   return and(
     isInSelection(await resolveFilters(context, caller, filters)),
-    mediaIds && sql`${media.id} = any(${sql.param(mediaIds)}::uuid[])`,
+    mediaIds && isAnyOf(media.id, mediaIds),
   );
 }
 

@@ -1,8 +1,9 @@
 import type { DeletionList } from '@everyroll/contract/gallery';
 import { subMinutes } from 'date-fns';
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, gte, inArray } from 'drizzle-orm';
 
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/conditions';
 import type { Transaction } from '../../db/database';
 import { folderItems, hearts, mediaDeletions, mediaHashtags } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
@@ -18,15 +19,13 @@ const OVERLAP_MINUTES = 5;
 /** Logs items that have just become tombstones, and deletes the rows that describe them. */
 export async function recordMediaDeletions(transaction: Transaction, mediaIds: string[]) {
   if (mediaIds.length === 0) return;
-  // One array parameter, because an account can own more items than a statement has parameters.
-  const anyMediaId = sql`any(${sql.param(mediaIds)}::uuid[])`;
   for (const table of [hearts, mediaHashtags, folderItems, personTags, tagRejections, reports]) {
-    await transaction.delete(table).where(eq(table.mediaId, anyMediaId));
+    await transaction.delete(table).where(isAnyOf(table.mediaId, mediaIds));
   }
   const tombstones = transaction
     .select({ mediaId: media.id, eventId: media.eventId, deletedAt: media.deletedAt })
     .from(media)
-    .where(eq(media.id, anyMediaId));
+    .where(isAnyOf(media.id, mediaIds));
   await transaction.insert(mediaDeletions).select(tombstones).onConflictDoNothing();
 }
 

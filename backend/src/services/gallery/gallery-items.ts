@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { compact, keyBy, uniq } from 'es-toolkit';
 
 import type { Context } from '../../context';
+import { isAnyOf } from '../../db/conditions';
 import { users } from '../../db/schema/accounts';
 import { events, subEvents } from '../../db/schema/events';
 import { hearts } from '../../db/schema/gallery';
@@ -29,17 +30,17 @@ async function serializeGalleryItems(
     database
       .select({ id: users.id, name: users.displayName })
       .from(users)
-      .where(inArray(users.id, uniq(items.map((item) => item.uploaderId))))
+      .where(isAnyOf(users.id, uniq(items.map((item) => item.uploaderId))))
       .unionAll(
         database
           .select({ id: subEvents.id, name: subEvents.name })
           .from(subEvents)
-          .where(inArray(subEvents.id, uniq(compact(items.map((item) => item.subEventId))))),
+          .where(isAnyOf(subEvents.id, uniq(compact(items.map((item) => item.subEventId))))),
       ),
     database
       .select({ mediaId: hearts.mediaId })
       .from(hearts)
-      .where(and(eq(hearts.userId, caller.userId), inArray(hearts.mediaId, mediaIds))),
+      .where(and(eq(hearts.userId, caller.userId), isAnyOf(hearts.mediaId, mediaIds))),
   ]);
   const namesById = new Map<string | null, string>(names.map(({ id, name }) => [id, name]));
   const heartedIds = new Set(ownHearts.map((heart) => heart.mediaId));

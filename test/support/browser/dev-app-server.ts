@@ -59,7 +59,8 @@ async function exportDevApp() {
   await writeFile(HASH_PATH, sourceHash);
 }
 
-export async function setup(project: TestProject) {
+/** Provides `devAppUrl` to the tests, and resolves to a function that stops the server. */
+export async function serveDevApp(project: TestProject) {
   await findChromium();
   await copyFaceAssets();
   await exportDevApp();

@@ -1,3 +1,0 @@
-import { buildProduction } from './production-server';
-
-export const setup = buildProduction;
