@@ -25,7 +25,7 @@ await runEntryPoint(async () => {
     throw new StartupError(`Usage: npm run check-storage [-- ${HASHES_OPTION}]`);
   }
   const settings = parseSettings(process.env);
-  const database = await connectDatabase(settings.DATABASE_URL, createLogger(settings));
+  const database = await connectDatabase(settings, createLogger(settings));
   const { rowCount } = await database.execute(`select where to_regclass('media') is not null`);
   if (rowCount === 0) {
     throw new StartupError('This database has no Everyroll tables: correct DATABASE_URL.');

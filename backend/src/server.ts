@@ -26,9 +26,9 @@ export async function startServer(
   integrations: Integrations,
   logger: Logger = createLogger(settings),
 ): Promise<RunningServer> {
-  const database = await connectDatabase(settings.DATABASE_URL, logger);
+  const database = await connectDatabase(settings, logger);
   // Jobs have a pool of their own, so that a request never waits behind them for a connection.
-  const jobDatabase = await connectDatabase(settings.DATABASE_URL, logger);
+  const jobDatabase = await connectDatabase(settings, logger);
   const jobQueue = await withMigrationLock(database, async () => {
     await runMigrations(database);
     return startJobQueue(

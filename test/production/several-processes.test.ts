@@ -53,7 +53,13 @@ for (const { name, variables, isAvailable } of STORAGES) {
       const startProcess = (role: string) =>
         startProductionServer({
           environment,
-          variables: { ...variables, ...SMALL_FILM_VARIABLES, PROCESS_ROLE: role },
+          // Small pools leave enough of PostgreSQL's connections to the other test files.
+          variables: {
+            ...variables,
+            ...SMALL_FILM_VARIABLES,
+            PROCESS_ROLE: role,
+            DATABASE_POOL_SIZE: '4',
+          },
         });
       servers = await Promise.all([
         startProcess('api'),

@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { resolveBackendPath } from '../paths';
+import type { Settings } from '../settings/settings';
 import { StartupError } from '../startup-error';
 import { DatabaseConnectionError, findSqlState, isDeadlock } from './database-errors';
 
@@ -16,16 +17,15 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Executor = PgDatabase<NodePgQueryResultHKT> & { $client: Pick<pg.Pool, 'query'> };
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
-const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 30_000;
 const MAX_DEADLOCK_RETRY_COUNT = 3;
 const MIGRATION_LOCK_ID = 1;
 const UNIQUE_VIOLATION = '23505';
 
-export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+export async function connectDatabase(settings: Settings, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: POOL_SIZE,
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   });

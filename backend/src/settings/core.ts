@@ -6,6 +6,8 @@ export const coreSettings = {
   DATABASE_URL: z.string(
     'set it to a PostgreSQL address such as postgres://user:password@localhost/everyroll.',
   ),
+  /** Connections in each of the two pools: one for requests, one for jobs. Migrating needs two. */
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   PUBLIC_URL: z
