@@ -13,6 +13,8 @@ const LARGE_PHOTO_PIXELS = 64_000_000;
 const MAX_KEPT_PROFILE_BYTES = 16_384;
 /** Other decoder warnings concern harmless deviations, which many cameras have. */
 const DATA_LOSS_WARNING_PATTERN = /premature end|bad Huffman code|instead of RST/i;
+const DIAGNOSIS_ATTEMPT_COUNT = 5;
+const MIN_DATA_LOSS_COUNT = 2;
 
 /** The clockwise angle and the mirroring, applied first, of EXIF orientations 1 to 8. */
 const ORIENTATION_TRANSFORMS = [
@@ -27,6 +29,7 @@ const ORIENTATION_TRANSFORMS = [
 ];
 
 const runExclusively = pLimit(1);
+const runDiagnosis = pLimit(1);
 
 interface PreviewOptions {
   maxEdge: number;
@@ -61,15 +64,31 @@ function resizePhoto(source: PhotoSource, options: PreviewOptions, failOn: Sharp
   return (keepsProfile ? pipeline.keepIccProfile() : pipeline).toBuffer();
 }
 
+/**
+ * libvips has one error buffer per process, so a concurrent pipeline can clear a message or add to
+ * it. The strict decode is therefore repeated, one at a time, and no single message decides.
+ */
+async function hasDataLoss(decodeStrictly: () => Promise<Buffer>): Promise<boolean> {
+  let dataLossCount = 0;
+  for (let attemptIndex = 0; attemptIndex < DIAGNOSIS_ATTEMPT_COUNT; attemptIndex++) {
+    await runDiagnosis(decodeStrictly).catch((error: Error) => {
+      if (DATA_LOSS_WARNING_PATTERN.test(error.message)) dataLossCount += 1;
+    });
+  }
+  return dataLossCount >= MIN_DATA_LOSS_COUNT;
+}
+
 function encodePreview(source: PhotoSource, options: PreviewOptions): Promise<Buffer> {
   const isTransparentAvif = source.metadata.compression === 'av1' && source.metadata.hasAlpha;
   if (HEIF_MIME_TYPES.includes(source.mimeType) && !isTransparentAvif) {
     return encodeHeifPreview(source, options);
   }
   // libtiff warns about every tag that is specific to DNG.
-  return resizePhoto(source, options, source.mimeType === DNG_MIME_TYPE ? 'error' : 'warning')
-    .catch((error: Error) => {
-      if (DATA_LOSS_WARNING_PATTERN.test(error.message)) throw error;
+  const failOn = source.mimeType === DNG_MIME_TYPE ? 'error' : 'warning';
+  const decodeStrictly = () => resizePhoto(source, options, failOn);
+  return decodeStrictly()
+    .catch(async (error: unknown) => {
+      if (await hasDataLoss(decodeStrictly)) throw error;
       return resizePhoto(source, options, 'error');
     })
     .catch((cause: unknown) => {
