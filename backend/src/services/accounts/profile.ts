@@ -8,12 +8,12 @@ import { memberships } from '../../db/schema/events';
 import { media } from '../../db/schema/media';
 import type { Caller } from '../access';
 import { UnauthorizedError } from '../errors';
-import { publishResourceChange, publishToUser } from '../live-updates';
+import { publishToUser } from '../live-updates';
 import { isVisible } from '../media/media-state';
 import { redeemEmailCode, requestEmailCode } from './email-codes';
 import { authenticateSessionId } from './sessions';
 import { serializeAccount } from './user-serializer';
-import { createEmailTakenError, findUserByEmail, listJoinedEventIds } from './users';
+import { createEmailTakenError, findUserByEmail, publishProfileChange } from './users';
 
 export async function updateAccount(
   context: Context,
@@ -32,9 +32,7 @@ export async function updateAccount(
     await authenticateSessionId(transaction, caller.sessionId);
     await publishToUser(transaction, user.id, { type: 'account.changed' });
     if (changes.displayName) {
-      for (const eventId of await listJoinedEventIds(transaction, user.id)) {
-        await publishResourceChange(transaction, eventId, 'members');
-      }
+      await publishProfileChange(transaction, user.id);
     }
     return serializeAccount(context, caller, user);
   });

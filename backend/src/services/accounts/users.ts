@@ -5,6 +5,7 @@ import type { Executor, Transaction } from '../../db/database';
 import { users, type UserRow } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/events';
 import { NotFoundError, RequestError } from '../errors';
+import { publishResourceChange } from '../live-updates';
 
 export function createEmailTakenError(): RequestError {
   return new RequestError(409, 'email_taken', 'This e-mail address already has an account.');
@@ -43,4 +44,11 @@ export async function listJoinedEventIds(executor: Executor, userId: string): Pr
     .from(memberships)
     .where(eq(memberships.userId, userId));
   return rows.map((row) => row.eventId);
+}
+
+/** Makes clients refetch each member list that shows the user's name and avatar. */
+export async function publishProfileChange(executor: Executor, userId: string): Promise<void> {
+  for (const eventId of await listJoinedEventIds(executor, userId)) {
+    await publishResourceChange(executor, eventId, 'members');
+  }
 }

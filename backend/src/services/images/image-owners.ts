@@ -5,7 +5,7 @@ import type { Transaction } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { events } from '../../db/schema/events';
 import type { TargetSize } from '../../integrations/imaging/imaging';
-import { listJoinedEventIds, lockUser } from '../accounts/users';
+import { publishProfileChange, lockUser } from '../accounts/users';
 import { lockEvent } from '../events/event-lock';
 import { publishResourceChange, publishToUser } from '../live-updates';
 
@@ -52,9 +52,7 @@ export function createAvatarOwner(userId: string): ImageOwner {
     },
     async setImageId(transaction, avatarImageId) {
       await transaction.update(users).set({ avatarImageId }).where(eq(users.id, userId));
-      for (const eventId of await listJoinedEventIds(transaction, userId)) {
-        await publishResourceChange(transaction, eventId, 'members');
-      }
+      await publishProfileChange(transaction, userId);
     },
     publishChange: (transaction) => publishToUser(transaction, userId, { type: 'account.changed' }),
   };
