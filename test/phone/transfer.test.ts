@@ -97,6 +97,15 @@ test('a chunk goes through the background session', async () => {
   expect(UploadTask.latest?.options.sessionType).toBe('background');
 });
 
+test.each(['uploadMultipart', 'uploadChunk'] as const)(
+  'under Wi-Fi only, %s uses the session that is suspended with the app',
+  async (method) => {
+    const { url } = await startRecordingServer();
+    await phoneTransfer[method]({ ...createRequest(url), isWifiOnly: true });
+    expect(UploadTask.latest?.options.sessionType).toBe('foreground');
+  },
+);
+
 test('a chunk leaves no temporary file', async () => {
   await phoneTransfer.uploadChunk(createRequest((await startRecordingServer()).url));
   expect(listCacheFileNames()).toEqual([]);

@@ -28,6 +28,8 @@ export interface TransferRequest {
   headers: Record<string, string>;
   file: LocalFile;
   signal?: AbortSignal;
+  /** The request must not continue while the app is suspended and cannot observe the network. */
+  isWifiOnly?: boolean;
   /** Reports the bytes of this request that have been sent. */
   onProgress?: (sentBytes: number) => void;
 }

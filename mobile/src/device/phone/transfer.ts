@@ -13,12 +13,14 @@ function toTransferResponse({ status, headers, body }: UploadResult): TransferRe
 }
 
 function sendFile(body: File, request: TransferRequest, options: UploadOptions) {
-  const { url, headers, signal, onProgress } = request;
+  const { url, headers, signal, isWifiOnly, onProgress } = request;
+  // iOS moves a background session's request to cellular, and the library cannot forbid that.
+  const sessionType = isWifiOnly ? 'foreground' : 'background';
   return new Promise<TransferResponse>((resolve, reject) => {
     const rejectAsAborted = () => reject(new Error(`The upload to ${url} was aborted`));
     if (signal?.aborted) return rejectAsAborted();
 
-    const task = body.createUploadTask(url, { ...options, headers, sessionType: 'background' });
+    const task = body.createUploadTask(url, { ...options, headers, sessionType });
     const subscription = task.addListener('progress', ({ bytesSent }) => {
       // The native task forgets a cancellation that precedes its start, but a release stops it.
       if (signal?.aborted) task.release();
