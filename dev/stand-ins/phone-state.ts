@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CameraPreviewProps } from '@/device/camera';
-import type { LocalFile } from '@/device/files';
-import type { LibraryAsset } from '@/device/library';
+import type { AssetFile, LibraryAsset } from '@/device/library';
 import type { LocalNotification } from '@/device/notifications';
 import type { Unsubscribe } from '@/device/system';
 
@@ -22,7 +21,7 @@ export type PermissionAnswer = 'granted' | 'limited' | 'denied';
 export type PermissionStatus = PermissionAnswer | 'undetermined';
 
 export interface RollAsset extends LibraryAsset {
-  file: LocalFile;
+  file: AssetFile;
   /** Whether limited access covers this asset. */
   isSelected: boolean;
   /** The asset is kept only in the cloud, and opening it never settles. */

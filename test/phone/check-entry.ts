@@ -5,19 +5,27 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 import { HOUR_MS } from '@everyroll/contract/limits';
+import sharp from 'sharp';
 
 import { createEventWithGuest, createJpeg, uploadProcessedMedia } from '../support/fixtures';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 const JEST_CLI_PATH = createRequire(import.meta.url).resolve('jest/bin/jest');
 const JEST_CONFIG_PATH = fileURLToPath(new URL('entry/jest.config.cjs', import.meta.url));
+const MODEL_NAME = 'iPhone 15 Pro';
+
+async function createCameraPhoto(): Promise<Buffer> {
+  return sharp(await createJpeg())
+    .withExifMerge({ IFD0: { Model: MODEL_NAME } })
+    .toBuffer();
+}
 
 async function createLiveEvent(server: TestServer) {
   const startAt = new Date(Date.now() - HOUR_MS).toISOString();
   const endAt = new Date(Date.now() + HOUR_MS).toISOString();
   const { host, guest, event } = await createEventWithGuest(server, { startAt, endAt });
   const item = await uploadProcessedMedia(guest, event, { capturedAt: startAt });
-  const photos = await Promise.all([createJpeg(), createJpeg()]);
+  const photos = await Promise.all([createCameraPhoto(), createCameraPhoto()]);
   const photosBase64 = photos.map((photo) => photo.toString('base64'));
   return { session: host.session, eventId: event.id, mediaId: item.id, photosBase64 };
 }
@@ -34,6 +42,7 @@ try {
     env: {
       ...process.env,
       EVERYROLL_SERVER_URL: server.url,
+      ENTRY_MODEL_NAME: MODEL_NAME,
       ENTRY_FIXTURES: JSON.stringify(fixtures),
     },
   });

@@ -20,6 +20,7 @@ import { Platform } from '../support/phone/react-native';
 
 vi.mock('react-native', () => import('../support/phone/react-native'));
 vi.mock('expo-crypto', () => import('node:crypto'));
+vi.mock('expo-device', () => ({ modelName: 'iPhone 15 Pro' }));
 vi.mock('expo-file-system', () => import('../support/phone/file-system'));
 vi.mock('expo-file-system/legacy', () => import('../support/phone/media-library'));
 vi.mock('expo-media-library', () => import('../support/phone/media-library'));

@@ -24,6 +24,11 @@ export interface LibraryAsset {
   displayUri: string;
 }
 
+export interface AssetFile extends LocalFile {
+  /** True if the file's metadata shows that this device's camera did not take it. */
+  isImported?: boolean;
+}
+
 export interface AssetQuery {
   /** The result may also hold assets just outside this range; callers apply the exact rule. */
   range: TimeRange<number>;
@@ -35,14 +40,14 @@ export interface AssetQuery {
 export interface PhotoLibrary {
   getPermission: () => Promise<LibraryPermission>;
   requestPermission: () => Promise<LibraryPermission>;
-  /** Lets the user change which assets a limited permission covers. */
+  /** Lets the user change a limited selection. iOS resolves at once, and signals the change later. */
   presentLimitedPicker: () => Promise<void>;
   listAssets: (query: AssetQuery) => Promise<{ assets: LibraryAsset[]; nextCursor: string | null }>;
   /**
    * Resolves to the asset's bytes as the user last edited them, or to null if the asset is gone.
    * It may download from iCloud and may never settle. Pass the file to `deleteFile` afterwards.
    */
-  openAsset: (assetId: string) => Promise<LocalFile | null>;
+  openAsset: (assetId: string) => Promise<AssetFile | null>;
   /** Saves a captured file and resolves to its asset id. Rejects with PermissionDeniedError. */
   saveFile: (file: LocalFile) => Promise<string | null>;
   /** Signals that the library may have changed. */

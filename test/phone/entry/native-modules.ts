@@ -41,6 +41,7 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => crypto.randomUUID(),
 }));
+jest.mock('expo-device', () => ({ modelName: process.env.ENTRY_MODEL_NAME }));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
   getEnrolledLevelAsync: async () => 0,

@@ -45,6 +45,7 @@ export interface HeadlessPhoneOptions {
 interface CaptureOptions extends Partial<RollAsset> {
   content?: Uint8Array | Blob;
   capturedAt?: Instant;
+  isImported?: boolean;
 }
 
 function dropWritesAfter(killSignal: AbortSignal, storage: KeyValueStorage): KeyValueStorage {
@@ -109,10 +110,12 @@ export async function startHeadlessPhone(options: HeadlessPhoneOptions) {
   }
 
   /** Adds an asset to the camera roll, and resolves to its id. */
-  async function takePhoto({ content, capturedAt, ...fields }: CaptureOptions = {}) {
+  async function takePhoto({ content, capturedAt, isImported, ...fields }: CaptureOptions = {}) {
     const file = files.addUserFile(content ?? (await createJpeg({ width: 64, height: 48 })));
     const creationTime = toTimestamp(capturedAt ?? device.clock.getTime());
-    const [assetId = ''] = addAssets(store, [{ file, creationTime, ...fields }]);
+    const [assetId = ''] = addAssets(store, [
+      { file: { ...file, isImported }, creationTime, ...fields },
+    ]);
     return assetId;
   }
 

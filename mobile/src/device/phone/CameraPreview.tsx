@@ -36,11 +36,18 @@ export function CameraPreview({
   onQrCode,
 }: CameraPreviewProps) {
   const viewRef = useRef<CameraView>(null);
+  // Android never settles a capture that is requested before the camera has opened.
+  const readyViewRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
-    takePhoto: () => takePhoto(viewRef.current),
-    recordVideo: () => recordVideo(viewRef.current),
-    stopRecording: () => viewRef.current?.stopRecording(),
+    takePhoto: () => takePhoto(readyViewRef.current),
+    recordVideo: () => recordVideo(readyViewRef.current),
+    stopRecording: () => readyViewRef.current?.stopRecording(),
   }));
+
+  function handleReady() {
+    readyViewRef.current = viewRef.current;
+    onReady?.();
+  }
 
   const isVideo = mode === 'video';
   return (
@@ -56,7 +63,7 @@ export function CameraPreview({
       responsiveOrientationWhenOrientationLocked
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={onQrCode && (({ data }) => onQrCode(data))}
-      onCameraReady={onReady}
+      onCameraReady={handleReady}
       onMountError={({ message }) => onError?.(new Error(message))}
     />
   );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { FileStore, LocalFile } from '@/device/files';
 
@@ -18,17 +18,6 @@ export function resolveFile({ uri }: LocalFile): File {
 
 export function toLocalFile(file: File): LocalFile {
   return { uri: file.uri, bytes: file.size };
-}
-
-/** Reads at most `length` bytes. The library's `File.slice` would load the whole file first. */
-export function readFileRange(file: File, offset: number, length: number): Uint8Array<ArrayBuffer> {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
 }
 
 function isInCache(file: File): boolean {

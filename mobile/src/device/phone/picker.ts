@@ -2,34 +2,23 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
-import type { ByteSource } from '@/device/file-metadata/byte-source';
 import { readPhotoCaptureTime } from '@/device/file-metadata/photo-capture-time';
 import { readVideoCaptureTime } from '@/device/file-metadata/video-capture-time';
 import type { MediaPicker, PickedFile } from '@/device/picker';
 
-import { readFileRange, toLocalFile } from './file-store';
+import { createByteSource } from './file-bytes';
+import { toLocalFile } from './file-store';
 import { saveResizedJpeg } from './image-resizing';
 import { deleteIfPresent } from './temporary-files';
 
 /** Any lower quality makes the library re-encode each photo. */
 const ORIGINAL_QUALITY = 1;
 
-function createByteSource(file: File, offset: number, size: number): ByteSource {
-  const readBytes = () => readFileRange(file, offset, size);
-  return {
-    size,
-    slice: (start, end = size) =>
-      createByteSource(file, offset + start, Math.max(Math.min(end, size) - start, 0)),
-    arrayBuffer: () => Promise.resolve(readBytes().buffer),
-    text: () => Promise.resolve(new TextDecoder().decode(readBytes())),
-  };
-}
-
 async function readPickedFile(asset: ImagePickerAsset, timeZone: string): Promise<PickedFile> {
   const { assetId, fileName, width, height } = asset;
   const kind = asset.type === 'video' ? 'video' : 'photo';
   const file = new File(asset.uri);
-  const source = createByteSource(file, 0, file.size);
+  const source = createByteSource(file);
   const capturedAt = await (kind === 'video'
     ? readVideoCaptureTime(source)
     : readPhotoCaptureTime(source, timeZone));

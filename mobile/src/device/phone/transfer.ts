@@ -3,7 +3,8 @@ import { UploadType, type File, type UploadOptions, type UploadResult } from 'ex
 
 import type { FileTransfer, TransferRequest, TransferResponse } from '@/device/files';
 
-import { readFileRange, resolveFile } from './file-store';
+import { readFileRange } from './file-bytes';
+import { resolveFile } from './file-store';
 import { allocateTemporaryFile, deleteIfPresent } from './temporary-files';
 
 const COPY_BUFFER_BYTES = 1024 ** 2;

@@ -1,4 +1,5 @@
 import type { Asset } from 'expo-media-library/legacy';
+import { Platform } from 'react-native';
 
 import type { AssetOrigin } from '@/device/library';
 
@@ -8,6 +9,8 @@ export const SAVED_FILE_PREFIX = 'Everyroll-';
 const OTHER_APP_NAME_PATTERN =
   /^(WhatsApp( .+)?|Telegram( .+)?|Signal|Messenger|Messages|Viber|LINE|WeChat|WeiXin|KakaoTalk|Threema|Discord|Slack|Instagram|Facebook|Threads|Snapchat|TikTok|Twitter|X|Bluesky|Reddit|Pinterest|BeReal\.?)$/i;
 const OTHER_APP_FILE_PATTERN = /^(signal-|Snapchat-|FB_IMG_|FB_VID_|received_|(IMG|VID)-\d{8}-WA)/;
+/** The iOS camera writes only HEIC, JPEG, DNG and MOV files. */
+const NON_IOS_CAMERA_FILE_PATTERN = /\.(png|gif|webp|avif|mp4|m4v)$/i;
 const SCREEN_CAPTURE_FILE_PATTERN = /^(Screen[ _-]?(shot|record)|screen-\d{8}|RPReplay)/i;
 const SCREEN_CAPTURE_DIRECTORY_PATTERN = /^Screen[ _-]?(shot|record|capture)/i;
 const CAMERA_DIRECTORY_PATTERN = /camera|cam$|^raw$/i;
@@ -25,6 +28,11 @@ export function isOtherAppName(name: string): boolean {
 function listDirectories(uri: string): string[] {
   if (!ANDROID_VOLUME_PATTERN.test(uri)) return [];
   return uri.replace(ANDROID_VOLUME_PATTERN, '').split('/').slice(0, -1);
+}
+
+function isOtherAppFileName(fileName: string): boolean {
+  if (Platform.OS === 'ios' && NON_IOS_CAMERA_FILE_PATTERN.test(fileName)) return true;
+  return OTHER_APP_FILE_PATTERN.test(fileName);
 }
 
 function isOtherAppPath(directories: string[]): boolean {
@@ -51,6 +59,6 @@ export function detectOrigin(asset: Asset, isInOtherAppAlbum: boolean): AssetOri
   if (isScreenCapture) return asset.mediaType === 'video' ? 'screen-recording' : 'screenshot';
 
   const isFromOtherApp =
-    isInOtherAppAlbum || OTHER_APP_FILE_PATTERN.test(fileName) || isOtherAppPath(directories);
+    isInOtherAppAlbum || isOtherAppFileName(fileName) || isOtherAppPath(directories);
   return isFromOtherApp ? 'other-app' : 'camera';
 }
