@@ -214,6 +214,7 @@ CREATE TABLE "media" (
 	"quality_score" real,
 	"heart_count" integer DEFAULT 0 NOT NULL,
 	"moderation" text DEFAULT 'pending' NOT NULL,
+	"has_moderated_clip" boolean DEFAULT false NOT NULL,
 	"review" text,
 	"is_outside_window" boolean DEFAULT false NOT NULL,
 	"failure_message" text,

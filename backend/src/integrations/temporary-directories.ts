@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -18,6 +18,18 @@ export async function withTemporaryDirectory<T>(
   } finally {
     await rm(directory, { recursive: true, force: true });
   }
+}
+
+/** Gives `operation` a file with `content`, alone in a directory that is removed once it settles. */
+export function withTemporaryFile<T>(
+  content: Uint8Array | AsyncIterable<Uint8Array>,
+  operation: (filePath: string) => Promise<T>,
+): Promise<T> {
+  return withTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, 'file');
+    await writeFile(filePath, content);
+    return operation(filePath);
+  });
 }
 
 function isProcessRunning(processId: number): boolean {

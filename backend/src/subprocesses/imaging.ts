@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
+import { sampleAnimation } from '../integrations/imaging/animation-sampling';
 import { createFailureReply, type ImagingCall } from '../integrations/imaging/imaging-messages';
 import { renderImage, renderPhoto } from '../integrations/imaging/photo-rendering';
 import { inspectPhoto } from '../integrations/imaging/photo-source';
@@ -19,6 +20,8 @@ function runCall(call: ImagingCall): Promise<unknown> {
       return limitToCoreCount(renderPhoto, call.filePath);
     case 'renderImage':
       return limitToCoreCount(renderImage, call.filePath, call.size);
+    case 'sampleAnimation':
+      return limitToCoreCount(sampleAnimation, call.filePath);
   }
 }
 

@@ -49,6 +49,8 @@ export const media = pgTable(
     qualityScore: real(),
     heartCount: integer().notNull().default(0),
     moderation: text({ enum: MODERATION_STATES }).notNull().default('pending'),
+    /** Other members receive a motion photo's clip only if the verdict covers it. */
+    hasModeratedClip: boolean().notNull().default(false),
     review: text({ enum: REVIEW_STATES }),
     isOutsideWindow: boolean().notNull().default(false),
     failureMessage: text(),

@@ -9,7 +9,7 @@ const CRASH_SIGNALS = ['SIGSEGV', 'SIGABRT', 'SIGBUS', 'SIGFPE', 'SIGILL'];
 const ENVIRONMENT_EXIT_CODES = [126, 127, 255];
 const ENVIRONMENT_ERROR_PATTERN = /No space left on device|Disk quota exceeded|No such file/;
 
-export type Demuxer = 'mov' | 'matroska';
+export type Demuxer = 'mov' | 'matroska' | 'apng';
 
 export interface FfmpegOptions extends ProcessLimits {
   timeoutMs: number;

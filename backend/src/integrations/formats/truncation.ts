@@ -1,6 +1,4 @@
-import { createReadStream } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
+import { open, readFile, stat } from 'node:fs/promises';
 
 import { readFileSample } from './format-detection';
 import { listFileBoxes } from './iso-boxes';
@@ -17,13 +15,23 @@ const RIFF_HEADER_BYTES = 8;
 const MATROSKA_SEGMENT_ID = Buffer.of(0x18, 0x53, 0x80, 0x67);
 
 async function readFileEnd(filePath: string, byteCount: number): Promise<Buffer> {
-  const { size } = await stat(filePath);
-  return buffer(createReadStream(filePath, { start: Math.max(0, size - byteCount) }));
+  const file = await open(filePath);
+  try {
+    const position = Math.max(0, (await file.stat()).size - byteCount);
+    const { buffer, bytesRead } = await file.read({ buffer: Buffer.alloc(byteCount), position });
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await file.close();
+  }
+}
+
+export async function endsWithJpegEndMarker(filePath: string): Promise<boolean> {
+  return JPEG_END.equals(await readFileEnd(filePath, JPEG_END.length));
 }
 
 async function isJpegTruncated(filePath: string): Promise<boolean> {
   // Only a file with a trailer, such as a motion clip, has to be read whole.
-  if (JPEG_END.equals(await readFileEnd(filePath, JPEG_END.length))) return false;
+  if (await endsWithJpegEndMarker(filePath)) return false;
   return parseJpegImage(await readFile(filePath)) === null;
 }
 

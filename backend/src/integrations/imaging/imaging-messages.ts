@@ -6,7 +6,7 @@ import {
 import type { TargetSize } from './imaging';
 
 export type ImagingCall =
-  | { operation: 'inspectPhoto' | 'renderPhoto'; filePath: string }
+  | { operation: 'inspectPhoto' | 'renderPhoto' | 'sampleAnimation'; filePath: string }
   | { operation: 'renderImage'; filePath: string; size: TargetSize };
 
 /** An error loses its class between processes, so a decoding failure is sent as a value. */

@@ -58,6 +58,7 @@ export function createImagingProcess(modulePath = resolveSubprocessPath('imaging
     inspectPhoto: (filePath) => runCall({ operation: 'inspectPhoto', filePath }),
     renderPhoto: (filePath) => runCall({ operation: 'renderPhoto', filePath }),
     renderImage: (filePath, size) => runCall({ operation: 'renderImage', filePath, size }),
+    sampleAnimation: (filePath) => runCall({ operation: 'sampleAnimation', filePath }),
     async close() {
       await sharedClient.close();
       await isolatedClient.close();

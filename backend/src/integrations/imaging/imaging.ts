@@ -30,6 +30,8 @@ export interface Imaging {
   inspectPhoto: (filePath: string) => Promise<Size>;
   renderPhoto: (filePath: string) => Promise<RenderedPhoto>;
   renderImage: (filePath: string, size: TargetSize) => Promise<RenderedImage>;
+  /** Resolves to the moderation pixels of frames of a GIF or WebP; none for a still picture. */
+  sampleAnimation: (filePath: string) => Promise<Uint8Array[]>;
   close: () => Promise<void>;
 }
 

@@ -28,6 +28,11 @@ const HARMLESS_NAMESPACES = [
   'http://ns.apple.com/HDRToneMap/1.0/',
 ];
 
+export interface CleaningOptions {
+  tagEditor: TagEditor;
+  keepsClip: boolean;
+}
+
 export function isEssentialSegment(segment: Buffer): boolean {
   return (
     !isMetadataSegment(segment) || COLOR_SEGMENT_TYPES.some((type) => hasSegmentType(segment, type))
@@ -69,14 +74,14 @@ function assembleWithGainMap(segments: Buffer[], gainMap: Buffer): Buffer {
 /** Builds a new file from the coded picture, its colour data, its gain map and its clip. */
 export async function cleanJpeg(
   file: Buffer,
-  tagEditor: TagEditor,
   workDirectory: string,
+  { tagEditor, keepsClip }: CleaningOptions,
 ): Promise<Buffer> {
   const image = parseJpegImage(file);
   if (!image) throw new UndecodableMediaError('truncated');
   const trailer = file.subarray(image.end);
   const gainMap = extractCleanGainMap(trailer);
-  const clip = await extractCleanClip(trailer, workDirectory);
+  const clip = keepsClip ? await extractCleanClip(trailer, workDirectory) : null;
 
   const newSegments: Buffer[] = [];
   const exif = findSegmentPayload(image, 'exif');

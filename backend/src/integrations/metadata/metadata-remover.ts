@@ -15,6 +15,8 @@ interface CopyRequest {
   sourceKey: string;
   targetKey: string;
   format: MediaFormat;
+  /** Whether the copy of a motion photo includes its clip. */
+  keepsClip: boolean;
 }
 
 export interface MetadataRemover {
@@ -35,20 +37,23 @@ export function createMetadataRemover(): MetadataRemover {
 
   async function writeCleanFile(
     filePath: string,
-    { kind, mimeType }: MediaFormat,
+    { format: { kind, mimeType }, keepsClip }: CopyRequest,
     outputPath: string,
   ) {
-    if (kind === 'photo') return writeCleanPhoto({ filePath, mimeType }, outputPath, tagEditor);
+    if (kind === 'photo') {
+      return writeCleanPhoto({ filePath, mimeType }, outputPath, { tagEditor, keepsClip });
+    }
     const writeCleanVideo = mimeType === 'video/webm' ? writeCleanWebm : writeCleanMp4;
     await writeCleanVideo(filePath, outputPath);
     return true;
   }
 
-  function copyObject({ storage, sourceKey, targetKey, format }: CopyRequest): Promise<boolean> {
+  function copyObject(request: CopyRequest): Promise<boolean> {
+    const { storage, sourceKey, targetKey, format } = request;
     return withTemporaryDirectory(async (directory) => {
       const outputPath = path.join(directory, `clean.${format.extension}`);
       const isWritten = await storage.withLocalFile(sourceKey, (filePath) =>
-        writeCleanFile(filePath, format, outputPath),
+        writeCleanFile(filePath, request, outputPath),
       );
       if (isWritten) await storage.writeObject(targetKey, readFileChunks(outputPath));
       return isWritten;

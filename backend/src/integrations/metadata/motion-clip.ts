@@ -1,11 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { findMotionClip } from '../formats/moving-pictures';
 import { UndecodableMediaError } from '../undecodable-media-error';
 import { writeCleanMp4 } from './mp4-cleaning';
-
-/** An MP4 file starts with the 4-byte size of its `ftyp` box. */
-const BOX_SIZE_BYTES = 4;
 
 /**
  * Finds a motion photo's clip in `trailer`, the bytes after its picture, and resolves to a copy
@@ -15,11 +13,11 @@ export async function extractCleanClip(
   trailer: Buffer,
   workDirectory: string,
 ): Promise<Buffer | null> {
-  const clipOffset = trailer.indexOf('ftyp') - BOX_SIZE_BYTES;
-  if (clipOffset < 0) return null;
+  const clip = findMotionClip(trailer);
+  if (!clip) return null;
   const filePath = path.join(workDirectory, 'source-clip');
   const outputPath = path.join(workDirectory, 'clean-clip');
-  await writeFile(filePath, trailer.subarray(clipOffset));
+  await writeFile(filePath, clip);
   try {
     await writeCleanMp4(filePath, outputPath);
     return await readFile(outputPath);

@@ -1,22 +1,19 @@
 import { appendFile, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DNG_MIME_TYPE, HEIF_MIME_TYPES } from '../formats/format-detection';
+import { DNG_MIME_TYPE, HEIF_MIME_TYPES, type MediaFile } from '../formats/format-detection';
 import { BOX_HEADER_BYTES, createBox, eraseBox, listBoxes } from '../formats/iso-boxes';
 import { findJpegImages, SEGMENT_HEADER_BYTES } from '../formats/jpeg-segments';
+import { HEIF_PICTURE_BOX_TYPES, listHeifPictureBoxes } from '../formats/moving-pictures';
 import { UndecodableMediaError } from '../undecodable-media-error';
 import { createContainerXmp } from './container-directory';
-import { cleanJpeg, isEssentialSegment } from './jpeg-cleaning';
+import { cleanJpeg, isEssentialSegment, type CleaningOptions } from './jpeg-cleaning';
 import { extractCleanClip } from './motion-clip';
-import type { TagEditor } from './tag-editor';
 
-const PICTURE_BOX_TYPES = ['ftyp', 'meta', 'moov', 'mdat'];
-
-interface CleaningTask {
+interface CleaningTask extends CleaningOptions {
   file: Buffer;
   mimeType: string;
   outputPath: string;
-  tagEditor: TagEditor;
 }
 
 /** An embedded preview has EXIF of its own. Zeroing it keeps every offset in the file valid. */
@@ -30,24 +27,19 @@ function eraseEmbeddedJpegMetadata(file: Buffer): void {
 
 /** Erases the vendor boxes among those of the picture, and returns the offset where those end. */
 function eraseVendorBoxes(file: Buffer): number {
-  const boxes = listBoxes(file);
-  const clipStart = boxes.find((box) => box.type === 'ftyp' && box.start > 0)?.start ?? file.length;
-  const pictureBoxes = boxes.filter(
-    (box) => box.end <= clipStart && PICTURE_BOX_TYPES.includes(box.type),
-  );
-  const pictureEnd = pictureBoxes.at(-1)?.end ?? 0;
-  for (const box of boxes) {
-    if (box.end <= pictureEnd && !PICTURE_BOX_TYPES.includes(box.type)) eraseBox(file, box);
+  const pictureEnd = listHeifPictureBoxes(file).at(-1)?.end ?? 0;
+  for (const box of listBoxes(file)) {
+    if (box.end <= pictureEnd && !HEIF_PICTURE_BOX_TYPES.includes(box.type)) eraseBox(file, box);
   }
   return pictureEnd;
 }
 
-async function writeCleanHeif({ file, mimeType, outputPath, tagEditor }: CleaningTask) {
+async function writeCleanHeif({ file, mimeType, outputPath, tagEditor, keepsClip }: CleaningTask) {
   const workDirectory = path.dirname(outputPath);
   const picture = file.subarray(0, eraseVendorBoxes(file));
   eraseEmbeddedJpegMetadata(picture);
   await writeFile(outputPath, picture);
-  const clip = await extractCleanClip(file.subarray(picture.length), workDirectory);
+  const clip = keepsClip && (await extractCleanClip(file.subarray(picture.length), workDirectory));
   if (!clip) return tagEditor.stripTags(outputPath);
 
   const xmpPath = path.join(workDirectory, 'container.xmp');
@@ -67,22 +59,22 @@ async function writeStrippedCopy({ file, mimeType, outputPath, tagEditor }: Clea
 
 /** Resolves to false if the copy at `outputPath` would not differ from the photo. */
 export async function writeCleanPhoto(
-  { filePath, mimeType }: { filePath: string; mimeType: string },
+  { filePath, mimeType }: MediaFile,
   outputPath: string,
-  tagEditor: TagEditor,
+  options: CleaningOptions,
 ): Promise<boolean> {
   const file = await readFile(filePath);
   if (mimeType === 'image/jpeg') {
-    const cleanFile = await cleanJpeg(file, tagEditor, path.dirname(outputPath));
+    const cleanFile = await cleanJpeg(file, path.dirname(outputPath), options);
     if (cleanFile.equals(file)) return false;
     await writeFile(outputPath, cleanFile);
     return true;
   }
 
   // These formats are edited, not rebuilt, so the result is checked before anyone receives it.
-  const task = { file, mimeType, outputPath, tagEditor };
+  const task = { ...options, file, mimeType, outputPath };
   await (HEIF_MIME_TYPES.includes(mimeType) ? writeCleanHeif(task) : writeStrippedCopy(task));
-  const privateTags = await tagEditor.listPrivateTags(outputPath);
+  const privateTags = await options.tagEditor.listPrivateTags(outputPath);
   if (privateTags.length > 0) {
     const cause = new Error(`Private tags remain after cleaning: ${privateTags.join(', ')}`);
     throw new UndecodableMediaError('unsupported', { cause });

@@ -2,13 +2,13 @@ import { MODERATION_MODEL } from '@everyroll/models/moderation/specification';
 import { limitFunction } from 'p-limit';
 
 import { loadOnnxModel } from '../inference/onnx-model';
-import { MODERATION_INPUT_SIZE } from './moderator';
+import { MODERATION_INPUT_BYTES } from './moderator';
 
 /** Returns a function from packed 8-bit RGB to the probability of each of MODERATION_CLASSES. */
 export async function loadModerationModel() {
   const runModel = await loadOnnxModel(MODERATION_MODEL);
   // Shared by all calls to keep memory flat, so calls must not overlap.
-  const input = new Float32Array(MODERATION_INPUT_SIZE ** 2 * 3);
+  const input = new Float32Array(MODERATION_INPUT_BYTES);
 
   async function computeProbabilities(pixels: Uint8Array): Promise<number[]> {
     if (pixels.length !== input.length) {

@@ -1,5 +1,6 @@
 /** The width and height, in pixels, of an image passed to `classifyImage`. */
 export const MODERATION_INPUT_SIZE = 224;
+export const MODERATION_INPUT_BYTES = MODERATION_INPUT_SIZE ** 2 * 3;
 
 export type ModerationVerdict = 'ok' | 'blocked';
 

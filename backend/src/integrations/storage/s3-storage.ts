@@ -1,12 +1,11 @@
-import { stat, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
 import { AwsV4Signer } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
-import { withTemporaryDirectory } from '../temporary-directories';
+import { withTemporaryFile } from '../temporary-directories';
 import { readFileChunks, type ByteRange, type Storage } from './storage';
 
 export interface S3Options {
@@ -43,17 +42,6 @@ async function createResponseError({ method, key }: S3Request, response: Respons
   const error = new Error(`S3 ${method} "${key}" failed with ${response.status}: ${description}`);
   const isFull = response.status === 507 || description.includes('QuotaExceeded');
   return isFull ? Object.assign(error, { code: 'ENOSPC' }) : error;
-}
-
-function withTemporaryFile<T>(
-  content: AsyncIterable<Uint8Array>,
-  operation: (filePath: string) => Promise<T>,
-): Promise<T> {
-  return withTemporaryDirectory(async (directory) => {
-    const filePath = path.join(directory, 'object');
-    await writeFile(filePath, content);
-    return operation(filePath);
-  });
 }
 
 export function createS3Storage({ bucketUrl, ...credentials }: S3Options): Storage {

@@ -1,17 +1,12 @@
-import { clamp, range } from 'es-toolkit';
-
 import { runFfmpeg, throwDecodingError } from '../ffmpeg/ffmpeg';
 import { MODERATION_INPUT_SIZE } from '../moderation/moderator';
-import { UndecodableMediaError } from '../undecodable-media-error';
+import { getVideoSampleCount, splitSamples } from '../moderation/samples';
 import type { VideoSource } from './video-probe';
 import { getProcessingTimeoutMs } from './video-rendition';
 
-const SAMPLE_INTERVAL_SECONDS = 2;
-const MIN_SAMPLE_COUNT = 3;
-const MAX_SAMPLE_COUNT = 120;
+const ASSUMED_DURATION_SECONDS = 2;
 /** Longer videos are sampled at their key frames, which spares decoding all the others. */
 const MAX_FULLY_DECODED_SECONDS = 20;
-const SAMPLE_BYTES = MODERATION_INPUT_SIZE ** 2 * 3;
 
 /**
  * Samples frames at even intervals, and resolves to their moderation pixels. Writes the second
@@ -22,12 +17,8 @@ export async function extractFrames(
   posterPath: string,
   signal: AbortSignal,
 ): Promise<Uint8Array[]> {
-  const durationSec = source.durationSec ?? SAMPLE_INTERVAL_SECONDS;
-  const sampleCount = clamp(
-    Math.ceil(durationSec / SAMPLE_INTERVAL_SECONDS),
-    MIN_SAMPLE_COUNT,
-    MAX_SAMPLE_COUNT,
-  );
+  const durationSec = source.durationSec ?? ASSUMED_DURATION_SECONDS;
+  const sampleCount = getVideoSampleCount(durationSec);
   const filterChains = [
     `[0:v]fps=${sampleCount / durationSec}:round=up:eof_action=pass,split[small][large]`,
     `[small]scale=${MODERATION_INPUT_SIZE}:${MODERATION_INPUT_SIZE},format=rgb24[samples]`,
@@ -43,8 +34,5 @@ export async function extractFrames(
     ],
     { timeoutMs: getProcessingTimeoutMs(source), signal },
   ).catch(throwDecodingError);
-  if (pixels.length === 0) throw new UndecodableMediaError('damaged');
-  return range(0, pixels.length, SAMPLE_BYTES).map((offset) =>
-    pixels.subarray(offset, offset + SAMPLE_BYTES),
-  );
+  return splitSamples(pixels);
 }

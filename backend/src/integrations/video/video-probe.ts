@@ -7,6 +7,7 @@ import {
   throwDecodingError,
   type Demuxer,
 } from '../ffmpeg/ffmpeg';
+import type { MediaFile } from '../formats/format-detection';
 import { isFileTruncated } from '../formats/truncation';
 import type { Size } from '../imaging/imaging';
 import { UndecodableMediaError } from '../undecodable-media-error';
@@ -37,11 +38,6 @@ const probeSchema = z.object({
 
 type Stream = z.infer<typeof streamSchema>;
 
-export interface VideoFile {
-  filePath: string;
-  mimeType: string;
-}
-
 /** `width` and `height` are those of the picture as displayed. */
 export interface VideoSource extends Size {
   inputArguments: string[];
@@ -69,7 +65,7 @@ function isContentStream({ codec_type, codec_name, disposition }: Stream): boole
   return isPictureOrSound && codec_name !== undefined && disposition.attached_pic === 0;
 }
 
-export async function probeVideo({ filePath, mimeType }: VideoFile): Promise<VideoSource> {
+export async function probeVideo({ filePath, mimeType }: MediaFile): Promise<VideoSource> {
   const demuxer: Demuxer = mimeType === 'video/webm' ? 'matroska' : 'mov';
   const inputArguments = createInputArguments(filePath, demuxer);
   const output = await runFfprobe(['-show_format', '-show_streams', ...inputArguments], {
@@ -94,7 +90,7 @@ export async function probeVideo({ filePath, mimeType }: VideoFile): Promise<Vid
 
 /** Checks the file's structure and limits without decoding all of it. */
 export async function inspectVideo(
-  file: VideoFile,
+  file: MediaFile,
 ): Promise<Size & { durationSec: number | null }> {
   if (await isFileTruncated(file.filePath, file.mimeType))
     throw new UndecodableMediaError('truncated');

@@ -31,6 +31,7 @@ const ERASED_COLUMNS = {
   hashtags: [],
   heartCount: 0,
   moderation: 'pending' as const,
+  hasModeratedClip: false,
   review: null,
   failureMessage: null,
 };

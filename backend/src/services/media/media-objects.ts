@@ -24,19 +24,16 @@ export function getRenditionObject(mediaId: string, rendition: Rendition) {
 }
 
 interface OriginalRequest {
-  /** Null for a visitor without a session. */
-  userId: string | null;
+  userId: string;
   /** The event's time zone, in which the file name gives the capture time. */
   timeZone: string;
 }
 
-type OriginalItem = Pick<MediaRow, 'id' | 'uploaderId' | 'mimeType' | 'capturedAt' | 'bytes'>;
-
-function getExactOriginal(item: OriginalItem) {
+function getExactOriginal(item: MediaRow) {
   return { key: getMediaKey(item.id, 'original'), size: item.bytes };
 }
 
-async function storeCleanOriginal(context: Context, item: OriginalItem, targetKey: string) {
+async function storeCleanOriginal(context: Context, item: MediaRow, targetKey: string) {
   const format = findMediaFormat(item.mimeType);
   if (!format) throw new NotFoundError();
   const request = {
@@ -44,6 +41,7 @@ async function storeCleanOriginal(context: Context, item: OriginalItem, targetKe
     sourceKey: getExactOriginal(item).key,
     targetKey,
     format,
+    keepsClip: item.hasModeratedClip,
   };
   try {
     return await context.metadataRemover.storeCleanCopy(request);
@@ -58,7 +56,7 @@ async function storeCleanOriginal(context: Context, item: OriginalItem, targetKe
   }
 }
 
-async function getCleanOriginal(context: Context, item: OriginalItem) {
+async function getCleanOriginal(context: Context, item: MediaRow) {
   const key = getMediaKey(item.id, 'clean-original');
   const storedSize = await context.storage.getObjectSize(key);
   if (storedSize !== null) return { key, size: storedSize };
@@ -74,7 +72,7 @@ async function getCleanOriginal(context: Context, item: OriginalItem) {
 /** The exact bytes for the uploader; a copy without location and serial numbers for all others. */
 export async function getOriginalObject(
   context: Context,
-  item: OriginalItem,
+  item: MediaRow,
   { userId, timeZone }: OriginalRequest,
 ) {
   const object =

@@ -5,7 +5,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { runTransaction } from '../../db/database';
 import { media, type MediaRow } from '../../db/schema/media';
-import { MODERATION_INPUT_SIZE } from '../../integrations/moderation/moderator';
+import { MODERATION_INPUT_BYTES } from '../../integrations/moderation/moderator';
 import {
   DecoderInterruptedError,
   UndecodableMediaError,
@@ -22,7 +22,7 @@ import type { MediaJobPayload } from './processing-queues';
 
 const MAX_INTERRUPTED_ATTEMPT_COUNT = 3;
 const OUTAGE_DELAY_MS = 500;
-const BLANK_PIXELS = new Uint8Array(MODERATION_INPUT_SIZE ** 2 * 3);
+const BLANK_PIXELS = new Uint8Array(MODERATION_INPUT_BYTES);
 
 type ProcessingOutcome = ProcessedColumns | Pick<MediaRow, 'failureMessage'>;
 

@@ -9,9 +9,17 @@ import { withTemporaryDirectory } from '../../integrations/temporary-directories
 import { extractFrames } from '../../integrations/video/video-frames';
 import { probeVideo } from '../../integrations/video/video-probe';
 import { writeRendition } from '../../integrations/video/video-rendition';
+import {
+  sampleAnimationFrames,
+  sampleMotionClip,
+  sampleSecondaryStreams,
+} from './moderation-samples';
 import { getMediaKey } from './storage-keys';
 
-export type ProcessedColumns = Pick<MediaRow, 'moderation' | 'thumbhash' | 'durationSec'>;
+export type ProcessedColumns = Pick<
+  MediaRow,
+  'moderation' | 'hasModeratedClip' | 'thumbhash' | 'durationSec'
+>;
 
 async function storePictures({ storage }: Context, mediaId: string, photo: RenderedPhoto) {
   await storage.writeObject(getMediaKey(mediaId, 'preview'), photo.preview);
@@ -29,11 +37,21 @@ async function processPhoto(
   context: Context,
   item: MediaRow,
   filePath: string,
+  signal: AbortSignal,
 ): Promise<ProcessedColumns> {
-  const photo = await context.imaging.renderPhoto(filePath);
-  const moderation = await context.moderator.classifyImage(photo.moderationPixels);
+  const file = { filePath, mimeType: item.mimeType };
+  const [photo, clipSamples] = await Promise.all([
+    context.imaging.renderPhoto(filePath),
+    sampleMotionClip(file, signal),
+  ]);
+  const moderation = await moderateFrames(context, [
+    photo.moderationPixels,
+    ...clipSamples,
+    ...(await sampleAnimationFrames(context, file, signal)),
+  ]);
   await storePictures(context, item.id, photo);
-  return { moderation, thumbhash: photo.thumbhash, durationSec: null };
+  const hasModeratedClip = clipSamples.length > 0;
+  return { moderation, hasModeratedClip, thumbhash: photo.thumbhash, durationSec: null };
 }
 
 function processVideo(
@@ -48,15 +66,15 @@ function processVideo(
     const source = await probeVideo({ filePath, mimeType: item.mimeType });
     await writeRendition(source, renditionPath, signal);
     const rendition = await probeVideo({ filePath: renditionPath, mimeType: 'video/mp4' });
-    const moderation = await moderateFrames(
-      context,
-      await extractFrames(rendition, posterPath, signal),
-    );
+    const moderation = await moderateFrames(context, [
+      ...(await extractFrames(rendition, posterPath, signal)),
+      ...(await sampleSecondaryStreams(source, signal)),
+    ]);
     const poster = await context.imaging.renderPhoto(posterPath);
     await storePictures(context, item.id, poster);
     await context.storage.writeObject(getMediaKey(item.id, 'video'), readFileChunks(renditionPath));
     const durationSec = source.durationSec ?? rendition.durationSec;
-    return { moderation, thumbhash: poster.thumbhash, durationSec };
+    return { moderation, hasModeratedClip: false, thumbhash: poster.thumbhash, durationSec };
   });
 }
 
@@ -68,7 +86,7 @@ export function createRenditions(
 ): Promise<ProcessedColumns> {
   return context.storage.withLocalFile(getMediaKey(item.id, 'original'), (filePath) =>
     item.kind === 'photo'
-      ? processPhoto(context, item, filePath)
+      ? processPhoto(context, item, filePath, signal)
       : processVideo(context, item, filePath, signal),
   );
 }
