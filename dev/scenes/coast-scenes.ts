@@ -10,7 +10,7 @@ import {
   drawSailboat,
   drawWater,
 } from './parts/terrain';
-import { repeatShape, type Random } from './random';
+import type { Random } from './random';
 import {
   drawCircle,
   drawEllipse,
@@ -20,6 +20,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
 } from './shapes';
 
 const HOUSE_COLORS = ['#F9C74F', '#F4845F', '#FFF1DC', '#F497A9', '#E85D4A', '#8FD0CB', '#FBB36B'];

@@ -11,7 +11,7 @@ import {
   drawRipples,
   drawWater,
 } from './parts/terrain';
-import { repeatShape, type Random } from './random';
+import type { Random } from './random';
 import {
   drawCircle,
   drawEllipse,
@@ -23,6 +23,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
   type Placement,
 } from './shapes';
 

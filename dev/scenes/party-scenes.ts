@@ -8,7 +8,7 @@ import {
 } from './parts/decorations';
 import { drawCouple, drawCrowd } from './parts/people';
 import { drawSky, drawSun } from './parts/sky';
-import { repeatShape, type Random } from './random';
+import type { Random } from './random';
 import {
   drawBand,
   drawCircle,
@@ -18,6 +18,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
   SCENE_SIZE,
 } from './shapes';
 

@@ -1,5 +1,3 @@
-import { range } from 'es-toolkit';
-
 /** A seeded generator, so that a scene's seed always gives the same picture. */
 export function createRandom(seed: number) {
   let counter = seed * 1000;
@@ -18,10 +16,3 @@ export function createRandom(seed: number) {
 }
 
 export type Random = ReturnType<typeof createRandom>;
-
-/** Joins `count` shapes. `fraction` runs from 0 for the first to 1 for the last. */
-export function repeatShape(count: number, drawShape: (fraction: number, index: number) => string) {
-  return range(count)
-    .map((index) => drawShape(index / Math.max(1, count - 1), index))
-    .join('');
-}

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 /** Scenes are drawn on a square of this size, and cropped to portrait or landscape. */
 export const SCENE_SIZE = 1200;
 
@@ -43,6 +45,13 @@ export interface Placement {
 
 export function placeShapes({ x, y, scale = 1, angle = 0 }: Placement, shapes: string[]): string {
   return `<g transform="translate(${x} ${y}) rotate(${angle}) scale(${scale})">${shapes.join('')}</g>`;
+}
+
+/** Joins `count` shapes. `fraction` runs from 0 for the first to 1 for the last. */
+export function repeatShape(count: number, drawShape: (fraction: number, index: number) => string) {
+  return range(count)
+    .map((index) => drawShape(index / Math.max(1, count - 1), index))
+    .join('');
 }
 
 /** Fills `path` with a gradient through `colors`, from top to bottom. */

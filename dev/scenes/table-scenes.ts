@@ -6,7 +6,7 @@ import {
   drawSprig,
   drawStringLights,
 } from './parts/decorations';
-import { repeatShape, type Random } from './random';
+import type { Random } from './random';
 import {
   drawBand,
   drawCircle,
@@ -18,6 +18,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
   SCENE_SIZE,
   type Placement,
 } from './shapes';

@@ -55,10 +55,9 @@ export function startBundler(appUrl: string, controlUrl: string) {
   return {
     async waitUntilReady() {
       while (!(await fetch(`${appUrl}/status`).catch(() => null))?.ok) {
-        if (subprocess.exitCode !== null) {
-          throw new StartupError(
-            `Expo exited with status ${subprocess.exitCode}: see its output above.`,
-          );
+        const exitStatus = subprocess.exitCode ?? subprocess.signalCode;
+        if (exitStatus !== null) {
+          throw new StartupError(`Expo exited with status ${exitStatus}: see its output above.`);
         }
         await delay(POLL_INTERVAL_MS);
       }

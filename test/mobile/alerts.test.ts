@@ -1,3 +1,4 @@
+import { accountEndpoints } from '@everyroll/contract/accounts';
 import { expect, test, vi } from 'vitest';
 
 import { createFeedPushGateway } from '@/device/feed-push-gateway';
@@ -11,7 +12,9 @@ import { startSuiteServer } from '../support/suite-server';
 const server = await startSuiteServer();
 
 async function raiseAlertInBackground(gatewayName: 'shipped' | 'local') {
-  const { phone, host, event } = await createGuestPhone(server, { state: { isForeground: false } });
+  const { phone, host, guest, event } = await createGuestPhone(server, {
+    state: { isForeground: false },
+  });
   const { device } = phone;
   const postNotification = vi.spyOn(device.notifier, 'postNotification');
   Object.assign(device, {
@@ -23,7 +26,7 @@ async function raiseAlertInBackground(gatewayName: 'shipped' | 'local') {
   await phone.restartApp();
   await uploadProcessedMedia(host, event);
   await server.runSweeps();
-  return { phone, postNotification };
+  return { phone, guest, postNotification };
 }
 
 test('the shipped gateway raises an alert in the next background window, and in no later one', async () => {
@@ -34,6 +37,27 @@ test('the shipped gateway raises an alert in the next background window, and in 
   await phone.restartApp();
   await phone.getRuntime().runBackgroundWindow(new AbortController().signal);
   expect(postNotification).toHaveBeenCalledOnce();
+});
+
+test('no notification is raised once they are switched off in Settings', async () => {
+  const { phone, postNotification } = await raiseAlertInBackground('shipped');
+  await phone.getServices().alerts.setEnabled(false);
+
+  await phone.restartApp();
+  await phone.getRuntime().runBackgroundWindow(new AbortController().signal);
+
+  expect(postNotification).not.toHaveBeenCalled();
+});
+
+test("registering stores the gateway's token on the account", async () => {
+  const { phone, guest } = await raiseAlertInBackground('shipped');
+  const { alerts, installationId } = phone.getServices();
+
+  await alerts.registerDevice();
+
+  await expect
+    .poll(() => guest.callEndpoint(accountEndpoints.getAccount))
+    .toMatchObject({ pushToken: `feed:${installationId}` });
 });
 
 test("the local gateway raises an alert on the backend's event alone", async () => {

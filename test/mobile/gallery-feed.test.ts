@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 
 import { getTotalCount } from '@/services/gallery/feed-store';
 
+import { editWindow } from '../support/auto-send/fixtures';
 import { createEvent, createEventWithGuest, createUser, getTestTime } from '../support/fixtures';
 import { insertItem, listAllIds } from '../support/gallery/album-items';
 import { seedAlbum } from '../support/gallery/album-seeder';
@@ -25,12 +26,12 @@ async function openSmallAlbum() {
   const event = await createEvent(host);
   const newerId = await insertItem(server, event, { capturedAt: getTestTime('14:20') });
   const olderId = await insertItem(server, event, { capturedAt: getTestTime('14:10') });
-  const gallery = await startTestGallery(host);
+  const gallery = startTestGallery(host);
   return { event, newerId, olderId, gallery, feed: await gallery.openFeed(event) };
 }
 
 test('after any scrolls, jumps and reloads the window is an exact slice of the album', async () => {
-  const feed = await (await startTestGallery(host)).openFeed(largeEvent);
+  const feed = await startTestGallery(host).openFeed(largeEvent);
   const moveArbitrary = fc.oneof(
     fc.constantFrom(0, -1, -1).map((index) => () => feed.scrollToItem(index)),
     fc.nat(ITEM_COUNT - 1).map((index) => () => feed.jumpToIndex(index)),
@@ -48,7 +49,7 @@ test('after any scrolls, jumps and reloads the window is an exact slice of the a
 });
 
 test('scrolling through the whole album keeps a bounded number of items', async () => {
-  const feed = await (await startTestGallery(host)).openFeed(largeEvent);
+  const feed = await startTestGallery(host).openFeed(largeEvent);
 
   while (feed.store.getState().hasNext) {
     await feed.scrollToItem(-1);
@@ -59,7 +60,7 @@ test('scrolling through the whole album keeps a bounded number of items', async 
 });
 
 test('a jump and a reconnection each cost one page', async () => {
-  const gallery = await startTestGallery(host);
+  const gallery = startTestGallery(host);
   const feed = await gallery.openFeed(largeEvent);
   gallery.network.pageRequestCount = 0;
 
@@ -134,10 +135,22 @@ test('an item deleted while the phone was away leaves the offline copy and the i
   ]);
 });
 
+test('an item that was hidden while the phone was away leaves the offline copy', async () => {
+  const { event, newerId, gallery, feed } = await openSmallAlbum();
+  feed.closeFeed();
+  await editWindow(host, event, '14:15', '18:00');
+
+  gallery.emitUpdate({ type: 'ready' });
+
+  await expect
+    .poll(() => gallery.service.createFeed(event.id, {}).store.getState().items)
+    .toMatchObject([{ id: newerId }]);
+});
+
 test('a removal from an event while the phone was away clears its album from the phone', async () => {
   const { host: otherHost, guest, event } = await createEventWithGuest(server);
   await insertItem(server, event);
-  const gallery = await startTestGallery(guest);
+  const gallery = startTestGallery(guest);
   (await gallery.openFeed(event)).closeFeed();
   gallery.emitUpdate({ type: 'ready' });
   await expect.poll(() => gallery.storage.listKeys('')).toHaveLength(1);

@@ -1,4 +1,4 @@
-import { repeatShape, type Random } from '../random';
+import type { Random } from '../random';
 import {
   drawCircle,
   drawEllipse,
@@ -8,6 +8,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
   SCENE_SIZE,
   type Placement,
 } from '../shapes';

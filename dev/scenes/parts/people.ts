@@ -1,10 +1,11 @@
-import { repeatShape, type Random } from '../random';
+import type { Random } from '../random';
 import {
   drawCircle,
   drawEllipse,
   drawPath,
   drawStroke,
   placeShapes,
+  repeatShape,
   type Placement,
 } from '../shapes';
 

@@ -1,5 +1,5 @@
 import type { Lighting } from '../lighting';
-import { repeatShape, type Random } from '../random';
+import type { Random } from '../random';
 import {
   drawBand,
   drawCircle,
@@ -8,6 +8,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
   SCENE_SIZE,
 } from '../shapes';
 

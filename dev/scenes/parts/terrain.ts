@@ -1,5 +1,5 @@
 import type { Lighting } from '../lighting';
-import { repeatShape, type Random } from '../random';
+import type { Random } from '../random';
 import {
   drawBand,
   drawGradientPath,
@@ -7,6 +7,7 @@ import {
   drawStroke,
   mixColors,
   placeShapes,
+  repeatShape,
   SCENE_SIZE,
   type Placement,
 } from '../shapes';

@@ -1,3 +1,4 @@
+import { applyElementwise } from '../tflite/array-operators';
 import { createConstant, createInput, type Tensor } from '../tflite/graph';
 import {
   applyAddition,
@@ -7,7 +8,6 @@ import {
   type Activation,
 } from '../tflite/operators';
 import { serializeModel } from '../tflite/serializer';
-import { applyElementwise } from './array-operators';
 import type { WeightLookup } from './embedder-weights';
 import { EMBEDDER_INPUT_SIZE, EMBEDDING_LENGTH } from './specification';
 

@@ -1,7 +1,7 @@
+import { applyCast, applyElementwise, applyFloor, applyGather } from '../tflite/array-operators';
 import { createConstant, createInput, type Tensor } from '../tflite/graph';
 import { applyReshape } from '../tflite/operators';
 import { serializeModel } from '../tflite/serializer';
-import { applyCast, applyElementwise, applyFloor, applyGather } from './array-operators';
 import { BYTES_PER_PIXEL, MAX_IMAGE_SIZE } from './specification';
 
 function getElement(vector: Tensor, index: number): Tensor {

@@ -2,7 +2,7 @@ export type TensorType = 'float32' | 'int32' | 'uint8';
 export type TensorData = Float32Array | Int32Array | Uint8Array;
 
 /** One scalar field of an options table. Enumerations and booleans are `int8`. */
-export type OptionField = readonly [type: 'int8' | 'int32' | 'float32', value: number];
+export type OptionField = readonly [type: 'int8' | 'int32', value: number];
 
 /** A builtin operator, in the numbering of TensorFlow Lite's `schema.fbs`. */
 export interface Operator {

@@ -3,7 +3,7 @@ import { applyOperator, createConstant, type OptionField, type Tensor } from './
 const OPERATOR_CODES = { add: 0, average: 1, convolution: 3, max: 17, reshape: 22, pad: 34 };
 const OPTION_TYPES = { convolution: 1, pooling: 5, add: 11 };
 const PADDING_CODES = { same: 0, valid: 1 };
-const ACTIVATION_CODES = { none: 0, relu: 1, relu6: 3 };
+const ACTIVATION_CODES = { none: 0, relu: 1 };
 
 type Padding = keyof typeof PADDING_CODES;
 export type Activation = keyof typeof ACTIVATION_CODES;

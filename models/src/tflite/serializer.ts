@@ -19,7 +19,6 @@ function writeTable(builder: Builder, fields: readonly Field[]): number {
     const [type, value] = field;
     if (type === 'int8') builder.addFieldInt8(index, value, null);
     else if (type === 'int32') builder.addFieldInt32(index, value, null);
-    else if (type === 'float32') builder.addFieldFloat32(index, value, null);
     else builder.addFieldOffset(index, value, 0);
   });
   return builder.endObject();

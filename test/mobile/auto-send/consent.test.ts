@@ -1,6 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@everyroll/contract/limits';
+import type { MediaKind } from '@everyroll/contract/media';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
-import { describe, expect, test } from 'vitest';
+import { noop } from 'es-toolkit';
+import { describe, expect, test, vi } from 'vitest';
+
+import type { MediaSaver } from '@/device/files';
 
 import {
   createGuestPhone,
@@ -13,6 +17,7 @@ import {
   startUnfinishedTransfer,
 } from '../../support/auto-send/fixtures';
 import { createEvent, getTestTime, joinEvent } from '../../support/fixtures';
+import type { HeadlessPhone } from '../../support/phone/headless-phone';
 import { startSuiteServer } from '../../support/suite-server';
 
 const server = await startSuiteServer();
@@ -32,6 +37,18 @@ describe('the consented range', () => {
     await phone.takePhoto({ capturedAt: getTestTime('19:00') });
     phone.setTime(getTestTime('19:30'));
     await phone.restartApp();
+    await expect.poll(() => listStatuses(phone)).toEqual(['sent']);
+  });
+
+  test('a photo whose library change went unreported is sent when the app resumes', async () => {
+    const { phone } = await createSendingGuest(server);
+    phone.store.setState({ isForeground: false });
+    vi.spyOn(phone.device.library, 'subscribe').mockReturnValue(noop);
+    await phone.restartApp();
+    await phone.takePhoto();
+
+    phone.store.setState({ isForeground: true });
+
     await expect.poll(() => listStatuses(phone)).toEqual(['sent']);
   });
 
@@ -159,28 +176,49 @@ describe('origins', () => {
     phone.setNetwork('wifi');
     expect(await drainAndListStatuses(phone)).toEqual(['other-app']);
   });
+});
 
-  test('a download that is saved to the library is never sent back', async () => {
-    const { phone, guest, event } = await createSendingGuest(server);
-    await phone.autoSend.runLibrarySave(async () => {
-      const assetId = await phone.takePhoto();
-      // A request gives the scanner time to list the asset before its id is known.
-      await listStoredMedia(guest, event);
+describe('downloads', () => {
+  /** Saves a download through a library that lists it like a camera shot of this moment. */
+  function saveDownload(
+    phone: HeadlessPhone,
+    kind: MediaKind,
+    onAssetAdded: () => Promise<unknown>,
+  ) {
+    vi.spyOn<MediaSaver, 'saveRemoteMedia'>(
+      phone.device.saver,
+      'saveRemoteMedia',
+    ).mockImplementation(async () => {
+      const assetId = await phone.takePhoto({ kind });
+      await onAssetAdded();
       return assetId;
     });
+    return phone.autoSend.saveDownload({ url: `${server.url}/download`, fileName: 'download' });
+  }
+
+  test.each([
+    { name: 'an original', kind: 'photo' },
+    { name: 'a recap film', kind: 'video' },
+  ] as const)('$name that is saved during an event is never auto-sent', async ({ kind }) => {
+    const { phone, guest, event } = await createSendingGuest(server);
+
+    // A request gives the scanner time to list the asset before its id is known.
+    await saveDownload(phone, kind, () => listStoredMedia(guest, event));
+    await phone.drainQueue();
     await phone.restartApp();
+
+    expect(phone.store.getState().assets).toMatchObject([{ kind, origin: 'camera' }]);
     expect(await drainAndListStatuses(phone)).toEqual([]);
+    expect(phone.transfers).toEqual([]);
   });
 
-  test('a download whose save was cut short by a kill waits for review', async () => {
+  test('one whose save was cut short by a kill waits for review', async () => {
     const { phone } = await createSendingGuest(server);
-    await phone.autoSend.runLibrarySave(async () => {
-      const assetId = await phone.takePhoto();
-      await phone.killApp();
-      return assetId;
-    });
+    await saveDownload(phone, 'photo', phone.killApp);
+
     phone.advanceTime(MINUTE_MS);
     await phone.restartApp();
+
     expect(await drainAndListStatuses(phone)).toEqual(['unreviewed']);
   });
 });

@@ -65,6 +65,18 @@ describe('Wi-Fi only', () => {
     await phone.takePhoto({ capturedAt: getTestTime('16:00') });
     expect(await drainAndListStatuses(phone)).toEqual(['sent', 'cellular']);
   });
+
+  test('reaches the transfer adapter, except for an item that is sent now', async () => {
+    const { phone, assetId } = await createGuestWaitingForWifi();
+    await phone.takePhoto();
+
+    await phone.autoSend.sendItemsNow([getEntry(phone, assetId).key]);
+    await phone.drainQueue();
+    phone.setNetwork('wifi');
+    await phone.drainQueue();
+
+    expect(phone.transfers.map(({ isWifiOnly }) => isWifiOnly)).toEqual([false, true]);
+  });
 });
 
 describe('the pending count', () => {

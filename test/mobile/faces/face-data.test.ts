@@ -1,4 +1,5 @@
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
+import { EMBEDDING_LENGTH } from '@everyroll/models/faces/specification';
 import { expect, test } from 'vitest';
 
 import { getFaceKeyName } from '@/services/faces/profile-storage';
@@ -37,19 +38,37 @@ async function createScenario() {
 test('selfies are deleted once they have been checked', async () => {
   const phone = await startFacePhone(server, await createUser(server), runModel);
   await phone.enrollOwner();
-  expect(phone.selfieFiles.size).toBe(0);
+  expect(phone.device.files.countAppFiles()).toBe(0);
 });
 
 test('a selfie that cannot be decoded is deleted too', async () => {
   const phone = await startFacePhone(server, await createUser(server), runModel);
   await expect(phone.takeSelfie(Buffer.from('damaged'))).rejects.toThrow(/unsupported/);
-  expect(phone.selfieFiles.size).toBe(0);
+  expect(phone.device.files.countAppFiles()).toBe(0);
 });
+
+test.each([2, 6])(
+  'enrolment with %i selfies is refused, and gives no consent',
+  async (selfieCount) => {
+    const user = await createUser(server);
+    const { faces } = (await startFacePhone(server, user, runModel)).getServices();
+    const embeddings = Array.from(
+      { length: selfieCount },
+      () => new Float32Array(EMBEDDING_LENGTH),
+    );
+
+    await expect(faces.enrollFace(embeddings)).rejects.toThrow('Expected 3 to 5 embeddings');
+
+    expect(await user.callEndpoint(personTagEndpoints.getFaceConsent)).toMatchObject({
+      enabled: false,
+    });
+  },
+);
 
 test('stored embeddings can be read with the key and with no other', async () => {
   const { phone, embeddings, readKey } = await createScenario();
   const storedText = await phone.getServices().storage.getItem('faces:data:profile');
-  const { encryptedEmbeddings, ...plainFields } = JSON.parse(storedText ?? '');
+  const { encryptedEmbeddings, ...plainFields } = JSON.parse(storedText ?? '').value;
   const embeddingBytes = Buffer.concat(embeddings.map(({ buffer }) => new Uint8Array(buffer)));
   const decryptWith = (key: string | null) =>
     nodeCipher.decryptBytes(key ?? '', encryptedEmbeddings);
@@ -83,7 +102,7 @@ test('face data that was restored without its key is discarded', async () => {
 
 test('offline, Erase wipes the phone at once and says that the server is still to follow', async () => {
   const { phone, readKey } = await createScenario();
-  phone.store.setState({ network: 'airplane' });
+  phone.setNetwork('airplane');
   expect(await phone.getServices().faces.eraseFaceData()).toBe(false);
   expect(await phone.listFaceDataKeys()).toEqual([]);
   expect(await readKey()).toBeNull();
@@ -91,21 +110,21 @@ test('offline, Erase wipes the phone at once and says that the server is still t
 
 test('an offline Erase reaches the server after a restart and a reconnection', async () => {
   const { guest, event, item, phone } = await createScenario();
-  phone.store.setState({ network: 'airplane' });
+  phone.setNetwork('airplane');
   await phone.getServices().faces.eraseFaceData();
   await phone.restartApp();
   expect(await listTaggedIds(guest, event)).toEqual([item.id]);
 
-  phone.store.setState({ network: 'wifi' });
+  phone.setNetwork('wifi');
 
   await expect.poll(() => listTaggedIds(guest, event)).toEqual([]);
 });
 
 test('switching off while offline reaches the server later', async () => {
   const { guest, phone } = await createScenario();
-  phone.store.setState({ network: 'airplane' });
+  phone.setNetwork('airplane');
   await phone.getServices().faces.setEnabled(false);
-  phone.store.setState({ network: 'wifi' });
+  phone.setNetwork('wifi');
   await expect
     .poll(() => guest.callEndpoint(personTagEndpoints.getFaceConsent))
     .toMatchObject({ enabled: false, tagCount: 1 });
@@ -113,7 +132,7 @@ test('switching off while offline reaches the server later', async () => {
 
 test('an erasure on another device wipes this phone, also if consent is on again', async () => {
   const { guest, phone, readKey } = await createScenario();
-  await phone.endSession('shutdown');
+  await phone.killApp();
   await guest.callEndpoint(personTagEndpoints.eraseFaceData);
   await setFaceConsent(guest, true);
   await phone.restartApp();
@@ -133,7 +152,7 @@ test.each(['account-deleted', 'session-expired'] as const)(
   'the key and face data are wiped on %s',
   async (reason) => {
     const { phone, readKey } = await createScenario();
-    await phone.endSession(reason);
+    await phone.getRuntime().endSession(reason);
     expect(await readKey()).toBeNull();
     expect((await phone.device.storage.listKeys('')).join()).not.toContain('faces:data:');
   },
@@ -141,7 +160,7 @@ test.each(['account-deleted', 'session-expired'] as const)(
 
 test('another account on the same phone inherits no face data', async () => {
   const { host, phone, getProfile } = await createScenario();
-  await phone.startSession(host);
+  await phone.getRuntime().startSession(host.session);
   await phone.waitUntilIdle();
   expect(getProfile()).toBeNull();
 });

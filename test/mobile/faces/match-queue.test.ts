@@ -3,7 +3,6 @@ import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import type { AxiosResponse } from 'axios';
 import { expect, test } from 'vitest';
 
-import { setPhoneTime } from '../../../dev/stand-ins/clock';
 import { buildColorModels } from '../../support/faces/color-models';
 import { listTaggedIds } from '../../support/faces/face-api';
 import { startFacePhone, type FacePhone } from '../../support/faces/face-phone';
@@ -76,7 +75,7 @@ test('a late upload of an older photo is checked, and no item twice', async () =
   const firstId = await uploadPortrait('owner', '14:30');
   await phone.enrollOwner();
   await phone.waitUntilIdle();
-  await phone.endSession('shutdown');
+  await phone.killApp();
   const lateId = await uploadPortrait('owner', '14:05');
   await phone.restartApp();
   await phone.waitUntilIdle();
@@ -112,7 +111,7 @@ test('with Wi-Fi only, previews wait on cellular and are checked on Wi-Fi', asyn
   const mediaId = await uploadPortrait('owner');
   const { autoSend, faces } = phone.getServices();
   await autoSend.consentStore.updateState((state) => ({ ...state, isWifiOnly: true }));
-  phone.store.setState({ network: 'cellular' });
+  phone.setNetwork('cellular');
   await phone.enrollOwner();
   await phone.waitUntilIdle();
   expect(phone.listDownloadedIds()).toEqual([]);
@@ -120,7 +119,7 @@ test('with Wi-Fi only, previews wait on cellular and are checked on Wi-Fi', asyn
     { status: 'wifi', pendingCount: 1 },
   ]);
 
-  phone.store.setState({ network: 'wifi' });
+  phone.setNetwork('wifi');
 
   await expect.poll(listTags).toEqual([mediaId]);
 });
@@ -155,7 +154,7 @@ test("a captive portal's page does not count as a check, and the item is retried
   expect(await listTags()).toEqual([]);
 
   restoreTransport();
-  setPhoneTime(phone.store, getTestTime('15:30'));
+  phone.setTime(getTestTime('15:30'));
 
   await expect.poll(listTags).toEqual([mediaId]);
 });

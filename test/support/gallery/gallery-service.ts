@@ -1,6 +1,7 @@
 import type { LiveUpdate } from '@everyroll/contract/live';
 import type { GalleryFilters } from '@everyroll/contract/gallery';
 import { QueryClient } from '@tanstack/react-query';
+import { asyncNoop } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
 
 import { createEmitter } from '@/services/emitter';
@@ -11,7 +12,7 @@ import { createMemoryStorage } from '../../../dev/stand-ins/storage';
 import type { TestUser } from '../fixtures';
 
 /** Runs the app's gallery service against the real API. The test delivers the live updates. */
-export async function startTestGallery(user: TestUser) {
+export function startTestGallery(user: TestUser) {
   const liveUpdates = createEmitter<LiveUpdate>();
   const imageCache = { evictedKeys: [] as string[], clearCount: 0 };
   const network = { pageRequestCount: 0, beforeResponse: () => {} };
@@ -24,6 +25,7 @@ export async function startTestGallery(user: TestUser) {
   const scope = {
     api: { callEndpoint },
     queryClient: new QueryClient(),
+    saveQueryCache: asyncNoop,
     storage: createMemoryStorage(),
     subscribeToLiveUpdates: liveUpdates.subscribe,
     device: {
@@ -33,7 +35,7 @@ export async function startTestGallery(user: TestUser) {
       },
     },
   };
-  const service = await startGalleryService(scope as unknown as AccountScope);
+  const service = startGalleryService(scope as unknown as AccountScope);
   onTestFinished(service.stop);
 
   async function openFeed(event: { id: string }, filters: GalleryFilters = {}) {

@@ -1,8 +1,8 @@
-import { Mutex } from 'es-toolkit';
 import { createStore, del, get, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 
 import type { FileStore, LocalFile } from '@/device/files';
+import { createExclusiveRunner } from '@/services/exclusive-runner';
 
 const MAX_STORED_BYTES = 4 * 1024 ** 3;
 /** The rest of the quota stays free for the upload queue's own records. */
@@ -30,7 +30,7 @@ export function createBrowserFileStore(databaseName: string): BrowserFileStore {
   const selectedFiles = new Map<string, File>();
   const temporaryBlobs = new Map<string, Blob>();
   const displayUris = new Map<string, string>();
-  const writeMutex = new Mutex();
+  const runExclusively = createExclusiveRunner();
 
   async function findBlob({ uri }: LocalFile): Promise<Blob | undefined> {
     return selectedFiles.get(uri) ?? temporaryBlobs.get(uri) ?? (await get<Blob>(uri, store));
@@ -43,17 +43,12 @@ export function createBrowserFileStore(databaseName: string): BrowserFileStore {
   }
 
   /** Resolves to false if the browser has no room for `blob` or refuses to store it. */
-  async function storeBlob(uri: string, blob: Blob): Promise<boolean> {
-    await writeMutex.acquire();
-    try {
+  function storeBlob(uri: string, blob: Blob): Promise<boolean> {
+    return runExclusively(async () => {
       if (!(await hasCapacity(blob.size))) return false;
       await set(uri, blob, store);
       return true;
-    } catch {
-      return false;
-    } finally {
-      writeMutex.release();
-    }
+    }).catch(() => false);
   }
 
   return {

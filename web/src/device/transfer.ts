@@ -1,3 +1,4 @@
+import { TUS_CHUNK_CONTENT_TYPE } from '@everyroll/contract/uploads';
 import axios from 'axios';
 import { mapValues } from 'es-toolkit';
 
@@ -36,7 +37,7 @@ export function createBrowserTransfer(readBlob: (file: LocalFile) => Promise<Blo
     async uploadChunk(request) {
       const { file, offset, length } = request;
       const blob = await readBlob(file);
-      const chunk = blob.slice(offset, offset + length, 'application/offset+octet-stream');
+      const chunk = blob.slice(offset, offset + length, TUS_CHUNK_CONTENT_TYPE);
       return sendBody('PATCH', request, chunk);
     },
   };

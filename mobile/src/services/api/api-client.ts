@@ -4,7 +4,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
 } from '@everyroll/contract/endpoint';
-import axios from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 import { attempt } from 'es-toolkit';
 
 import type { Device } from '@/device/device';
@@ -78,21 +78,29 @@ export function createApiClient(
     throw new NetworkError(`${endpoint.method} ${endpoint.path} failed: ${String(error)}`);
   }
 
+  /** Resolves for every HTTP status, with the unparsed response. Throws NetworkError. */
+  function sendRequest<Body = string>(
+    endpoint: Endpoint,
+    pathParams: RequestParts['params'],
+    config: AxiosRequestConfig,
+  ) {
+    const url = resolveUrl(buildPath(endpoint.path, pathParams));
+    return http
+      .request<Body>({ ...config, method: endpoint.method, url })
+      .catch((error: unknown) => throwNetworkError(endpoint, error));
+  }
+
   async function callEndpoint<E extends Endpoint>(
     endpoint: E,
     ...[input]: CallArguments<E>
   ): Promise<EndpointResponse<E>> {
     const { params, query, body, signal } = (input ?? {}) as RequestParts;
-    const response = await http
-      .request<string>({
-        method: endpoint.method,
-        url: resolveUrl(buildPath(endpoint.path, params)),
-        params: query,
-        // React Native's Android client and axios both label a POST without a body as form data.
-        data: body ?? (['POST', 'PUT', 'PATCH'].includes(endpoint.method) ? {} : undefined),
-        signal,
-      })
-      .catch((error: unknown) => throwNetworkError(endpoint, error));
+    const response = await sendRequest(endpoint, params, {
+      params: query,
+      // React Native's Android client and axios both label a POST without a body as form data.
+      data: body ?? (['POST', 'PUT', 'PATCH'].includes(endpoint.method) ? {} : undefined),
+      signal,
+    });
     return parseResponse(endpoint, { status: response.status, body: response.data });
   }
 
@@ -108,7 +116,7 @@ export function createApiClient(
     return parseResponse(endpoint, response);
   }
 
-  return { authHeaders, resolveUrl, parseResponse, callEndpoint, uploadFile };
+  return { authHeaders, resolveUrl, parseResponse, sendRequest, callEndpoint, uploadFile };
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;

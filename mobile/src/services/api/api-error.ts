@@ -24,6 +24,11 @@ export function createResponseError(status: number, body: unknown): ApiError | N
   return new ApiError(status, errorBody.code, errorBody.message);
 }
 
+/** True for a 4xx response of the API, which a repeated request would get again. */
+export function isClientError(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500;
+}
+
 export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }

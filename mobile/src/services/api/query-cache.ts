@@ -1,13 +1,19 @@
 import { DAY_MS } from '@everyroll/contract/limits';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { MutationCache, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import {
+  persistQueryClient,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage } from '@/device/storage';
 import { showErrorToast } from '@/stores/toast-store';
 
-import { ApiError } from './api-error';
+import { isClientError } from './api-error';
 
+/** Keeps the persisted cache below the size limit of a storage value. */
+export const CACHED_EVENT_COUNT = 6;
 const STORAGE_KEY = 'query-cache';
 /** Change this when the shape of a persisted query changes; the cache is then refetched. */
 const CACHE_VERSION = '1';
@@ -28,9 +34,8 @@ function trimPages(data: unknown): unknown {
   };
 }
 
-function shouldRetryQuery(failureCount: number, error: Error): boolean {
-  const isRefusal = error instanceof ApiError && error.status < 500;
-  return !isRefusal && failureCount < 1;
+export function isPersistedQuery(query: Query): boolean {
+  return query.meta?.isPersisted === true && query.state.data !== undefined;
 }
 
 /** Creates one account's query client and restores its persisted queries from `storage`. */
@@ -42,7 +47,7 @@ export async function openQueryCache(storage: KeyValueStorage) {
         networkMode: 'always',
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_LIFETIME_MS,
-        retry: shouldRetryQuery,
+        retry: (failureCount, error) => failureCount < 1 && !isClientError(error),
         refetchOnWindowFocus: false,
       },
       mutations: { networkMode: 'always' },
@@ -55,30 +60,35 @@ export async function openQueryCache(storage: KeyValueStorage) {
   });
 
   let isClosed = false;
+  async function writeItem(key: string, value: string) {
+    // A throttled write can still be pending when the cache closes.
+    if (!isClosed) await storage.setItem(key, value);
+  }
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEY,
-    storage: {
-      ...storage,
-      // A throttled write can still be pending when the cache closes.
-      setItem: (key, value) => (isClosed ? undefined : storage.setItem(key, value)),
-    },
+    storage: { ...storage, setItem: writeItem },
   });
-  const [stopPersisting, restoration] = persistQueryClient({
+  const options = {
     queryClient,
-    persister,
     buster: CACHE_VERSION,
     maxAge: CACHE_LIFETIME_MS,
-    dehydrateOptions: {
-      serializeData: trimPages,
-      shouldDehydrateQuery: (query) =>
-        query.meta?.isPersisted === true && query.state.data !== undefined,
-    },
-  });
+    dehydrateOptions: { serializeData: trimPages, shouldDehydrateQuery: isPersistedQuery },
+  };
+
+  /** `persister` throttles its writes, and can resolve before the data is stored. */
+  function saveQueryCache(): Promise<void> {
+    const persistClient = (client: PersistedClient) =>
+      writeItem(STORAGE_KEY, JSON.stringify(client));
+    return persistQueryClientSave({ ...options, persister: { ...persister, persistClient } });
+  }
+
+  const [stopPersisting, restoration] = persistQueryClient({ ...options, persister });
   // The library discards a cache that it cannot read, and the data is then fetched again.
   await restoration.catch((error: unknown) => console.warn('Discarded the query cache', error));
 
   return {
     queryClient,
+    saveQueryCache,
     close() {
       isClosed = true;
       stopPersisting();

@@ -5,6 +5,7 @@ export const queryKeys = {
   account: ['account'] as const,
   alerts: ['alerts'] as const,
   eventList: ['eventList'] as const,
+  events: ['events'] as const,
   /** The prefix of all cached data of an event; it is removed when the membership ends. */
   getEventKey: (eventId: string) => ['events', eventId] as const,
   getResourceKey: (eventId: string, resource: EventResource) =>

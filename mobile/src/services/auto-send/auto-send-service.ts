@@ -136,6 +136,7 @@ export async function startAutoSendService(scope: AccountScope) {
     queueStore: publisher.queueStore,
     transferStore: sender.transferStore,
     runLibrarySave: librarySaves.runLibrarySave,
+    saveDownload: librarySaves.saveDownload,
     checkSentItems: outcomeTracker.checkSentItems,
     deleteSentItem: outcomeTracker.deleteSentItem,
     scanLibrary,

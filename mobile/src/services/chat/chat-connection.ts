@@ -9,6 +9,7 @@ import { buildPath } from '@everyroll/contract/endpoint';
 import { queryKeys } from '@/services/api/query-keys';
 import { openReconnectingSocket } from '@/services/api/reconnecting-socket';
 import type { AccountScope } from '@/services/session/account-scope';
+import { runDetached } from '@/services/tasks';
 
 import type { ChatOutbox } from './chat-outbox';
 
@@ -49,10 +50,12 @@ export function openChatConnection(
         break;
       case 'ack':
         if (frame.message) onMessage(frame.message);
-        void outbox.removeMessage(frame.clientId);
+        runDetached('Removing a sent message', outbox.removeMessage(frame.clientId));
         break;
       case 'error':
-        if (frame.clientId) void outbox.setFailure(frame.clientId, frame.message);
+        if (frame.clientId) {
+          runDetached('Recording a refusal', outbox.setFailure(frame.clientId, frame.message));
+        }
         break;
     }
     canSend = true;

@@ -9,7 +9,7 @@ import type { AccountScope } from '@/services/session/account-scope';
 
 import { openChatConnection, type ChatConnection } from './chat-connection';
 import { openChatOutbox } from './chat-outbox';
-import { createChatHistoryQuery, createUnreadCountQuery } from './chat-queries';
+import { createUnreadCountQuery } from './chat-queries';
 
 /** Keeps a socket open for each event whose chat is on screen or has messages to send. */
 export async function startChatService(scope: AccountScope) {
@@ -52,18 +52,9 @@ export async function startChatService(scope: AccountScope) {
     );
   }
 
-  /** Invalidation refetches only an open chat, so a closed one would show a deleted message. */
-  function refreshClosedChat(eventId: string) {
-    const query = createChatHistoryQuery(api, eventId);
-    if (!queryClient.getQueryCache().find({ queryKey: query.queryKey, type: 'inactive' })) return;
-    void queryClient.prefetchInfiniteQuery({ ...query, staleTime: 0, pages: 1 });
-  }
-
   function handleLiveUpdate(update: LiveUpdate) {
     if (update.type === 'chat.changed') {
       void queryClient.invalidateQueries(createUnreadCountQuery(api, update.eventId));
-    } else if (update.type === 'resource.changed' && update.resource === 'chat') {
-      refreshClosedChat(update.eventId);
     } else if (update.type === 'ready' || update.type === 'membership.ended') {
       // If this fails, the next reconnect tries again.
       discardUndeliverableMessages().catch(noop);

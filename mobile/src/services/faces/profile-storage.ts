@@ -5,12 +5,13 @@ import { z } from 'zod';
 import type { Cipher } from '@/device/faces';
 import type { AccountScope } from '@/services/session/account-scope';
 import { removeItemsWithPrefix } from '@/services/session/account-storage';
+import { createVersionedStorage } from '@/services/versioned-storage';
 
 import type { Embedding } from './pipeline/embeddings';
 
 /** Everything stored below this prefix is deleted with the profile. */
 export const FACE_DATA_PREFIX = 'faces:data:';
-const PROFILE_KEY = `${FACE_DATA_PREFIX}profile`;
+const PROFILE_KEY = 'profile';
 
 const storedProfileSchema = z.object({
   enrolledAt: z.number(),
@@ -50,7 +51,10 @@ export async function writeProfile(
   const storedProfile: StoredProfile = { ...fields, encryptedEmbeddings };
   await deleteFaceData(scope);
   await scope.device.secrets.writeSecret(getFaceKeyName(scope.userId), key);
-  await scope.storage.setItem(PROFILE_KEY, JSON.stringify(storedProfile));
+  await createVersionedStorage(scope.storage, FACE_DATA_PREFIX).writeValue(
+    PROFILE_KEY,
+    storedProfile,
+  );
   return { ...fields, embeddings, key };
 }
 
@@ -58,15 +62,16 @@ export async function readProfile(
   scope: StorageScope,
   cipher: Cipher,
 ): Promise<FaceProfile | null> {
-  const text = await scope.storage.getItem(PROFILE_KEY);
-  if (text === null) return null;
+  const storage = createVersionedStorage(scope.storage, FACE_DATA_PREFIX);
+  const storedProfile = await storage.readValue(PROFILE_KEY, storedProfileSchema);
+  if (storedProfile === null) return null;
   const key = await scope.device.secrets.readSecret(getFaceKeyName(scope.userId));
   if (key === null) {
     // The storage was restored from another phone's backup, which never includes the key.
     await deleteFaceData(scope);
     return null;
   }
-  const { encryptedEmbeddings, ...fields } = storedProfileSchema.parse(JSON.parse(text));
+  const { encryptedEmbeddings, ...fields } = storedProfile;
   // Copied, because a Float32Array needs a buffer of its own with an aligned start.
   const bytes = Uint8Array.from(await cipher.decryptBytes(key, encryptedEmbeddings));
   const embeddings = chunk([...new Float32Array(bytes.buffer)], EMBEDDING_LENGTH).map((values) =>

@@ -34,5 +34,7 @@ export async function synchronizeDeletions(
     queryClient.removeQueries({ queryKey: queryKeys.getEventKey(eventId), type: 'inactive' });
     await cache.evictEvent(eventId);
   }
+  // The evictions are stored first, because the next request will not list them again.
+  await scope.saveQueryCache();
   if (!signal.aborted) await storage.writeValue(CHECKPOINT_KEY, nextCheckpoint);
 }

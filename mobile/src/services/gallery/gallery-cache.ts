@@ -12,11 +12,12 @@ import { createGalleryItemQuery, GALLERY_ITEMS_KEY, removeFolderCovers } from '.
 import { createOfflineWindows } from './offline-windows';
 
 /** Every place where this device keeps gallery items: open feeds, queries and cached images. */
-export function createGalleryCache({ api, device, queryClient }: AccountScope) {
+export function createGalleryCache(scope: AccountScope) {
+  const { api, device, queryClient } = scope;
   const openFeeds = new Set<GalleryFeed>();
   const removedIds = new Set<string>();
   const evictions = createEmitter<string[]>();
-  const offlineWindows = createOfflineWindows(queryClient);
+  const offlineWindows = createOfflineWindows(scope);
 
   const listFeeds = (eventId: string) => [...openFeeds].filter((feed) => feed.eventId === eventId);
 
@@ -78,6 +79,13 @@ export function createGalleryCache({ api, device, queryClient }: AccountScope) {
     await device.imageCache?.clearImages();
   }
 
+  /** An open feed reloads its own window. */
+  async function evictHiddenItems(signal: AbortSignal): Promise<void> {
+    for (const eventId of offlineWindows.listEventIds()) {
+      if (listFeeds(eventId).length === 0) await offlineWindows.removeHiddenItems(eventId, signal);
+    }
+  }
+
   async function evictEvent(eventId: string): Promise<void> {
     for (const feed of listFeeds(eventId))
       feed.store.setState({ ...EMPTY_WINDOW, isLoaded: false });
@@ -95,6 +103,7 @@ export function createGalleryCache({ api, device, queryClient }: AccountScope) {
     updateItem,
     evictItems,
     evictUnknownItems,
+    evictHiddenItems,
     evictEvent,
     subscribeToEvictions: evictions.subscribe,
   };

@@ -1,7 +1,7 @@
 import { MAX_LOOKUP_ID_COUNT, type GalleryItem } from '@everyroll/contract/gallery';
 import { noop, throttle, union } from 'es-toolkit';
 
-import { ApiError } from '@/services/api/api-error';
+import { isClientError } from '@/services/api/api-error';
 
 import { createFeedLoader, type FeedSource } from './feed-loader';
 import { getAnchorIndex, type FeedStore } from './feed-store';
@@ -66,8 +66,9 @@ export function createGalleryFeed(source: FeedSource, store: FeedStore) {
     } catch (error) {
       isStale = true;
       store.setState({ error });
-      const isRefusal = error instanceof ApiError && error.status < 500;
-      if (isOpen && !isRefusal) retryTimer = setTimeout(() => void synchronize(), RETRY_DELAY_MS);
+      if (isOpen && !isClientError(error)) {
+        retryTimer = setTimeout(() => void synchronize(), RETRY_DELAY_MS);
+      }
     } finally {
       activeRun = null;
     }

@@ -53,7 +53,8 @@ export function startGalleryService(scope: AccountScope) {
         if (update.type === 'album.reset') cache.offlineWindows.deleteWindow(update.eventId);
         for (const feed of feeds) void feed.refresh();
         invalidateKey(GALLERY_ITEMS_KEY);
-        return synchronizeDeletions(scope, cache, stopController.signal);
+        await synchronizeDeletions(scope, cache, stopController.signal);
+        return cache.evictHiddenItems(stopController.signal);
       case 'album.changed':
         for (const id of update.addedIds) cache.removedIds.delete(id);
         for (const feed of feeds) feed.announceChanges(update.addedIds);
@@ -99,11 +100,11 @@ export function startGalleryService(scope: AccountScope) {
     return Promise.resolve();
   }
 
-  return Promise.resolve({
+  return {
     ...pick(cache, ['createFeed', 'openFeed', 'listFeeds', 'updateItem', 'subscribeToEvictions']),
     deleteItem,
     runBackgroundWork: () =>
       synchronizeDeletions(scope, cache, stopController.signal).catch(logEvictionFailure),
     stop,
-  });
+  };
 }

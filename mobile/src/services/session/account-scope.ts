@@ -14,6 +14,8 @@ export interface AccountScope {
   token: string;
   api: ApiClient;
   queryClient: QueryClient;
+  /** Resolves once the current state of `queryClient` is stored. */
+  saveQueryCache: () => Promise<void>;
   /** Private to this account on this installation. It survives sign-out, but not deletion. */
   storage: KeyValueStorage;
   subscribeToLiveUpdates: (listener: (update: LiveUpdate) => void) => Unsubscribe;

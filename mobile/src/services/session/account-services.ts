@@ -11,6 +11,7 @@ import { startAutoSendService } from '@/services/auto-send/auto-send-service';
 import { startChatService } from '@/services/chat/chat-service';
 import { createEmitter } from '@/services/emitter';
 import { startEventService } from '@/services/events/event-service';
+import { startOfflineEventSync } from '@/services/events/offline-event-sync';
 import { startFaceService } from '@/services/faces/face-service';
 import { startGalleryService } from '@/services/gallery/gallery-service';
 
@@ -48,7 +49,8 @@ async function startFeatures(scope: AccountScope) {
     return {
       autoSend,
       events: registerService(startEventService(scope)),
-      gallery: registerService(await startGalleryService(scope)),
+      offlineEventSync: registerService(startOfflineEventSync(scope)),
+      gallery: registerService(startGalleryService(scope)),
       chat: registerService(await startChatService(scope)),
       alerts: registerService(await startAlertService(scope)),
       faces: registerService(await startFaceService(scope, autoSend)),
@@ -78,6 +80,7 @@ export async function startAccountServices(
     storage,
     api: createApiClient(device, { token, onUnauthorized }),
     queryClient: queryCache.queryClient,
+    saveQueryCache: queryCache.saveQueryCache,
     subscribeToLiveUpdates: liveUpdates.subscribe,
   };
 

@@ -57,12 +57,18 @@ export function findEventConsent(state: ConsentState, event: KnownEvent): EventC
   return event.joinedAt !== null && consent?.joinedAt === event.joinedAt ? consent : undefined;
 }
 
+/** Only the global setting applies to an event that is not known yet. */
+export function isEventWifiOnly(state: ConsentState, event: KnownEvent | undefined): boolean {
+  const consent = event && findEventConsent(state, event);
+  return state.isWifiOnly || (consent?.isWifiOnly ?? false);
+}
+
 /** The stricter of the global and per-event settings, under the membership's field names. */
 export function getEffectivePreferences(state: ConsentState, event: KnownEvent) {
   const consent = findEventConsent(state, event);
   return {
     autoSend: consent?.isEnabled ?? false,
-    wifiOnly: state.isWifiOnly || (consent?.isWifiOnly ?? false),
+    wifiOnly: isEventWifiOnly(state, event),
     paused: (state.pausedAt ?? consent?.pausedAt ?? null) !== null,
   };
 }

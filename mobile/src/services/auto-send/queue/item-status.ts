@@ -6,6 +6,7 @@ import type { NetworkState } from '@/device/network';
 import {
   findEventConsent,
   getEffectivePreferences,
+  isEventWifiOnly,
   type ConsentState,
 } from '../consent/consent-state';
 import type { KnownEvent, KnownEvents } from '../storage/known-events';
@@ -99,6 +100,10 @@ export function findNetworkHold(connection: Connection, isWifiOnly: boolean): It
   return connection.isServerReachable ? null : 'unreachable';
 }
 
+export function requiresWifi(item: UploadItem, { consentState, events }: SendConditions): boolean {
+  return isEventWifiOnly(consentState, events[item.eventId]) && !item.ignoresWifiOnly;
+}
+
 /** The one rule that decides whether an item may leave the device now, and if not, why. */
 export function getItemStatus(item: UploadItem, conditions: SendConditions): ItemStatus {
   const { consentState, connection, now } = conditions;
@@ -120,8 +125,7 @@ export function getItemStatus(item: UploadItem, conditions: SendConditions): Ite
   if (autoSendHold) return autoSendHold;
   if (item.state === 'failed') return 'failed';
 
-  const { wifiOnly } = getEffectivePreferences(consentState, event);
-  const networkHold = findNetworkHold(connection, wifiOnly && !item.ignoresWifiOnly);
+  const networkHold = findNetworkHold(connection, requiresWifi(item, conditions));
   if (networkHold) return networkHold;
   return item.retryAt !== null && item.retryAt > now ? 'backoff' : 'ready';
 }

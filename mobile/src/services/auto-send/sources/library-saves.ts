@@ -1,10 +1,12 @@
+import type { MediaSaver } from '@/device/files';
+
 import type { AutoSendContext } from '../context';
 
 const ASSET_KEY_PREFIX = 'saved-asset:';
 const SAVE_MARKER_KEY = 'library-save-in-progress';
 
 /** Tracks the assets that the app itself adds to the library, which the scanner must skip. */
-export async function openLibrarySaves({ storage }: AutoSendContext) {
+export async function openLibrarySaves({ device, storage }: AutoSendContext) {
   const assetKeys = await storage.listKeys(ASSET_KEY_PREFIX);
   const assetIds = new Set(assetKeys.map((key) => key.slice(ASSET_KEY_PREFIX.length)));
   const activeSaves = new Set<Promise<unknown>>();
@@ -32,6 +34,10 @@ export async function openLibrarySaves({ storage }: AutoSendContext) {
     }
   }
 
+  /** Saves an original or a film from the server. Screens must not call `device.saver` directly. */
+  const saveDownload: MediaSaver['saveRemoteMedia'] = (request) =>
+    runLibrarySave(() => device.saver.saveRemoteMedia(request));
+
   /** The library lists a new asset before its save resolves with the id. */
   async function waitForActiveSaves() {
     await Promise.allSettled([...activeSaves]);
@@ -42,6 +48,7 @@ export async function openLibrarySaves({ storage }: AutoSendContext) {
     wasInterrupted: (await storage.listKeys(SAVE_MARKER_KEY)).length > 0,
     clearMarker,
     runLibrarySave,
+    saveDownload,
     waitForActiveSaves,
     isSavedAsset: (assetId: string) => assetIds.has(assetId),
   };

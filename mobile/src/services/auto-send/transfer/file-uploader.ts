@@ -28,6 +28,7 @@ export function createFileUploader(scope: Pick<AccountScope, 'api' | 'device'>) 
       fields,
       file,
       signal,
+      isWifiOnly: request.isWifiOnly(),
       onProgress,
     });
     if (isProxySizeRefusal(response)) {

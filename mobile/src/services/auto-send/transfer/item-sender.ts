@@ -10,6 +10,7 @@ import { ApiError } from '@/services/api/api-error';
 import { raceWithSignal, runDetached } from '@/services/tasks';
 
 import type { AutoSendContext } from '../context';
+import { requiresWifi } from '../queue/item-status';
 import { FileUnavailableError } from '../queue/upload-failures';
 import { getDeviceAssetId, getItemKey, type UploadItem } from '../storage/upload-item';
 import type { FileUploader } from './file-uploader';
@@ -64,6 +65,7 @@ export function createItemSender(context: AutoSendContext, uploader: FileUploade
       file,
       // An asset that was edited since its upload began has other bytes.
       uploadId: item.resumableUpload?.bytes === file.bytes ? item.resumableUpload.id : null,
+      isWifiOnly: () => requiresWifi(ledger.getItem(key) ?? item, context.getConditions()),
       onUploadCreated: (id: string) =>
         ledger.updateItem(key, { resumableUpload: { id, bytes: file.bytes } }),
       // Only attempts without progress count, so that a long video survives an unstable network.

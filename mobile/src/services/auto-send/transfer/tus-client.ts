@@ -7,7 +7,6 @@ import {
   TUS_VERSION,
   uploadEndpoints,
 } from '@everyroll/contract/uploads';
-import axios from 'axios';
 import { mapValues } from 'es-toolkit';
 
 import type { TransferResponse } from '@/device/files';
@@ -42,14 +41,9 @@ export function createTusClient(
     params: Record<string, string>,
     options: { signal: AbortSignal; headers?: Record<string, string> },
   ): Promise<TransferResponse> {
-    const response = await axios.request<string>({
-      adapter: device.httpAdapter,
-      method: endpoint.method,
-      url: api.resolveUrl(buildPath(endpoint.path, params)),
+    const response = await api.sendRequest(endpoint, params, {
       headers: { ...commonHeaders, ...options.headers },
       signal: options.signal,
-      responseType: 'text',
-      validateStatus: null,
     });
     const headers: Record<string, unknown> = { ...response.headers };
     return { status: response.status, headers: mapValues(headers, String), body: response.data };
@@ -106,6 +100,7 @@ export function createTusClient(
       offset,
       length,
       signal,
+      isWifiOnly: request.isWifiOnly(),
       onProgress: (sentBytes) => request.onProgress(offset + sentBytes),
     });
     if (isProxySizeRefusal(response) && sizeLimit.recordFailure(length)) return { offset };

@@ -13,6 +13,8 @@ export interface UploadRequest {
   uploadId: string | null;
   /** Awaited before each request that discloses anything; rejects if it must not be sent. */
   authorizeRequest: () => Promise<void>;
+  /** Read before each request, because the setting can change between two chunks. */
+  isWifiOnly: () => boolean;
   onUploadCreated: (uploadId: string) => Promise<void>;
   onChunkStored: () => void;
   /** Reports how many bytes of the whole file have been sent. */

@@ -1,7 +1,7 @@
 import type { NetworkMonitor, NetworkState } from '@/device/network';
 import type { Unsubscribe } from '@/device/system';
 import type { AutoSendService } from '@/services/auto-send/auto-send-service';
-import { getEffectivePreferences } from '@/services/auto-send/consent/consent-state';
+import { isEventWifiOnly } from '@/services/auto-send/consent/consent-state';
 import { findNetworkHold, GROUP_BY_STATUS } from '@/services/auto-send/queue/item-status';
 
 export type DownloadHold = 'wifi' | 'offline';
@@ -13,9 +13,7 @@ export function createDownloadPolicy(
   { consentStore, eventStore }: AutoSendSettings,
 ) {
   function findHold(eventId: string, network: NetworkState): DownloadHold | null {
-    const state = consentStore.getState();
-    const event = eventStore.getState()[eventId];
-    const isWifiOnly = event ? getEffectivePreferences(state, event).wifiOnly : state.isWifiOnly;
+    const isWifiOnly = isEventWifiOnly(consentStore.getState(), eventStore.getState()[eventId]);
     const status = findNetworkHold({ network, canDetectWifi, isServerReachable: true }, isWifiOnly);
     if (status === null) return null;
     return GROUP_BY_STATUS[status] === 'wifi' ? 'wifi' : 'offline';

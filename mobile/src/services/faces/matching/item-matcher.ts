@@ -1,8 +1,6 @@
-import { buildPath } from '@everyroll/contract/endpoint';
 import { MIN_TAG_CONFIDENCE, MINUTE_MS } from '@everyroll/contract/limits';
 import { mediaEndpoints } from '@everyroll/contract/media';
 import { personTagEndpoints, TAG_ERROR_CODES } from '@everyroll/contract/person-tags';
-import axios from 'axios';
 import { round } from 'es-toolkit';
 
 import type { FaceDevice } from '@/device/faces';
@@ -34,26 +32,20 @@ export function createItemMatcher(
   const template = averageEmbeddings(profile.embeddings);
 
   async function loadPreview(mediaId: string) {
-    const path = buildPath(mediaEndpoints.getPreview.path, { id: mediaId });
-    const { status, headers, data } = await axios
-      .get<ArrayBuffer>(api.resolveUrl(path), {
-        adapter: device.httpAdapter,
-        headers: api.authHeaders,
-        responseType: 'arraybuffer',
-        timeout: MINUTE_MS,
-        validateStatus: null,
-        signal,
-      })
-      .catch((cause: unknown) => {
-        throw new NetworkError(`GET ${path} received no response`, { cause });
-      });
+    const { status, headers, data } = await api.sendRequest<ArrayBuffer>(
+      mediaEndpoints.getPreview,
+      { id: mediaId },
+      { responseType: 'arraybuffer', timeout: MINUTE_MS, signal },
+    );
     if (ITEM_FAILURE_STATUSES.includes(status)) return null;
     const contentType = headers['content-type'];
     if (status !== 200 || typeof contentType !== 'string' || !contentType.startsWith('image/')) {
-      throw new NetworkError(`GET ${path} answered HTTP ${status} without an image`);
+      throw new NetworkError(
+        `The preview request for media ${mediaId} got HTTP ${status} and no image`,
+      );
     }
     return decoder.decodePreview(data).catch((error: unknown) => {
-      console.warn(`Decoding ${path} failed`, error);
+      console.warn(`Decoding the preview of media ${mediaId} failed`, error);
       return null;
     });
   }

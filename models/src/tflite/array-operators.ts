@@ -4,7 +4,7 @@ import {
   createConstant,
   type Tensor,
   type TensorType,
-} from '../tflite/graph';
+} from './graph';
 
 const ELEMENTWISE_OPERATORS = {
   add: { code: 0, optionsType: 11 },
