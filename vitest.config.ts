@@ -3,13 +3,14 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
-/** Each file starts its own server and database, so by default files share the imported modules. */
-function createProject(name: string, directories = name, { isolate = false } = {}) {
+/** Each file starts its own server and database, so files share the imported modules. */
+function createProject(name: string, directories = name, setupFiles: string[] = []) {
   return {
     resolve: { alias: { '@/': fileURLToPath(new URL('./mobile/src/', import.meta.url)) } },
     test: {
       name,
-      isolate,
+      isolate: false,
+      setupFiles,
       include: [`test/${directories}/**/*.test.ts`],
       // The backend's subprocesses load TypeScript sources outside Vite's module graph.
       execArgv: ['--import', 'tsx'],
@@ -27,7 +28,7 @@ export default defineConfig({
     globalSetup: ['test/support/global-setup.ts'],
     projects: [
       createProject('node', '{contract,models,backend,mobile}'),
-      createProject('phone', 'phone', { isolate: true }),
+      createProject('phone', 'phone', ['test/support/phone/setup.ts']),
       createProject('browser'),
       createProject('production'),
     ],

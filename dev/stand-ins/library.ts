@@ -69,7 +69,7 @@ export function createStandInLibrary(
           creationTime > range.startAt - QUERY_MARGIN_MS &&
           creationTime < range.endAt + QUERY_MARGIN_MS,
       )
-      .sort((first, second) => Number(second.creationTime) - Number(first.creationTime));
+      .sort((first, second) => Number(first.creationTime) - Number(second.creationTime));
     const endIndex = Number(cursor) + pageSize;
     return {
       assets: matches

@@ -1,7 +1,10 @@
+import axios from 'axios';
+
 import type { Device } from '@/device/device';
 import type { AppLifecycle, Links } from '@/device/system';
 import { createEmitter } from '@/services/emitter';
 
+import { runWhileOnline } from './network';
 import { subscribeToField, type PhoneStore, type SystemRequest } from './phone-state';
 
 function recordRequest(store: PhoneStore, type: SystemRequest['type'], value = '') {
@@ -42,7 +45,12 @@ export function createStandInDialogs(store: PhoneStore) {
     sharing: {
       copyText: (text) => recordRequest(store, 'copy-text', text),
       shareText: (text) => recordRequest(store, 'share-text', text),
-      shareFile: ({ fileName }) => recordRequest(store, 'share-file', fileName),
+      async shareFile({ url, fileName }) {
+        await runWhileOnline(store, undefined, (signal) =>
+          axios.get(url, { signal, responseType: 'arraybuffer' }),
+        );
+        await recordRequest(store, 'share-file', fileName);
+      },
     },
     biometrics: { authenticateOwner: () => Promise.resolve(store.getState().biometricsResult) },
     openSystemSettings: () => recordRequest(store, 'open-settings'),

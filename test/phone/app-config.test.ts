@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { readBuildSettings } from '../../mobile/config/build-settings';
 import withDeviceOnlyStorage from '../../mobile/config/with-device-only-storage';
 import { dependencies } from '../../mobile/package.json';
+import { Paths } from '../support/phone/doubles/file-system';
 import { runExpoCli } from '../support/phone/expo-cli';
 
 async function introspectConfig(serverUrl: string) {
@@ -29,6 +30,12 @@ function listLibraryPermissions(): string[] {
       ...readFileSync(url, 'utf8').matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g),
     ])
     .map(([, permission]) => permission);
+}
+
+/** Introspection skips the mods that edit source and resource files. */
+function createStorageMods() {
+  const config = { name: 'Everyroll', slug: 'everyroll', _internal: { projectRoot: '.' } };
+  return withDeviceOnlyStorage(config).mods;
 }
 
 const [release, development] = await Promise.all([
@@ -86,12 +93,10 @@ describe('iOS', () => {
         encoding: 'utf8',
       },
     );
-    const { mods } = withDeviceOnlyStorage({
-      name: 'Everyroll',
-      slug: 'everyroll',
-      _internal: { projectRoot: '.' },
+    const { modResults } = await createStorageMods().ios.appDelegate({
+      modResults: { contents },
+      modRequest: {},
     });
-    const { modResults } = await mods.ios.appDelegate({ modResults: { contents }, modRequest: {} });
     expect(modResults.contents).toMatch(
       /isExcludedFromBackup = true.*return super\.application\(application, didFinishLaunching/s,
     );
@@ -153,6 +158,19 @@ describe('Android', () => {
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
   });
+
+  test.each(['cloud-backup', 'device-transfer'])(
+    'excludes the database, which holds face data, from %s',
+    async (section) => {
+      const platformProjectRoot = Paths.cache.path;
+      await createStorageMods().android.dangerous({ modRequest: { platformProjectRoot } });
+      const rules = readFileSync(
+        `${platformProjectRoot}/app/src/main/res/xml/data_extraction_rules.xml`,
+        'utf8',
+      );
+      expect(rules.split(`${section}>`)[1]).toContain('<exclude domain="database" path="."/>');
+    },
+  );
 
   test('allows cleartext only for an http server', () => {
     expect(release.application.$['android:usesCleartextTraffic']).toBe('false');

@@ -1,31 +1,23 @@
-import { addExpirationListener, BackgroundTaskResult } from 'expo-background-task';
-import { defineTask } from 'expo-task-manager';
-import { afterEach, expect, test, vi } from 'vitest';
+import { MINUTE_MS } from '@everyroll/contract/limits';
+import { expect, test, vi } from 'vitest';
 
 import { registerBackgroundTask } from '@/device/phone/background-task';
 
-import { Platform } from '../support/phone/react-native';
-
-vi.mock('react-native', () => import('../support/phone/react-native'));
-vi.mock('@react-native-community/netinfo', () => ({ default: { refresh: async () => {} } }));
-vi.mock('expo-task-manager', () => ({ defineTask: vi.fn() }));
-vi.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async () => {},
-  addExpirationListener: vi.fn(() => ({ remove() {} })),
-}));
+import {
+  BackgroundTaskResult,
+  expireRunningTask,
+  runRegisteredTask,
+} from '../support/phone/doubles/background-task';
+import { Platform } from '../support/phone/doubles/react-native';
 
 function runTask(runWindow: (signal: AbortSignal) => Promise<void>) {
   registerBackgroundTask(runWindow);
-  const [, executeTask] = vi.mocked(defineTask).mock.lastCall;
-  return executeTask();
+  return runRegisteredTask();
 }
 
 async function waitForAbort(signal: AbortSignal) {
   if (!signal.aborted) await new Promise((resolve) => signal.addEventListener('abort', resolve));
 }
-
-afterEach(() => vi.useRealTimers());
 
 test.each(['ios', 'android'])(
   'on %s, a window ends itself in under ten minutes',
@@ -33,7 +25,7 @@ test.each(['ios', 'android'])(
     Platform.OS = platform;
     vi.useFakeTimers();
     const result = runTask(waitForAbort);
-    await vi.advanceTimersByTimeAsync(9.5 * 60_000);
+    await vi.advanceTimersByTimeAsync(9.5 * MINUTE_MS);
     expect(await result).toBe(BackgroundTaskResult.Success);
   },
 );
@@ -41,8 +33,7 @@ test.each(['ios', 'android'])(
 test('a window ends when iOS reports its expiry', async () => {
   Platform.OS = 'ios';
   const result = runTask(waitForAbort);
-  const [reportExpiry] = vi.mocked(addExpirationListener).mock.lastCall;
-  reportExpiry();
+  expireRunningTask();
   expect(await result).toBe(BackgroundTaskResult.Success);
 });
 

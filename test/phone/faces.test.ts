@@ -1,133 +1,77 @@
-import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+import { expect, test } from 'vitest';
 
-import { beforeEach, expect, test, vi } from 'vitest';
+import { describeContract } from '../support/phone/contract/describe-contract';
+import { startNativePhone } from '../support/phone/contract/native-phone';
+import type { TestPhone } from '../support/phone/contract/test-phone';
+import { listCacheFileNames } from '../support/phone/doubles/file-system';
+import { nativeImageCodec } from '../support/phone/doubles/image-codecs';
+import { createRedImage } from '../support/phone/doubles/solid-image';
 
-import { createPhoneFaceDevice } from '@/device/phone/faces/face-device';
+const PLAINTEXT = Uint8Array.of(0, 127, 128, 255);
 
-const native = vi.hoisted(() => ({ fileUris: new Set<string>(), pixelFormat: '' }));
+async function decodeRedPreview({ faces }: TestPhone, width: number, height: number) {
+  const jpeg = await createRedImage(width, height).toBuffer();
+  return faces.decoder.decodePreview(new Uint8Array(jpeg).buffer);
+}
 
-vi.mock('@everyroll/models/dist/face-detector-sampler.tflite', () => ({ default: 1 }));
-vi.mock('@everyroll/models/dist/face-detector.tflite', () => ({ default: 2 }));
-vi.mock('@everyroll/models/dist/face-embedder-sampler.tflite', () => ({ default: 3 }));
-vi.mock('@everyroll/models/dist/face-embedder.tflite', () => ({ default: 4 }));
+/** The selfie is stored in landscape, with an EXIF orientation that turns it to portrait. */
+async function decodeRotatedSelfie({ faces, addCapturedFile }: TestPhone) {
+  const jpeg = await createRedImage(40, 30).withMetadata({ orientation: 6 }).toBuffer();
+  return faces.decoder.decodeSelfie(await addCapturedFile(new File([jpeg], 'selfie.jpg')));
+}
 
-vi.mock('expo-asset', () => ({
-  Asset: {
-    fromModule: (id: number) => ({ downloadAsync: async () => ({ localUri: `file:///${id}` }) }),
-  },
-}));
-
-// An identity model. Like HybridTfliteModel.cpp, it has one input and one output buffer, ignores an
-// input of the wrong length, and computes on another thread.
-vi.mock('react-native-fast-tflite', () => ({
-  async loadTensorflowModel(source: { url: string }, delegates: unknown) {
-    expect([source, delegates]).toEqual([{ url: 'file:///4' }, []]);
-    const [input, output] = [new Float32Array(2), new Float32Array(2)];
-    return {
-      async run([buffer]: ArrayBuffer[]) {
-        if (buffer?.byteLength === input.byteLength) input.set(new Float32Array(buffer));
-        await waitForNextTurn();
-        output.set(input);
-        return [output.buffer];
-      },
-    };
-  },
-}));
-
-vi.mock('react-native-nitro-image', () => {
-  const createImage = (width: number, height: number) => ({
-    width,
-    height,
-    resizeAsync: async (newWidth: number, newHeight: number) => createImage(newWidth, newHeight),
-    toRawPixelDataAsync: async () => ({
-      width,
-      height,
-      buffer: new ArrayBuffer(width * height * 4),
-      pixelFormat: native.pixelFormat,
-    }),
-    dispose() {},
+describeContract('faces', (startPhone) => {
+  test('gives each concurrent run of one model its own output', async () => {
+    const { runModel } = startPhone().faces;
+    const inputs = [Float32Array.of(1, 2), Float32Array.of(3, 4)];
+    const outputs = await Promise.all(inputs.map((input) => runModel('embedder', [input])));
+    expect(outputs.flat()).toEqual(inputs);
   });
-  return { Images: { loadFromEncodedImageDataAsync: async () => createImage(3200, 200) } };
-});
 
-vi.mock('expo-image-manipulator', () => {
-  const image = {
-    release() {},
-    async saveAsync() {
-      native.fileUris.add('file:///copy.jpg');
-      return { uri: 'file:///copy.jpg' };
-    },
-  };
-  const context = { resize: () => context, renderAsync: async () => image, release() {} };
-  return { ImageManipulator: { manipulate: () => context }, SaveFormat: { JPEG: 'jpeg' } };
-});
+  test('passes the model an input that is a view into a larger buffer', async () => {
+    const input = Float32Array.of(5, 6, 7).subarray(1);
+    expect(await startPhone().faces.runModel('embedder', [input])).toEqual([Float32Array.of(6, 7)]);
+  });
 
-vi.mock('expo-file-system', () => ({
-  File: class {
-    constructor(readonly uri: string) {}
-    async arrayBuffer() {
-      if (!native.fileUris.has(this.uri)) throw new Error(`${this.uri} does not exist`);
-      return new ArrayBuffer(1);
-    }
-    delete() {
-      native.fileUris.delete(this.uri);
-    }
-  },
-}));
+  test('reduces an oversized preview', async () => {
+    const { width, height, pixels } = await decodeRedPreview(startPhone(), 3200, 8);
+    expect([width, height, pixels.length]).toEqual([1600, 4, 1600 * 4 * 4]);
+  });
 
-// Does not encrypt; it has the argument types of the Android module, which are the strictest.
-vi.mock('expo-crypto', () => ({
-  AESEncryptionKey: {
-    generate: async () => ({ encoded: async () => 'ab' }),
-    import: async () => ({}),
-  },
-  AESSealedData: {
-    fromCombined(combined: unknown) {
-      if (!(combined instanceof Uint8Array)) throw new Error('combined must be a ByteArray');
-      return combined;
-    },
-  },
-  aesEncryptAsync: async (plaintext: Uint8Array) => ({
-    combined: async (encoding: 'base64') => Buffer.from(plaintext).toString(encoding),
-  }),
-  aesDecryptAsync: async (sealedData: Uint8Array) => sealedData,
-}));
+  test('names the order of the channels that it decodes', async () => {
+    const { pixels, channelOrder } = await decodeRedPreview(startPhone(), 8, 8);
+    expect(pixels[channelOrder.indexOf('R')] - pixels[channelOrder.indexOf('B')]).toBeGreaterThan(
+      250,
+    );
+  });
 
-const { runModel, decoder, cipher } = createPhoneFaceDevice();
+  test('decodes a selfie upright', async () => {
+    const { width, height } = await decodeRotatedSelfie(startPhone());
+    expect(width / height).toBeCloseTo(30 / 40);
+  });
 
-beforeEach(() => {
-  native.pixelFormat = 'BGRA';
-});
+  test('decrypts what it encrypted', async () => {
+    const { cipher } = startPhone().faces;
+    const key = await cipher.generateKey();
+    const ciphertext = await cipher.encryptBytes(key, PLAINTEXT);
+    expect(await cipher.decryptBytes(key, ciphertext)).toEqual(PLAINTEXT);
+  });
 
-test('concurrent runs of one model each get their own output', async () => {
-  const inputs = [Float32Array.of(1, 2), Float32Array.of(3, 4)];
-  const outputs = await Promise.all(inputs.map((input) => runModel('embedder', [input])));
-  expect(outputs.flat()).toEqual(inputs);
-});
-
-test('an input that is a view into a larger buffer reaches the model', async () => {
-  const outputs = await runModel('embedder', [Float32Array.of(5, 6, 7).subarray(1)]);
-  expect(outputs).toEqual([Float32Array.of(6, 7)]);
-});
-
-test("an oversized preview is reduced, and keeps the platform's channel order", async () => {
-  const { width, height, channelOrder } = await decoder.decodePreview(new ArrayBuffer(1));
-  expect([width, height, channelOrder]).toEqual([1600, 100, 'BGRA']);
+  test('refuses to decrypt with another key', async () => {
+    const { cipher } = startPhone().faces;
+    const ciphertext = await cipher.encryptBytes(await cipher.generateKey(), PLAINTEXT);
+    await expect(cipher.decryptBytes(await cipher.generateKey(), ciphertext)).rejects.toThrow();
+  });
 });
 
 test('an unknown pixel format is refused', async () => {
-  native.pixelFormat = 'unknown';
-  await expect(decoder.decodePreview(new ArrayBuffer(1))).rejects.toThrow(/pixelFormat unknown/);
+  nativeImageCodec.pixelFormat = 'unknown';
+  await expect(decodeRedPreview(startNativePhone('ios'), 8, 8)).rejects.toThrow(
+    'pixelFormat unknown',
+  );
 });
 
 test('decoding a selfie leaves no copy of it', async () => {
-  await decoder.decodeSelfie({ uri: 'file:///selfie.jpg', bytes: 1 });
-  expect([...native.fileUris]).toEqual([]);
-});
-
-test('a stored ciphertext is passed back in a form that Android accepts', async () => {
-  const key = await cipher.generateKey();
-  const plaintext = Uint8Array.of(0, 127, 128, 255);
-  const ciphertext = await cipher.encryptBytes(key, plaintext);
-  expect(await cipher.decryptBytes(key, ciphertext)).toEqual(plaintext);
+  await decodeRotatedSelfie(startNativePhone('ios'));
+  expect(listCacheFileNames()).toEqual(['selfie.jpg']);
 });

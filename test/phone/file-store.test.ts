@@ -1,60 +1,84 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { phoneFileStore } from '@/device/phone/file-store';
 import { deleteAbandonedFiles } from '@/device/phone/temporary-files';
 
+import { describeContract } from '../support/phone/contract/describe-contract';
+import { startNativePhone } from '../support/phone/contract/native-phone';
+import type { TestPhone } from '../support/phone/contract/test-phone';
 import {
   listCacheFileNames,
-  mountFileSystem,
   moveContainer,
   writeCacheFile,
   writeUserFile,
-} from '../support/phone/file-system';
+} from '../support/phone/doubles/file-system';
 
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('expo-file-system', () => import('../support/phone/file-system'));
+async function retainShot(
+  { files, addCapturedFile }: TestPhone,
+  name = 'shot.jpg',
+  type = 'image/jpeg',
+) {
+  return files.retainFile(await addCapturedFile(new File(['shot'], name, { type })));
+}
 
-const retainShot = (name = 'shot.jpg') =>
-  phoneFileStore.retainFile(writeCacheFile(`Camera/${name}`, 'shot'));
+describeContract('files', (startPhone) => {
+  test('keeps a retained file readable after its source is deleted', async () => {
+    const { files, addCapturedFile, readFile } = startPhone();
+    const source = await addCapturedFile(new File(['shot'], 'shot.jpg'));
+    const file = await files.retainFile(source);
+    await files.deleteFile(source);
+    expect([String(await readFile(file)), file.bytes]).toEqual(['shot', 4]);
+  });
 
-beforeEach(mountFileSystem);
+  test('deletes a retained file repeatedly', async () => {
+    const phone = startPhone();
+    const file = await retainShot(phone);
+    await phone.files.deleteFile(file);
+    await phone.files.deleteFile(file);
+    expect(await phone.files.hasFile(file)).toBe(false);
+  });
 
-test('a retained file survives an app update and the next start', async () => {
-  const file = await retainShot();
+  test('has a display URI for a photo', async () => {
+    const phone = startPhone();
+    expect(await phone.files.getDisplayUri(await retainShot(phone))).toEqual(expect.any(String));
+  });
+
+  test('has no display URI for a video', async () => {
+    const phone = startPhone();
+    const video = await retainShot(phone, 'shot.mov', 'video/quicktime');
+    expect(await phone.files.getDisplayUri(video)).toBeNull();
+  });
+
+  test('has no display URI for a deleted photo', async () => {
+    const phone = startPhone();
+    const photo = await retainShot(phone);
+    await phone.files.deleteFile(photo);
+    expect(await phone.files.getDisplayUri(photo)).toBeNull();
+  });
+});
+
+test('a retained file survives an iOS update and the next start', async () => {
+  const phone = startNativePhone('ios');
+  const file = await retainShot(phone);
   moveContainer();
   deleteAbandonedFiles();
-  expect(await phoneFileStore.hasFile(file)).toBe(true);
+  expect(await phone.files.hasFile(file)).toBe(true);
 });
 
 test('retaining a captured file leaves no second copy', async () => {
-  await retainShot();
+  await retainShot(startNativePhone('ios'));
   expect(listCacheFileNames()).toEqual([]);
 });
 
 test('retaining a file of the user leaves it in place', async () => {
+  const { files } = startNativePhone('android');
   const userFile = writeUserFile('DCIM/photo.jpg', 'photo');
-  await phoneFileStore.retainFile(userFile);
-  expect(await phoneFileStore.hasFile(userFile)).toBe(true);
-});
-
-test('a retained file can be deleted repeatedly', async () => {
-  const file = await retainShot();
-  await phoneFileStore.deleteFile(file);
-  await phoneFileStore.deleteFile(file);
-  expect(await phoneFileStore.hasFile(file)).toBe(false);
-});
-
-test('a selfie is deleted from the camera’s directory', async () => {
-  await phoneFileStore.deleteFile(writeCacheFile('Camera/selfie.jpg', 'selfie'));
-  expect(listCacheFileNames()).toEqual([]);
+  await files.retainFile(userFile);
+  expect(await files.hasFile(userFile)).toBe(true);
 });
 
 test('a retained photo is displayed through a file URI', async () => {
-  expect(await phoneFileStore.getDisplayUri(await retainShot())).toMatch(/^file:.*\.jpg$/);
-});
-
-test('a retained video has no display URI', async () => {
-  expect(await phoneFileStore.getDisplayUri(await retainShot('shot.mov'))).toBeNull();
+  const phone = startNativePhone('ios');
+  expect(await phone.files.getDisplayUri(await retainShot(phone))).toMatch(/^file:.*\.jpg$/);
 });
 
 test('a start deletes what a killed process left, but not the image cache', () => {

@@ -1,121 +1,102 @@
-import { createHash } from 'node:crypto';
-
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import sharp from 'sharp';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { phonePicker } from '@/device/phone/picker';
+import { describeContract } from '../support/phone/contract/describe-contract';
+import { startNativePhone } from '../support/phone/contract/native-phone';
+import type { TestPhone } from '../support/phone/contract/test-phone';
+import { listCacheFileNames } from '../support/phone/doubles/file-system';
+import { nativePicker } from '../support/phone/doubles/image-picker';
+import { createRedImage } from '../support/phone/doubles/solid-image';
+import { createMovie } from '../support/phone/movie-files';
 
-import { listCacheFileNames, mountFileSystem, writeCacheFile } from '../support/phone/file-system';
-
-vi.mock('expo-file-system', () => import('../support/phone/file-system'));
-vi.mock('expo-image-picker', () => ({ launchImageLibraryAsync: vi.fn() }));
-vi.mock('expo-crypto', () => ({
-  CryptoDigestAlgorithm: { SHA256: 'sha256' },
-  digestStringAsync: async (algorithm: string, text: string) =>
-    createHash(algorithm).update(text).digest('hex'),
-}));
-// Names its output after the requested size.
-vi.mock('expo-image-manipulator', () => {
-  function resize(size: object) {
-    const saveAsync = async () =>
-      writeCacheFile(`${Object.entries(size).flat().join('-')}.jpg`, '');
-    return { release() {}, renderAsync: async () => ({ release() {}, saveAsync }) };
-  }
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => ({ resize }) } };
+const capturedAt = Date.parse('2030-06-15T14:30:00Z');
+const datedJpeg = await createRedImage(30, 40)
+  .withExif({ IFD2: { DateTimeOriginal: '2030:06:15 20:00:00' } })
+  .toBuffer();
+const datedPhoto = new File([datedJpeg], 'dated.jpg', { type: 'image/jpeg' });
+const undatedPhoto = new File([await createRedImage(30, 40).toBuffer()], 'undated.jpg', {
+  type: 'image/jpeg',
 });
+const video = new File([createMovie({ capturedAt })], 'video.mov', { type: 'video/quicktime' });
 
-function createAsset(copyName: string, content: Uint8Array | string, fields: object = {}) {
-  const { uri } = writeCacheFile(`ImagePicker/${copyName}`, content);
-  return {
-    uri,
-    type: 'image',
-    assetId: null,
-    fileName: '33.jpg',
-    width: 3000,
-    height: 4000,
-    ...fields,
-  };
+function pickMedia({ picker, selectFiles }: TestPhone, selection: File[], onProgress = () => {}) {
+  selectFiles(selection);
+  return picker.pickMedia({ timeZone: 'Asia/Kolkata', onProgress });
 }
 
-function selectAssets(assets: object[] | null) {
-  vi.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: assets === null, assets });
+function pickImage({ picker, selectFiles }: TestPhone, selection: File[], maxEdge: number) {
+  selectFiles(selection);
+  return picker.pickImage({ maxEdge });
 }
 
-function pickMedia(assets: object[] | null) {
-  selectAssets(assets);
-  return phonePicker.pickMedia({ timeZone: 'Asia/Kolkata' });
-}
+describeContract('picker', (startPhone) => {
+  test('picks no files when the user cancels', async () => {
+    expect(await pickMedia(startPhone(), [])).toEqual({ files: [], unsupportedCount: 0 });
+  });
 
-function createBox(type: string, content: Buffer): Buffer {
-  const header = Buffer.from(`size${type}`);
-  header.writeUInt32BE(header.length + content.length);
-  return Buffer.concat([header, content]);
-}
+  test('delivers a photo’s exact bytes', async () => {
+    const phone = startPhone();
+    const { files } = await pickMedia(phone, [datedPhoto]);
+    expect(await phone.readFile(files[0])).toEqual(datedJpeg);
+  });
 
-beforeEach(mountFileSystem);
+  test('reads an EXIF time without an offset in the event’s zone', async () => {
+    const { files } = await pickMedia(startPhone(), [datedPhoto]);
+    expect(files).toMatchObject([{ kind: 'photo', capturedAt }]);
+  });
 
-test('the picker asks for original bytes, also of items kept in iCloud', async () => {
-  await pickMedia(null);
-  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ quality: 1, shouldDownloadFromNetwork: true }),
-  );
+  test('reads a video’s time from a movie header that follows the media data', async () => {
+    const { files } = await pickMedia(startPhone(), [video]);
+    expect(files).toMatchObject([{ kind: 'video', capturedAt }]);
+  });
+
+  test('picks a file without a capture time as undated', async () => {
+    const { files } = await pickMedia(startPhone(), [undatedPhoto]);
+    expect(files).toMatchObject([{ capturedAt: null }]);
+  });
+
+  test('gives the same id only to the same file', async () => {
+    const { files } = await pickMedia(startPhone(), [datedPhoto, datedPhoto, undatedPhoto]);
+    expect(files.map(({ id }) => id === files[0].id)).toEqual([true, true, false]);
+  });
+
+  test('counts and leaves out a file that is no photo or video', async () => {
+    const ticket = new File(['ticket'], 'ticket.pdf', { type: 'application/pdf' });
+    const result = await pickMedia(startPhone(), [ticket, datedPhoto]);
+    expect(result).toMatchObject({ files: [{ kind: 'photo' }], unsupportedCount: 1 });
+  });
+
+  test('reports how many files it has read', async () => {
+    const onProgress = vi.fn();
+    await pickMedia(startPhone(), [datedPhoto, video], onProgress);
+    expect(onProgress.mock.calls.map((counts) => counts.join('/'))).toEqual(['1/2', '2/2']);
+  });
+
+  test.each([
+    [20, { width: 15, height: 20 }],
+    [1600, { width: 30, height: 40 }],
+  ])('fits a 30 by 40 cover within %i pixels as %j', async (maxEdge, expectedSize) => {
+    const phone = startPhone();
+    const cover = await pickImage(phone, [datedPhoto], maxEdge);
+    expect(await sharp(await phone.readFile(cover)).metadata()).toMatchObject(expectedSize);
+  });
+
+  test('picks no cover when the user cancels', async () => {
+    expect(await pickImage(startPhone(), [], 20)).toBeNull();
+  });
 });
 
-test('cancelling picks no files', async () => {
-  expect(await pickMedia(null)).toEqual({ files: [], unsupportedCount: 0 });
+test('on iOS, a video that is kept in iCloud is downloaded', async () => {
+  nativePicker.isInCloud = true;
+  expect((await pickMedia(startNativePhone('ios'), [video])).files).toHaveLength(1);
 });
 
-test('an EXIF time without an offset is read in the event’s zone', async () => {
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .withExif({ IFD2: { DateTimeOriginal: '2030:06:15 20:00:00' } })
-    .jpeg()
-    .toBuffer();
-  const { files } = await pickMedia([createAsset('copy.jpg', jpeg)]);
-  expect(files).toMatchObject([{ kind: 'photo', capturedAt: Date.parse('2030-06-15T14:30:00Z') }]);
+test('on iOS, a picked file keeps its library asset id', async () => {
+  const { files } = await pickMedia(startNativePhone('ios'), [datedPhoto]);
+  expect(files).toMatchObject([{ id: 'dated.jpg/L0/001' }]);
 });
 
-test('a video’s time is read from a movie header that follows the media data', async () => {
-  const capturedAt = Date.parse('2030-06-15T14:30:00Z');
-  const movieHeader = Buffer.alloc(100);
-  movieHeader.writeUInt32BE((capturedAt - Date.UTC(1904, 0, 1)) / 1000, 4);
-  const video = Buffer.concat([
-    createBox('mdat', Buffer.alloc(5000)),
-    createBox('moov', createBox('mvhd', movieHeader)),
-  ]);
-  const { files } = await pickMedia([createAsset('copy.mov', video, { type: 'video' })]);
-  expect(files).toMatchObject([{ kind: 'video', capturedAt }]);
-});
-
-test('a file without a capture time is picked as undated', async () => {
-  const { files } = await pickMedia([createAsset('copy.jpg', 'no metadata')]);
-  expect(files).toMatchObject([{ capturedAt: null }]);
-});
-
-test('a picked file keeps its library asset id', async () => {
-  const { files } = await pickMedia([createAsset('copy.jpg', 'photo', { assetId: 'A1/L0/001' })]);
-  expect(files).toMatchObject([{ id: 'A1/L0/001' }]);
-});
-
-test('without an asset id, only copies of the same file share an id', async () => {
-  const { files } = await pickMedia([
-    createAsset('first.jpg', 'photo'),
-    createAsset('second.jpg', 'photo'),
-    createAsset('third.jpg', 'photo', { fileName: '34.jpg' }),
-  ]);
-  expect(files.map(({ id }) => id === files[0].id)).toEqual([true, true, false]);
-});
-
-test('a file that is no photo or video is counted and left out', async () => {
-  const result = await pickMedia([
-    { uri: 'content://documents/1', type: null },
-    createAsset('copy.jpg', 'photo'),
-  ]);
-  expect(result).toMatchObject({ files: [{ kind: 'photo' }], unsupportedCount: 1 });
-});
-
-test('a cover is resized by its longer side, and only the resized copy remains', async () => {
-  selectAssets([createAsset('copy.jpg', 'photo')]);
-  await phonePicker.pickImage({ maxEdge: 1600 });
-  expect(listCacheFileNames()).toEqual(['height-1600.jpg']);
+test('of a picked cover, only the resized copy remains', async () => {
+  await pickImage(startNativePhone('ios'), [datedPhoto], 20);
+  expect(listCacheFileNames()).toEqual(['resized.jpg']);
 });

@@ -1,53 +1,51 @@
-import { describe, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { phoneSecretStore, phoneStorage } from '@/device/phone/storage';
+import { describeContract } from '../support/phone/contract/describe-contract';
+import { startNativePhone } from '../support/phone/contract/native-phone';
+import { nativeKeychain } from '../support/phone/doubles/keychain';
 
-import { createMemorySecretStore, createMemoryStorage } from '../../dev/stand-ins/storage';
-import { keychainItems } from '../support/phone/keychain';
+describeContract('storage', (startPhone) => {
+  test('reads the last value that was written', async () => {
+    const { storage } = startPhone();
+    await Promise.all(['first', 'second'].map((value) => storage.setItem('draft', value)));
+    expect(await storage.getItem('draft')).toBe('second');
+  });
 
-vi.mock('react-native-keychain', () => import('../support/phone/keychain'));
-vi.mock('@react-native-async-storage/async-storage', () => {
-  const rows = new Map<string, string>();
-  return {
-    default: {
-      getItem: async (key: string) => rows.get(key) ?? null,
-      setItem: async (key: string, value: string) => void rows.set(key, value),
-      removeItem: async (key: string) => void rows.delete(key),
-      getAllKeys: async () => [...rows.keys()],
-    },
-  };
-});
-
-describe.each([
-  ['phone', phoneStorage, phoneSecretStore],
-  ['stand-in', createMemoryStorage(), createMemorySecretStore()],
-])('the %s storage', (_name, storage, secrets) => {
   test('lists the whole keys that have a prefix', async () => {
+    const { storage } = startPhone();
     await storage.setItem('ledger:1', 'first');
     await storage.setItem('other:ledger:2', 'second');
     expect(await storage.listKeys('ledger:')).toEqual(['ledger:1']);
   });
 
   test('reads a removed item as null', async () => {
+    const { storage } = startPhone();
     await storage.setItem('draft', 'text');
     await storage.removeItem('draft');
     expect(await storage.getItem('draft')).toBeNull();
   });
+});
 
+describeContract('secrets', (startPhone) => {
   test('deletes one secret and keeps the others', async () => {
+    const { secrets } = startPhone();
     await secrets.writeSecret('token', 'first');
     await secrets.writeSecret('face-key', 'second');
     await secrets.deleteSecret('face-key');
-    expect(await Promise.all(['token', 'face-key'].map(secrets.readSecret))).toEqual([
-      'first',
-      null,
-    ]);
+    const values = await Promise.all(['token', 'face-key'].map(secrets.readSecret));
+    expect(values).toEqual(['first', null]);
+  });
+
+  test('keeps secrets out of the key-value storage', async () => {
+    const { secrets, storage } = startPhone();
+    await secrets.writeSecret('token', 'value');
+    expect(await storage.listKeys('')).toEqual([]);
   });
 });
 
 test('a secret stays on this device, and is readable while the phone is locked', async () => {
-  await phoneSecretStore.writeSecret('face-key', 'key');
-  expect(keychainItems.get('face-key')?.options).toEqual({
+  await startNativePhone('ios').secrets.writeSecret('face-key', 'key');
+  expect(nativeKeychain.items.get('face-key')?.options).toEqual({
     service: 'face-key',
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     storage: 'KeystoreAESGCM_NoAuth',

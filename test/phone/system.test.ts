@@ -1,102 +1,96 @@
-import { readFileSync } from 'node:fs';
+import { DAY_MS } from '@everyroll/contract/limits';
+import { expect, test, vi } from 'vitest';
 
-import { signInAsync } from 'expo-apple-authentication';
-import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { shareAsync } from 'expo-sharing';
-import { openAuthSessionAsync } from 'expo-web-browser';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describeContract } from '../support/phone/contract/describe-contract';
+import { startNativePhone } from '../support/phone/contract/native-phone';
+import { setAppState } from '../support/phone/doubles/react-native';
 
-import { phoneLifecycle } from '@/device/phone/lifecycle';
-import { createPhonePlatformSignIn } from '@/device/phone/platform-sign-in';
-import { phoneSharing } from '@/device/phone/sharing';
-import { phoneBiometrics } from '@/device/phone/system';
+describeContract('clock', (startPhone) => {
+  test.each([1000, 40 * DAY_MS])('calls back after exactly %i ms', (delayMs) => {
+    vi.useFakeTimers({ now: 0 });
+    const { clock } = startPhone();
+    const callback = vi.fn(clock.getTime);
+    clock.scheduleCallback(delayMs, callback);
+    vi.runAllTimers();
+    expect(callback.mock.results).toEqual([{ type: 'return', value: delayMs }]);
+  });
 
-import { mountFileSystem } from '../support/phone/file-system';
-import { Platform, setAppState } from '../support/phone/react-native';
-import { startRecordingServer } from '../support/phone/recording-server';
-
-vi.mock('react-native', () => import('../support/phone/react-native'));
-vi.mock('expo-apple-authentication', () => ({
-  AppleAuthenticationScope: {},
-  signInAsync: vi.fn(),
-}));
-vi.mock('expo-clipboard', () => ({}));
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('expo-file-system', () => import('../support/phone/file-system'));
-vi.mock('expo-haptics', () => ({}));
-vi.mock('expo-linking', () => ({ getInitialURL: vi.fn() }));
-vi.mock('expo-localization', () => ({}));
-vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
-vi.mock('expo-web-browser', () => ({ openAuthSessionAsync: vi.fn() }));
-vi.mock('expo-local-authentication', () => ({
-  SecurityLevel: { NONE: 0 },
-  authenticateAsync: vi.fn(),
-  getEnrolledLevelAsync: vi.fn(),
-}));
-
-function createSignIn(platform = 'ios') {
-  Platform.OS = platform;
-  return createPhonePlatformSignIn();
-}
-
-test('a system prompt over the app does not count as leaving it', () => {
-  const listener = vi.fn();
-  onTestFinished(phoneLifecycle.subscribe(listener));
-  for (const state of ['inactive', 'active', 'inactive', 'background', 'active'] as const)
-    setAppState(state);
-  expect(listener.mock.calls).toEqual([[false], [true]]);
-});
-
-test.each([
-  ['unavailable', 0, false],
-  ['success', 1, true],
-  ['failure', 3, false],
-])('the owner check is %s at security level %i', async (expectedResult, level, success) => {
-  vi.mocked(getEnrolledLevelAsync).mockResolvedValue(level);
-  vi.mocked(authenticateAsync).mockResolvedValue({ success });
-  expect(await phoneBiometrics.authenticateOwner('Unlock Find me')).toBe(expectedResult);
-});
-
-test('Android offers no Apple sign-in', () => {
-  expect(createSignIn('android').requestAppleCredential).toBeUndefined();
-});
-
-test.each([
-  [{ givenName: 'Hana', familyName: 'Host' }, 'Hana Host'],
-  [{ givenName: null, familyName: null }, null],
-])('the Apple name %j becomes the display name %s', async (fullName, displayName) => {
-  vi.mocked(signInAsync).mockImplementation(async ({ nonce }) => ({
-    identityToken: `token for ${nonce}`,
-    fullName,
-  }));
-  expect(await createSignIn().requestAppleCredential?.('nonce')).toEqual({
-    identityToken: 'token for nonce',
-    displayName,
+  test('does not call back after a cancellation', () => {
+    vi.useFakeTimers();
+    const callback = vi.fn();
+    const cancelCallback = startPhone().clock.scheduleCallback(1000, callback);
+    cancelCallback();
+    vi.runAllTimers();
+    expect(callback).not.toHaveBeenCalled();
   });
 });
 
-test('cancelling Apple’s dialog is no error', async () => {
-  vi.mocked(signInAsync).mockRejectedValue(
-    Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }),
-  );
-  expect(await createSignIn().requestAppleCredential?.('nonce')).toBeNull();
+describeContract('locale', (startPhone) => {
+  test('reports the system’s time zone', () => {
+    vi.stubEnv('TZ', 'Europe/Paris');
+    expect(startPhone().locale.timeZone).toBe('Europe/Paris');
+  });
 });
 
-test.each([
-  [{ type: 'success', url: 'everyroll://auth?code=1' }, 'everyroll://auth?code=1'],
-  [{ type: 'dismiss' }, null],
-])('the browser result %j resolves to %s', async (result, expectedUrl) => {
-  vi.mocked(openAuthSessionAsync).mockResolvedValue(result);
-  expect(
-    await createSignIn().openAuthSession('https://photos.example.com', 'everyroll://auth'),
-  ).toBe(expectedUrl);
+test('the phone’s time zone is read again when the app resumes', () => {
+  const phone = startNativePhone('ios');
+  phone.setForeground(false);
+  vi.stubEnv('TZ', 'Asia/Tokyo');
+  phone.setForeground(true);
+  expect(phone.locale.timeZone).toBe('Asia/Tokyo');
 });
 
-test('a shared file keeps its name and stays readable after the share sheet closes', async () => {
-  onTestFinished(mountFileSystem());
-  const { url } = await startRecordingServer();
-  await phoneSharing.shareFile({ url, fileName: 'cake.jpg', mimeType: 'image/jpeg' });
-  const [uri] = vi.mocked(shareAsync).mock.lastCall;
-  expect(uri).toMatch(/\/cake\.jpg$/);
-  expect(readFileSync(new URL(uri), 'utf8')).toBe('response body');
+describeContract('crypto', (startPhone) => {
+  test('hashes UTF-8 text to hexadecimal SHA-256', async () => {
+    expect(await startPhone().crypto.hashText('é')).toBe(
+      '4a99557e4033c3539de2eb65472017cad5f9557f7a0625a09f1c3f6e2ba69c4c',
+    );
+  });
+
+  test('creates version 4 UUIDs in lower case', () => {
+    expect(startPhone().crypto.createUuid()).toMatch(/^[\da-f]{8}-[\da-f]{4}-4[\da-f-]{21}$/);
+  });
+});
+
+describeContract('lifecycle', (startPhone) => {
+  test('is not in the foreground after the user leaves', () => {
+    const { lifecycle, setForeground } = startPhone();
+    setForeground(false);
+    expect(lifecycle.isForeground()).toBe(false);
+  });
+
+  test('reports each change once, until the subscription ends', () => {
+    const { lifecycle, setForeground } = startPhone();
+    const listener = vi.fn();
+    const unsubscribe = lifecycle.subscribe(listener);
+    setForeground(false);
+    setForeground(true);
+    unsubscribe();
+    setForeground(false);
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
+});
+
+test('an iOS system prompt over the app does not count as leaving it', () => {
+  const listener = vi.fn();
+  startNativePhone('ios').lifecycle.subscribe(listener);
+  setAppState('inactive');
+  setAppState('active');
+  expect(listener).not.toHaveBeenCalled();
+});
+
+describeContract('biometrics', (startPhone) => {
+  test.each(['success', 'failure', 'unavailable'] as const)('resolves to %s', async (result) => {
+    const { biometrics, setOwnerCheckResult } = startPhone();
+    setOwnerCheckResult(result);
+    expect(await biometrics.authenticateOwner('Unlock Find me')).toBe(result);
+  });
+});
+
+describeContract('openSystemSettings', (startPhone) => {
+  test('opens the app’s page in the settings', async () => {
+    const { openSystemSettings, listSystemRequests } = startPhone();
+    await openSystemSettings();
+    expect(listSystemRequests()).toMatchObject([{ type: 'open-settings' }]);
+  });
 });

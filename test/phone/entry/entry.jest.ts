@@ -12,9 +12,9 @@ import { AppRegistry, Platform } from 'react-native';
 
 import { App } from '@/App';
 
-import { nativeCamera } from '../../support/phone/camera';
-import { mountFileSystem } from '../../support/phone/file-system';
-import { addNativeAsset } from '../../support/phone/media-library';
+import { nativeCamera } from '../../support/phone/doubles/camera';
+import { mountFileSystem } from '../../support/phone/doubles/file-system';
+import { addNativeAsset } from '../../support/phone/doubles/media-library';
 
 const serverUrl = process.env.EVERYROLL_SERVER_URL;
 const { session, eventId, mediaId, photosBase64 } = JSON.parse(process.env.ENTRY_FIXTURES ?? '')[

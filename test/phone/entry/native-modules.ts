@@ -24,15 +24,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-jest.mock('expo-camera', () => jest.requireActual('../../support/phone/camera'));
-jest.mock('expo-file-system', () => jest.requireActual('../../support/phone/file-system'));
-jest.mock('expo-file-system/legacy', () => jest.requireActual('../../support/phone/media-library'));
-jest.mock('expo-media-library', () => jest.requireActual('../../support/phone/media-library'));
-jest.mock('expo-media-library/legacy', () =>
-  jest.requireActual('../../support/phone/media-library'),
+jest.mock('expo-camera', () => jest.requireActual('../../support/phone/doubles/camera'));
+jest.mock('expo-file-system', () => jest.requireActual('../../support/phone/doubles/file-system'));
+jest.mock('expo-file-system/legacy', () =>
+  jest.requireActual('../../support/phone/doubles/media-library'),
 );
-jest.mock('expo-notifications', () => jest.requireActual('../../support/phone/notifications'));
-jest.mock('react-native-keychain', () => jest.requireActual('../../support/phone/keychain'));
+jest.mock('expo-media-library', () =>
+  jest.requireActual('../../support/phone/doubles/media-library'),
+);
+jest.mock('expo-media-library/legacy', () =>
+  jest.requireActual('../../support/phone/doubles/media-library'),
+);
+jest.mock('expo-notifications', () =>
+  jest.requireActual('../../support/phone/doubles/notifications'),
+);
+jest.mock('react-native-keychain', () =>
+  jest.requireActual('../../support/phone/doubles/keychain'),
+);
 
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { serverUrl: process.env.EVERYROLL_SERVER_URL } },

@@ -23,7 +23,10 @@ export function createMemoryFileStore() {
   const fileStore: FileStore = {
     retainFile: async (file) => addBlob(APP_FILE_SCHEME, readBlob(file)),
     hasFile: async ({ uri }) => blobs.has(uri),
-    getDisplayUri: async ({ uri }) => uri,
+    async getDisplayUri({ uri }) {
+      const blob = blobs.get(uri);
+      return blob && !blob.type.startsWith('video/') ? uri : null;
+    },
     async deleteFile({ uri }) {
       if (uri.startsWith(APP_FILE_SCHEME)) blobs.delete(uri);
     },

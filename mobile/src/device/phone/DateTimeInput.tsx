@@ -62,7 +62,13 @@ function AndroidDateTimeInput(props: DateTimeInputProps) {
   );
 }
 
-export const DateTimeInput = Platform.OS === 'ios' ? IosDateTimeInput : AndroidDateTimeInput;
+export function DateTimeInput(props: DateTimeInputProps) {
+  return Platform.OS === 'ios' ? (
+    <IosDateTimeInput {...props} />
+  ) : (
+    <AndroidDateTimeInput {...props} />
+  );
+}
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

@@ -2,24 +2,18 @@
 import type { NotificationRequestInput } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { addNativeListener, createNativeState } from './native-state';
+
 type Response = { notification: { request: NotificationRequestInput } };
 
-function createState() {
-  return {
-    permission: 'granted' as 'granted' | 'denied' | 'undetermined',
-    channelIds: new Set<string>(),
-    scheduled: new Map<string | undefined, NotificationRequestInput>(),
-    delivered: new Map<string | undefined, NotificationRequestInput>(),
-    lastResponse: null as Response | null,
-    listeners: new Set<(response: Response) => void>(),
-  };
-}
-
-export const nativeNotifications = createState();
-
-export function resetNativeNotifications() {
-  Object.assign(nativeNotifications, createState());
-}
+export const nativeNotifications = createNativeState(() => ({
+  permission: 'granted' as 'granted' | 'denied' | 'undetermined',
+  channelIds: new Set<string>(),
+  scheduled: new Map<string | undefined, NotificationRequestInput>(),
+  delivered: new Map<string | undefined, NotificationRequestInput>(),
+  lastResponse: null as Response | null,
+  listeners: new Set<(response: Response) => void>(),
+}));
 
 export function tapNativeNotification(identifier: string) {
   const request = nativeNotifications.delivered.get(identifier);
@@ -59,8 +53,7 @@ export async function scheduleNotificationAsync(request: NotificationRequestInpu
 }
 
 export function addNotificationResponseReceivedListener(listener: (response: Response) => void) {
-  nativeNotifications.listeners.add(listener);
-  return { remove: () => nativeNotifications.listeners.delete(listener) };
+  return addNativeListener(nativeNotifications.listeners, listener);
 }
 
 export function clearLastNotificationResponse() {

@@ -7,10 +7,11 @@ import type { AssetsOptions } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 import { writeUserFile } from './file-system';
+import { addNativeListener, createCodedError, createNativeState } from './native-state';
 
-export type LibraryAccess = 'undetermined' | 'granted' | 'limited' | 'denied';
+type LibraryAccess = 'undetermined' | 'granted' | 'limited' | 'denied';
 
-export interface NativeAsset {
+interface NativeAsset {
   id: string;
   /** Relative to the Android volume. iOS reports only the file name. */
   filePath: string;
@@ -21,22 +22,19 @@ export interface NativeAsset {
   isSelected: boolean;
   mediaSubtypes?: string[];
   albumTitle?: string;
+  /** The user's own file, which is written when Android first asks for it. */
+  fileUri?: string;
 }
 
-export const nativeLibrary = {
+export const nativeLibrary = createNativeState(() => ({
   access: 'granted' as LibraryAccess,
   promptCount: 0,
   assets: [] as NativeAsset[],
   listeners: new Set<() => void>(),
-};
+}));
 
-export function resetNativeLibrary() {
-  Object.assign(nativeLibrary, {
-    access: 'granted',
-    promptCount: 0,
-    assets: [],
-    listeners: new Set(),
-  });
+function notifyListeners() {
+  for (const listener of nativeLibrary.listeners) listener();
 }
 
 export function addNativeAsset(fields: Partial<NativeAsset> = {}): string {
@@ -51,12 +49,8 @@ export function addNativeAsset(fields: Partial<NativeAsset> = {}): string {
     isSelected: false,
     ...fields,
   });
-  for (const listener of nativeLibrary.listeners) listener();
+  notifyListeners();
   return id;
-}
-
-function createCodedError(code: string) {
-  return Object.assign(new Error(code), { code });
 }
 
 function listAccessibleAssets(): NativeAsset[] {
@@ -105,6 +99,19 @@ export async function requestPermissionsAsync() {
   return getPermissionsAsync();
 }
 
+function selectAllAssets() {
+  for (const asset of nativeLibrary.assets) asset.isSelected = true;
+}
+
+/** Android resolves after the selection. iOS resolves as the picker opens, and emits a change later. */
+export async function presentPermissionsPickerAsync() {
+  if (Platform.OS === 'android') return selectAllAssets();
+  setTimeout(() => {
+    selectAllAssets();
+    notifyListeners();
+  });
+}
+
 export async function getAlbumsAsync() {
   if (nativeLibrary.access !== 'granted') throw createCodedError('E_NO_PERMISSIONS');
   const titles = new Set(nativeLibrary.assets.flatMap(({ albumTitle }) => albumTitle ?? []));
@@ -114,13 +121,15 @@ export async function getAlbumsAsync() {
 /** Both bounds are exclusive. The cursor is an asset id on iOS and a row offset on Android. */
 export async function getAssetsAsync(options: AssetsOptions & { album?: { id: string } }) {
   const { first = 20, after, album, mediaType = ['photo'], createdAfter, createdBefore } = options;
+  const direction = String(options.sortBy) === 'creationTime,true' ? 1 : -1;
   const matches = listAccessibleAssets()
     .filter((asset) => mediaType.includes(asset.mediaType))
     .filter((asset) => !album || asset.albumTitle === album.id)
     .filter(
       ({ creationTime }) =>
         creationTime > Number(createdAfter) && creationTime < Number(createdBefore),
-    );
+    )
+    .sort((left, right) => direction * (left.creationTime - right.creationTime));
   const isIos = Platform.OS === 'ios';
   const offset = isIos ? matches.findIndex(({ id }) => id === after) + 1 : Number(after ?? 0);
   const assets = matches.slice(offset, offset + first).map(exportAsset);
@@ -141,8 +150,7 @@ export async function createAssetAsync(uri: string) {
 export function addListener(listener: () => void) {
   // The native observer fetches all assets, and a fetch makes iOS ask for permission.
   if (nativeLibrary.access === 'undetermined') nativeLibrary.promptCount += 1;
-  nativeLibrary.listeners.add(listener);
-  return { remove: () => nativeLibrary.listeners.delete(listener) };
+  return addNativeListener(nativeLibrary.listeners, listener);
 }
 
 export async function getAssetContentUriAsync(assetId: string) {
@@ -154,7 +162,8 @@ export class Asset {
 
   async getUri() {
     const asset = findAsset(path.basename(this.contentUri), 'ERR_ASSET_PROPERTY_NOT_FOUND');
-    return writeUserFile(asset.filePath, asset.content).uri;
+    asset.fileUri ??= writeUserFile(asset.filePath, asset.content).uri;
+    return asset.fileUri;
   }
 }
 

@@ -93,6 +93,9 @@ export class File extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
+  async arrayBuffer() {
+    return new Uint8Array(await fs.promises.readFile(this.path)).buffer;
+  }
   create() {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
