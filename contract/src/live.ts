@@ -30,7 +30,7 @@ export type EventResource =
 export type LiveUpdate =
   /** The first frame of a connection: every later change will be delivered. */
   | { type: 'ready' }
-  /** Items entered or left the `visible` state. */
+  /** Items entered or left the `visible` state. Those of blocked people are not added or counted. */
   | {
       type: 'album.changed';
       eventId: string;

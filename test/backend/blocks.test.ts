@@ -2,8 +2,10 @@ import { blockEndpoints } from '@everyroll/contract/blocks';
 import { beforeEach, expect, test } from 'vitest';
 
 import { listMessageTexts, openChat, postMessage } from '../support/chat/chat-client';
+import { fetchEvent } from '../support/events/requests';
 import { createEventWithGuest, createUser, uploadProcessedMedia } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
+import { openLiveSocket } from '../support/test-socket';
 
 const server = await startSuiteServer();
 let host, guest, event;
@@ -17,6 +19,29 @@ test("a block hides the person's media", async () => {
   const item = await uploadProcessedMedia(host, event);
 
   expect((await guest.fetchPath(item.thumbPath)).status).toBe(404);
+});
+
+test("the event's item count leaves out the person's media for the blocker only", async () => {
+  await Promise.all([host, guest].map((user) => uploadProcessedMedia(user, event)));
+
+  const events = await Promise.all([host, guest].map((user) => fetchEvent(user, event)));
+
+  expect(events.map(({ mediaCount }) => mediaCount)).toEqual([2, 1]);
+});
+
+test("live updates neither add nor count the person's media from the block on", async () => {
+  const socket = await openLiveSocket(host);
+  const listAlbumUpdates = () => socket.frames.filter(({ type }) => type === 'album.changed');
+  const earlierItem = await uploadProcessedMedia(guest, event);
+  await socket.waitForFrame('album.changed');
+
+  await host.callEndpoint(blockEndpoints.blockUser, { params: { id: guest.id } });
+  await uploadProcessedMedia(guest, event);
+
+  await expect.poll(listAlbumUpdates).toMatchObject([
+    { addedIds: [earlierItem.id], mediaCount: 1 },
+    { addedIds: [], mediaCount: 0 },
+  ]);
 });
 
 test("a block hides the person's messages in the history", async () => {

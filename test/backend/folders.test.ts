@@ -1,5 +1,7 @@
+import { folders } from '@everyroll/backend/db/schema/gallery';
 import { folderEndpoints } from '@everyroll/contract/folders';
 import { eventEndpoints } from '@everyroll/contract/events';
+import { countBy, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { createEvent, createUser, getTestTime, joinEvent } from '../support/fixtures';
@@ -134,4 +136,28 @@ test('deleted and hidden items leave a folder, its count and its cover at once',
   expect((await owner.callEndpoint(listFolders, { params })).items).toMatchObject([
     { itemCount: 0, cover: null },
   ]);
+});
+
+test('concurrent requests stop at 100 folders for a member', async () => {
+  const params = { id: (await createEvent(host)).id };
+  const rows = range(99).map((index) => ({
+    eventId: params.id,
+    ownerId: host.id,
+    name: `${index}`,
+  }));
+  await server.context.database.insert(folders).values(rows);
+
+  const outcomes = await Promise.all(
+    ['A', 'B', 'C', 'D'].map((name) =>
+      host.callEndpoint(createFolder, { params, body: { name } }).then(
+        () => 'created',
+        (error: Error) => error.message,
+      ),
+    ),
+  );
+
+  expect(countBy(outcomes, String)).toEqual({
+    created: 1,
+    'You can make up to 100 folders per event.': 3,
+  });
 });

@@ -16,7 +16,8 @@ export interface SocketConnection {
   onFrame: (listener: (text: string) => void) => void;
   /** Runs `listener` at once if the socket is already closed. */
   onClose: (listener: () => void) => void;
-  close: (code: number) => void;
+  /** Logs `error`, and closes with the code that makes the client reconnect and catch up. */
+  abort: (error: unknown) => void;
 }
 
 function getCloseCode(error: unknown): number {
@@ -38,7 +39,7 @@ function startHeartbeat(socket: WebSocket): () => void {
 
 /** Wraps `socket`, and closes it when `authorize` stops succeeding or updates may have been missed. */
 export function createSocketConnection(
-  { messageBus }: Context,
+  { messageBus, logger }: Context,
   socket: WebSocket,
   caller: Caller,
   authorize: () => Promise<unknown>,
@@ -58,7 +59,10 @@ export function createSocketConnection(
       if (socket.readyState === socket.CLOSED) listener();
       else socket.once('close', listener);
     },
-    close: (code) => socket.close(code),
+    abort(error) {
+      logger.warn({ err: error }, 'Closing a socket');
+      socket.close(SOCKET_CLOSE_CODES.serviceRestart);
+    },
   };
 
   function recheckAccess() {

@@ -2,14 +2,16 @@ import type { LiveUpdate } from '@everyroll/contract/live';
 
 import type { Context } from '../context';
 import { listJoinedEventIds } from './accounts/users';
+import { createUpdateFilter, type UpdateSubscriber } from './blocks/update-filter';
 import { getEventTopic, getUserTopic } from './live-updates';
 
 /** Delivers the updates of a user and of each event that they are in. Resolves to `unsubscribe`. */
 export async function subscribeToUserUpdates(
   { database, messageBus }: Context,
-  userId: string,
-  listener: (update: LiveUpdate) => void,
+  subscriber: UpdateSubscriber,
 ): Promise<() => void> {
+  const { userId } = subscriber;
+  const listener = createUpdateFilter(database, subscriber);
   // A null value marks an event that the user has left.
   const eventSubscriptions = new Map<string, (() => void) | null>();
 

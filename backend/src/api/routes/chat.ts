@@ -1,5 +1,4 @@
 import { chatEndpoints, sendFrameSchema, type ChatFrame } from '@everyroll/contract/chat';
-import { SOCKET_CLOSE_CODES } from '@everyroll/contract/live';
 import { attempt } from 'es-toolkit';
 import pLimit from 'p-limit';
 
@@ -45,9 +44,8 @@ export function registerChatRoutes(router: Router, context: Context) {
 
     // Later frames are dropped too, so that the client resends everything in its original order.
     function abortConnection(error: unknown) {
-      context.logger.warn({ err: error }, 'Closing a chat socket');
       runInOrder.clearQueue();
-      connection.close(SOCKET_CLOSE_CODES.serviceRestart);
+      connection.abort(error);
     }
 
     connection.onClose(

@@ -6,7 +6,12 @@ import type { Router } from '../router';
 
 export function registerLiveRoutes(router: Router, context: Context) {
   router.addSocket(liveEndpoints.openLiveSocket, async (connection, { caller }) => {
-    connection.onClose(await subscribeToUserUpdates(context, caller.userId, connection.sendFrame));
+    const unsubscribe = await subscribeToUserUpdates(context, {
+      userId: caller.userId,
+      sendUpdate: connection.sendFrame,
+      onError: connection.abort,
+    });
+    connection.onClose(unsubscribe);
     connection.sendFrame({ type: 'ready' });
   });
 }

@@ -11,6 +11,7 @@ import { media } from '../../db/schema/media';
 import { listJoinedEventIds } from '../accounts/users';
 import { NotFoundError, ValidationError } from '../errors';
 import { publishToUser } from '../live-updates';
+import { requestRecapUpdate } from '../recaps/recap-schedule';
 
 export async function listBlockedUsers(executor: Executor, blockerId: string): Promise<UserRow[]> {
   const rows = await executor
@@ -53,10 +54,11 @@ async function isKnownToUser(
   return (await executor.$count(memberships, and(eq(memberships.userId, userId), hasTrace))) > 0;
 }
 
-async function publishBlockChange(transaction: Transaction, blockerId: string) {
+async function recordBlockChange(transaction: Transaction, blockerId: string) {
   await publishToUser(transaction, blockerId, { type: 'account.changed' });
   for (const eventId of await listJoinedEventIds(transaction, blockerId)) {
     await publishToUser(transaction, blockerId, { type: 'album.reset', eventId });
+    await requestRecapUpdate(transaction, eventId);
   }
 }
 
@@ -71,7 +73,7 @@ export async function blockUser(
       throw new NotFoundError('This person is not in any of your events.');
     }
     await transaction.insert(userBlocks).values({ blockerId, blockedId }).onConflictDoNothing();
-    await publishBlockChange(transaction, blockerId);
+    await recordBlockChange(transaction, blockerId);
   });
 }
 
@@ -84,6 +86,6 @@ export async function unblockUser(
     await transaction
       .delete(userBlocks)
       .where(and(eq(userBlocks.blockerId, blockerId), eq(userBlocks.blockedId, blockedId)));
-    await publishBlockChange(transaction, blockerId);
+    await recordBlockChange(transaction, blockerId);
   });
 }

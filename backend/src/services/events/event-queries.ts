@@ -11,6 +11,7 @@ import { imageSubmissions } from '../../db/schema/images';
 import { albums, media } from '../../db/schema/media';
 import { walls } from '../../db/schema/sharing';
 import type { Caller } from '../access';
+import { selectViewerItemCount } from '../blocks/album-counts';
 import { NotFoundError } from '../errors';
 import { signPath } from '../signed-links';
 import { selectFeaturedItems, serializeFeaturedItem } from './featured-items';
@@ -44,7 +45,7 @@ export async function listEvents(
       coverModeration: imageSubmissions.moderation,
       photo: { id: featured.id, thumbhash: featured.thumbhash },
       hasWall: sql<boolean>`exists (select from ${walls} where ${walls.eventId} = ${events.id})`,
-      mediaCount: albums.visibleCount,
+      mediaCount: selectViewerItemCount(context.database, caller.userId),
       memberCount: sql<number>`(select count(*)::int from ${memberships} member where member.event_id = ${events.id})`,
     })
     .from(memberships)

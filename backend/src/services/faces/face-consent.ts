@@ -7,8 +7,8 @@ import { users } from '../../db/schema/accounts';
 import { media } from '../../db/schema/media';
 import { faceErasures, personTags } from '../../db/schema/person-tags';
 import { UnauthorizedError } from '../errors';
+import { isVisibleTo } from '../events/conditions';
 import { publishResourceChange, publishToEvent, publishToUser } from '../live-updates';
-import { isVisible } from '../media/media-state';
 import { deletePersonalRecaps } from '../recaps/recap-deletion';
 
 export async function getErasureCount(executor: Executor, userId: string): Promise<number> {
@@ -21,7 +21,7 @@ export async function getFaceConsent(executor: Executor, userId: string): Promis
     .select({ enabled: users.facesEnabled, tagCount: count(media.id) })
     .from(users)
     .leftJoin(personTags, eq(personTags.userId, users.id))
-    .leftJoin(media, and(eq(media.id, personTags.mediaId), isVisible))
+    .leftJoin(media, and(eq(media.id, personTags.mediaId), isVisibleTo(userId)))
     .where(eq(users.id, userId))
     .groupBy(users.id);
   if (!row) throw new UnauthorizedError();

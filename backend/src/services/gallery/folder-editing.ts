@@ -11,6 +11,7 @@ import {
 import { folderItems, folders } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
 import type { MemberCaller } from '../access';
+import { lockUser } from '../accounts/users';
 import { ForbiddenError, NotFoundError, ValidationError } from '../errors';
 import { publishResourceChange } from '../live-updates';
 import { canEditFolder, FOLDER_NOT_FOUND_MESSAGE, getFolder } from './folder-queries';
@@ -52,6 +53,8 @@ export async function createFolder(
 ): Promise<Folder> {
   const { userId: ownerId, event } = caller;
   const { id } = await runTransaction(context.database, async (transaction) => {
+    // Concurrent requests would otherwise all pass the limit.
+    await lockUser(transaction, ownerId);
     const isOwned = and(eq(folders.eventId, event.id), eq(folders.ownerId, ownerId));
     if ((await transaction.$count(folders, isOwned)) >= MAX_OWNED_FOLDER_COUNT) {
       throw new ValidationError(`You can make up to ${MAX_OWNED_FOLDER_COUNT} folders per event.`);

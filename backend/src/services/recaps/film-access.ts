@@ -6,6 +6,7 @@ import { personTags } from '../../db/schema/person-tags';
 import { recaps, type Film, type RecapRow } from '../../db/schema/recaps';
 import type { MemberCaller } from '../access';
 import { NotFoundError } from '../errors';
+import { isVisibleTo } from '../events/conditions';
 import { isVisible } from '../media/media-state';
 
 /** Lists the group recap and the caller's own; no request can reach anyone else's. */
@@ -21,9 +22,18 @@ export function listCallerRecaps(executor: Executor, caller: MemberCaller): Prom
     );
 }
 
+function isEligibleForOwner(executor: Executor, userId: string): SQL | undefined {
+  const ownerTags = executor
+    .select()
+    .from(personTags)
+    .where(and(eq(personTags.mediaId, media.id), eq(personTags.userId, userId)));
+  return and(isVisibleTo(userId), exists(ownerTags));
+}
+
 /**
  * Whether each of the film's items still exists, is visible, matches `itemCondition` and, in a
- * personal recap, is tagged. Requests check this, so that withdrawal never waits for the worker.
+ * personal recap, is tagged and not from someone whom its owner has blocked. Requests check this,
+ * so that withdrawal never waits for the worker.
  */
 export async function isFilmServable(
   executor: Executor,
@@ -31,17 +41,10 @@ export async function isFilmServable(
   film: Film,
   itemCondition?: SQL,
 ): Promise<boolean> {
-  const isTagged = userId
-    ? exists(
-        executor
-          .select()
-          .from(personTags)
-          .where(and(eq(personTags.mediaId, media.id), eq(personTags.userId, userId))),
-      )
-    : undefined;
+  const isEligible = userId ? isEligibleForOwner(executor, userId) : isVisible;
   const itemCount = await executor.$count(
     media,
-    and(inArray(media.id, film.mediaIds), isVisible, isTagged, itemCondition),
+    and(inArray(media.id, film.mediaIds), isEligible, itemCondition),
   );
   return itemCount === film.mediaIds.length;
 }

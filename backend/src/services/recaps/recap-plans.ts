@@ -13,6 +13,7 @@ import { recapSchedules, type Film } from '../../db/schema/recaps';
 import { createFilmFormat, getDurationSec } from '../../integrations/film/film-format';
 import type { Scene } from '../../integrations/film/scenes';
 import type { Soundtrack } from '../../integrations/film/soundtrack-encoder';
+import { isNotBlocked } from '../blocks/conditions';
 import { listSubEventRows } from '../events/sub-event-queries';
 import { rankItems, selectItems, type RecapItem } from './item-selection';
 import { createStoryboard } from './storyboard';
@@ -51,7 +52,8 @@ function listTaggedMembers(executor: Executor, eventId: string) {
       memberships,
       and(eq(memberships.eventId, eventId), eq(memberships.userId, personTags.userId)),
     )
-    .where(eq(personTags.eventId, eventId))
+    .innerJoin(media, eq(media.id, personTags.mediaId))
+    .where(and(eq(personTags.eventId, eventId), isNotBlocked(personTags.userId, media.uploaderId)))
     .groupBy(personTags.userId)
     .orderBy(personTags.userId);
 }
