@@ -1,5 +1,5 @@
 import { connectDatabase } from './db/database';
-import { createIntegrations } from './integrations/integrations';
+import { createStorage } from './integrations/integrations';
 import { createLogger } from './logger';
 import { checkExpectedObjects } from './services/storage-check/expected-objects';
 import type { CheckedBatch } from './services/storage-check/storage-problem';
@@ -30,7 +30,7 @@ await runEntryPoint(async () => {
   if (rowCount === 0) {
     throw new StartupError('This database has no Everyroll tables: correct DATABASE_URL.');
   }
-  const context = { database, storage: createIntegrations(settings).storage };
+  const context = { database, storage: createStorage(settings) };
 
   const verifiesHashes = options.includes(HASHES_OPTION);
   const expected = await printProblems(checkExpectedObjects(context, verifiesHashes));

@@ -6,22 +6,34 @@ import { expect, test } from 'vitest';
 import { createFileForm } from '../support/access/resources';
 import { ROLE_TABLE } from '../support/access/role-table';
 import { CALLER_NAMES, createScenario, RESOURCE_FACTORIES } from '../support/access/scenario';
-import { SMALL_FILM_VARIABLES } from '../support/recaps/recap-fixtures';
+import { RECAP_SERVER_OPTIONS } from '../support/recaps/recap-server';
 import { startSuiteServer } from '../support/suite-server';
 import { openTestSocket } from '../support/test-socket';
 
 const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
 
-const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 
-async function prepareTarget(pathTemplate, ownerName = 'otherGuest') {
+/** A scenario that creates each resource when a path first names it. */
+async function createTarget() {
   const scenario = await createScenario(server);
-  let path = pathTemplate;
-  for (const [placeholder, name] of pathTemplate.matchAll(PLACEHOLDER_PATTERN)) {
-    path = path.replace(placeholder, await RESOURCE_FACTORIES[name](scenario, scenario[ownerName]));
+  const valuesByKey = {};
+
+  async function resolvePath(pathTemplate, ownerName = 'otherGuest') {
+    let path = pathTemplate;
+    for (const [placeholder, name] of pathTemplate.matchAll(PLACEHOLDER_PATTERN)) {
+      const key = `${ownerName}/${name}`;
+      valuesByKey[key] ??= await RESOURCE_FACTORIES[name](scenario, scenario[ownerName]);
+      path = path.replace(placeholder, valuesByKey[key]);
+    }
+    return path;
   }
-  return { scenario, path };
+
+  return { scenario, resolvePath };
 }
+
+// Requests that change nothing share these. A film ends its event, so it has one of its own.
+const [liveTarget, endedTarget] = [await createTarget(), await createTarget()];
 
 async function attemptHandshake(caller, path) {
   try {
@@ -68,13 +80,15 @@ test.each(ROLE_TABLE)('%s answers %j', async (request, expectedOutcomes, options
   const [method, pathTemplate] = request.split(' ');
   const isReadOnly = ['GET', 'HEAD', 'WS'].includes(method);
   const outcomes = [];
-  let target;
+  const sharedTarget = pathTemplate.includes('{film}') ? endedTarget : liveTarget;
+  let target = isReadOnly ? sharedTarget : await createTarget();
 
   // Callers with the fewest rights go first, because refused requests can share one scenario.
   for (const callerName of CALLER_NAMES.toReversed()) {
     const wasScenarioChanged = !isReadOnly && outcomes[0] === 'ok';
-    if (!target || wasScenarioChanged) target = await prepareTarget(pathTemplate, options.owner);
-    outcomes.unshift(await sendRequest(target.scenario[callerName], method, target.path, options));
+    if (wasScenarioChanged) target = await createTarget();
+    const path = await target.resolvePath(pathTemplate, options.owner);
+    outcomes.unshift(await sendRequest(target.scenario[callerName], method, path, options));
   }
 
   expect(outcomes).toEqual(expectedOutcomes);

@@ -2,6 +2,7 @@ import type { Settings } from '../settings/settings';
 import { StartupError } from '../startup-error';
 import { systemClock, type Clock } from './clock';
 import { assertProgramsInstalled } from './external-programs';
+import { ffmpegFilmEncoder, type FilmEncoder } from './film/film-encoder';
 import type { Imaging } from './imaging/imaging';
 import { createImagingProcess } from './imaging/imaging-process';
 import { createSmtpMailer, type Mailer } from './mailer';
@@ -20,12 +21,13 @@ export interface Integrations {
   storage: Storage;
   imaging: Imaging;
   metadataRemover: MetadataRemover;
+  filmEncoder: FilmEncoder;
   mailer: Mailer;
   moderator: Moderator;
   tagger: Tagger;
 }
 
-function createStorage(settings: Settings): Storage {
+export function createStorage(settings: Settings): Storage {
   const {
     S3_URL: bucketUrl,
     S3_ACCESS_KEY_ID: accessKeyId,
@@ -46,6 +48,7 @@ export function createIntegrations(settings: Settings): Integrations {
     storage: createStorage(settings),
     imaging: createImagingProcess(),
     metadataRemover: createMetadataRemover(),
+    filmEncoder: ffmpegFilmEncoder,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     moderator: createModelModerator(),
     tagger: createModelTagger(settings),

@@ -8,6 +8,7 @@ import { describe, expect, test } from 'vitest';
 import { createJpeg } from '../../support/fixtures';
 import { assembleDng } from '../../support/media/dng-files';
 import { assembleHeic, encodeHeicTiles, encodeIntegers } from '../../support/media/heic-files';
+import { createGreyJpeg } from '../../support/media/jpeg-files';
 import { convertWithFfmpeg, withFile } from '../../support/media/media-tools';
 import {
   createPicture,
@@ -201,8 +202,7 @@ test('an image of a given size is converted to sRGB', async () => {
 });
 
 test('a photo of 200 megapixels is rendered', async () => {
-  const create = { width: 16_320, height: 12_240, channels: 3, background: 'red' } as const;
-  const content = await sharp({ create }).jpeg({ optimiseCoding: false }).toBuffer();
+  const content = await createGreyJpeg({ width: 16_320, height: 12_240 });
 
   const { preview } = await withFile(content, renderPhoto);
 

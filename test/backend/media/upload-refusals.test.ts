@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 
 import { parseResponse } from '../../support/api-client';
 import { createEvent, createEventWithGuest, createJpeg, uploadMedia } from '../../support/fixtures';
+import { setJpegSize } from '../../support/media/jpeg-files';
 import { replaceMethod, withholdResults } from '../../support/media/method-gates';
 import {
   createUploadFields,
@@ -17,7 +18,6 @@ import { createPicture } from '../../support/media/test-picture';
 import { startSuiteServer } from '../../support/suite-server';
 
 const MEGABYTE = 1024 ** 2;
-const START_OF_FRAME = Buffer.of(0xff, 0xc0);
 
 const server = await startSuiteServer({
   variables: {
@@ -33,14 +33,6 @@ const jpeg = await createPicture().jpeg().toBuffer();
 
 async function createMegabytePhoto() {
   return { content: Buffer.concat([await createJpeg()], MEGABYTE) };
-}
-
-function setJpegSize(edge: number): Buffer {
-  const content = Buffer.from(jpeg);
-  const frameOffset = content.indexOf(START_OF_FRAME);
-  content.writeUInt16BE(edge, frameOffset + 5);
-  content.writeUInt16BE(edge, frameOffset + 7);
-  return content;
 }
 
 async function encodeForm(content: Uint8Array) {
@@ -65,8 +57,13 @@ test.each([
   ],
   ['a TIFF that is not a DNG', await createPicture().tiff().toBuffer(), 415, 'unsupported_media'],
   ['a truncated JPEG', jpeg.subarray(0, -100), 422, 'truncated_file'],
-  ['a JPEG without a size', setJpegSize(0), 422, 'damaged_file'],
-  ['a photo of 225 megapixels', setJpegSize(15_000), 413, 'too_large'],
+  ['a JPEG without a size', setJpegSize(jpeg, { width: 0, height: 0 }), 422, 'damaged_file'],
+  [
+    'a photo of 225 megapixels',
+    setJpegSize(jpeg, { width: 15_000, height: 15_000 }),
+    413,
+    'too_large',
+  ],
 ])('%s is refused and leaves no file', async (_description, content, status, code) => {
   const keysBefore = await listStoredKeys(server);
 

@@ -27,7 +27,8 @@ import {
   readCenterColors,
 } from '../../support/recaps/film-inspection';
 
-const SMALL_FORMAT = createFilmFormat({ RECAP_FILM_WIDTH: 90, RECAP_SOUNDTRACK_BPM: 100 });
+/** A beat at this tempo lasts 13.85 frames. */
+const SMALL_FORMAT = createFilmFormat({ RECAP_FILM_WIDTH: 90, RECAP_SOUNDTRACK_BPM: 130 });
 const ITEM = { id: 'item', width: 640, height: 480 };
 const PHOTO_SCENE: Scene = { type: 'photos', beatCount: 1, items: [ITEM] };
 
@@ -103,9 +104,8 @@ describe('a film', () => {
   });
 
   test('cuts on the beat, with no gap between segments', async () => {
-    const format = createFilmFormat({ RECAP_FILM_WIDTH: 90, RECAP_SOUNDTRACK_BPM: 107 });
     const { packets } = await probeFilm(
-      await createFilm([createPlate('Title'), PHOTO_SCENE, PHOTO_SCENE], format),
+      await createFilm([createPlate('Title'), PHOTO_SCENE, PHOTO_SCENE], SMALL_FORMAT),
     );
 
     const videoPackets = packets.filter((packet) => packet.codec_type === 'video');
@@ -113,9 +113,9 @@ describe('a film', () => {
       group
         .map((packet) => Number((30 * Number(packet.pts_time)).toFixed(1)))
         .sort((first, second) => first - second);
-    expect(getFrameIndexes(videoPackets)).toEqual(range(3 * 17));
+    expect(getFrameIndexes(videoPackets)).toEqual(range(3 * 14));
     expect(getFrameIndexes(videoPackets.filter((packet) => packet.flags.includes('K')))).toEqual([
-      0, 17, 34,
+      0, 14, 28,
     ]);
   });
 });
@@ -127,7 +127,7 @@ describe('a scene', () => {
     const preview = await sharp(photo).withIccProfile(profile).jpeg({ quality: 100 }).toBuffer();
 
     const colors = await readCenterColors(
-      await encodeScene(PHOTO_SCENE, SMALL_FORMAT, createSources(preview)),
+      await encodeScene({ ...PHOTO_SCENE, beatCount: 2 }, SMALL_FORMAT, createSources(preview)),
     );
 
     const differences = zip(expectedColor, colors[10] ?? []).map(([expected, actual]) =>
@@ -221,7 +221,7 @@ describe('the soundtrack', () => {
       await encodeSoundtrack({ type: 'soundtrack', beatCount: 32, filePath: null }, SMALL_FORMAT),
     );
 
-    expect(Math.min(...levels.slice(50, -240))).toBeGreaterThan(0.02);
+    expect(Math.min(...levels.slice(50, -190))).toBeGreaterThan(0.02);
     expect(Math.max(...levels)).toBeLessThan(0.98);
     expect(Math.max(...levels.slice(-10))).toBeLessThan(0.005);
   });
@@ -232,11 +232,11 @@ describe('the soundtrack', () => {
 
     const levels = await withGeneratedFile("it's: 100%.wav", clickGraph, async (filePath) =>
       readAudioLevels(
-        await encodeSoundtrack({ type: 'soundtrack', beatCount: 28, filePath }, format),
+        await encodeSoundtrack({ type: 'soundtrack', beatCount: 14, filePath }, format),
       ),
     );
 
-    const cutIndexes = range(24).map((beat) =>
+    const cutIndexes = range(10).map((beat) =>
       Math.round((100 * beat * format.framesPerBeat) / 30),
     );
     const levelsAtCuts = cutIndexes.map((index) =>

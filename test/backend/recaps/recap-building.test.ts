@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 
 import { media } from '@everyroll/backend/db/schema/media';
 import { buildRecaps } from '@everyroll/backend/services/recaps/recap-builder';
@@ -7,18 +8,19 @@ import { enqueueDueRecapBuilds } from '@everyroll/backend/services/recaps/recap-
 import { encodeSegmentBatch } from '@everyroll/backend/services/recaps/segment-batch';
 import { alertEndpoints } from '@everyroll/contract/alerts';
 import type { Event } from '@everyroll/contract/events';
+import { MINUTE_MS } from '@everyroll/contract/limits';
 import { recapEndpoints } from '@everyroll/contract/recaps';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { deleteEvent, fetchEvent, updateEvent } from '../../support/events/requests';
 import { getTestTime, uploadMedia, type TestUser } from '../../support/fixtures';
+import { withholdResults } from '../../support/media/method-gates';
 import { listMarkers } from '../../support/recaps/film-inspection';
 import {
   downloadFilm,
   getRecaps,
   requestFilm,
-  SMALL_FILM_VARIABLES,
   uploadMarkedPhoto,
   waitUntilReady,
 } from '../../support/recaps/recap-fixtures';
@@ -26,11 +28,12 @@ import {
   advanceClock,
   createMarkedEvent,
   listRecapFiles,
+  RECAP_SERVER_OPTIONS,
   waitUntilFailed,
 } from '../../support/recaps/recap-server';
 import { startSuiteServer } from '../../support/suite-server';
 
-const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 
 async function getRecapStatus(user: TestUser, event: Event) {
   return (await fetchEvent(user, event)).recapStatus;
@@ -109,6 +112,7 @@ test('a late upload rebuilds the film, and the last one keeps playing', async ()
 
 test('an item that never gets a score does not block the film', async () => {
   const { guest, event, items } = await createMarkedEvent(server, ['red']);
+  withholdResults(server.tagger, 'labelImage');
   await server.context.database
     .update(media)
     .set({ qualityScore: null })
@@ -178,7 +182,16 @@ test('a batch encodes only one segment while a photo waits to be processed', asy
   const content = { type: 'soundtrack', beatCount: 4, filePath: null } as const;
   const segments = ['first', 'second'].map((hash) => ({ hash, content }));
 
-  await encodeSegmentBatch(server.context, event.id, segments, new AbortController().signal);
+  const batch = encodeSegmentBatch(
+    server.context,
+    event.id,
+    segments,
+    new AbortController().signal,
+  );
+  // The batch has asked for pending photos by the next turn of the event loop.
+  await setImmediate();
+  server.clock.advanceTime(MINUTE_MS);
+  await batch;
 
   expect(await listRecapFiles(server, event, 'segments')).toHaveLength(1);
 });

@@ -1,33 +1,43 @@
 import { users } from '@everyroll/backend/db/schema/accounts';
 import { hasPublicRecap } from '@everyroll/backend/services/recaps/public-recap';
+import { accountEndpoints } from '@everyroll/contract/accounts';
 import { alertEndpoints } from '@everyroll/contract/alerts';
-import { membershipEndpoints } from '@everyroll/contract/memberships';
+import { blockEndpoints } from '@everyroll/contract/blocks';
 import { personTagEndpoints } from '@everyroll/contract/person-tags';
 import { eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { leaveEvent } from '../../support/events/requests';
-import { createUser, joinEvent } from '../../support/fixtures';
+import { leaveEvent, updateEvent } from '../../support/events/requests';
+import { createUser, joinEvent, type TestUser } from '../../support/fixtures';
 import { deleteMedia } from '../../support/media/requests';
 import { listMarkers } from '../../support/recaps/film-inspection';
 import {
   downloadFilm,
   getRecaps,
   requestFilm,
-  SMALL_FILM_VARIABLES,
   tagItems,
   uploadMarkedPhoto,
   waitUntilReady,
 } from '../../support/recaps/recap-fixtures';
-import { advanceClock, createMarkedEvent, listRecapFiles } from '../../support/recaps/recap-server';
+import {
+  advanceClock,
+  createMarkedEvent,
+  listRecapFiles,
+  RECAP_SERVER_OPTIONS,
+} from '../../support/recaps/recap-server';
+import { excludeOwnItems } from '../../support/sharing/requests';
 import { startSuiteServer } from '../../support/suite-server';
 
-const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 
 async function listFilesAfterPurge(event: { id: string }, collection: 'segments' | 'films') {
   await server.runSweeps();
   return listRecapFiles(server, event, collection);
+}
+
+function blockUser(user: TestUser, { id }: TestUser) {
+  return user.callEndpoint(blockEndpoints.blockUser, { params: { id } });
 }
 
 describe('a personal recap', () => {
@@ -38,10 +48,21 @@ describe('a personal recap', () => {
       'yellow',
       'cyan',
     ]);
-    await uploadMarkedPhoto(host, event, 'green');
+    const greenItem = await uploadMarkedPhoto(host, event, 'green');
     await tagItems(guest, items);
     await advanceClock(server, '20:00');
-    return { host, guest, event, items, recap: await waitUntilReady(guest, event, 'personal') };
+    const recap = await waitUntilReady(guest, event, 'personal');
+    return { host, guest, event, items, greenItem, recap };
+  }
+
+  async function createRecapWithLateTag() {
+    const { host, guest, event, greenItem, recap: firstRecap } = await createPersonalRecap();
+    await tagItems(guest, [greenItem]);
+    await server.runSweeps();
+    await advanceClock(server, '20:10');
+    await expect.poll(async () => (await getRecaps(guest, event)).personal).not.toEqual(firstRecap);
+    const recap = await waitUntilReady(guest, event, 'personal');
+    return { host, guest, event, greenItem, firstRecap, recap };
   }
 
   describe('that is ready', () => {
@@ -81,6 +102,7 @@ describe('a personal recap', () => {
         itemCount: 2,
       });
       await tagItems(member, items.slice(2));
+      await server.runSweeps();
       await waitUntilReady(member, event, 'personal');
 
       expect(await listRecapFiles(server, event, 'segments')).toEqual(segmentFiles);
@@ -95,6 +117,31 @@ describe('a personal recap', () => {
     });
 
     expect((await requestFilm(guest, recap)).status).toBe(404);
+  });
+
+  test('is rebuilt with an item that is tagged later', async () => {
+    const { greenItem, recap } = await createRecapWithLateTag();
+
+    expect(recap.mediaIds).toContain(greenItem.id);
+  });
+
+  test('is withdrawn at once when its owner blocks an uploader, and rebuilt without them', async () => {
+    const { host, guest, event, firstRecap, recap } = await createRecapWithLateTag();
+
+    await blockUser(guest, host);
+
+    expect((await requestFilm(guest, recap)).status).toBe(404);
+    await server.runSweeps();
+    expect((await waitUntilReady(guest, event, 'personal')).mediaIds).toEqual(firstRecap.mediaIds);
+  });
+
+  test('is purged with its account', async () => {
+    const { guest, event, recap } = await createPersonalRecap();
+    await downloadFilm(guest, recap);
+
+    await guest.callEndpoint(accountEndpoints.deleteAccount);
+
+    await expect.poll(() => listFilesAfterPurge(event, 'films')).toEqual([]);
   });
 
   test('is erased with face data', async () => {
@@ -124,9 +171,29 @@ describe('the group recap', () => {
     await deleteMedia(host, greenItem);
 
     expect((await requestFilm(host, recap)).status).toBe(404);
+    await server.runSweeps();
     expect(await listMarkers(await downloadFilm(host, await waitUntilReady(host, event)))).toEqual([
       'red',
     ]);
+  });
+
+  test('is withdrawn at once when a narrower window hides an item', async () => {
+    const { host, event, greenItem, recap } = await createGroupRecap();
+
+    await updateEvent(host, event, { startAt: greenItem.capturedAt });
+
+    expect((await requestFilm(host, recap)).status).toBe(404);
+  });
+
+  test('has a poster that each member can see, whomever they have blocked', async () => {
+    const { host, guest, event, recap } = await createGroupRecap();
+    await Promise.all([blockUser(guest, host), blockUser(host, guest)]);
+
+    const recaps = await Promise.all([guest, host].map((user) => waitUntilReady(user, event)));
+
+    expect(recaps.map(({ posterUrl }) => posterUrl)).toEqual(
+      recap.mediaIds.map((ownItemId) => expect.stringContaining(ownItemId)),
+    );
   });
 
   test('leaves no stored file that shows a deleted item', async () => {
@@ -155,10 +222,7 @@ describe('the group recap', () => {
     const { guest, event } = await createGroupRecap();
     expect(await hasPublicRecap(server.context.database, event.id)).toBe(true);
 
-    await guest.callEndpoint(membershipEndpoints.updateMembership, {
-      params: { id: event.id },
-      body: { excludedFromPublic: true },
-    });
+    await excludeOwnItems(guest, event);
 
     expect(await hasPublicRecap(server.context.database, event.id)).toBe(false);
   });

@@ -13,12 +13,13 @@ import {
 } from '../../support/fixtures';
 import { seedAlbum } from '../../support/gallery/album-seeder';
 import { deleteMedia } from '../../support/media/requests';
-import { SMALL_FILM_VARIABLES, waitUntilReady } from '../../support/recaps/recap-fixtures';
+import { waitUntilReady } from '../../support/recaps/recap-fixtures';
+import { RECAP_SERVER_OPTIONS } from '../../support/recaps/recap-server';
 import { createGeotaggedJpeg, hasLocation } from '../../support/sharing/geotagged-photo';
 import { excludeOwnItems, fetchStatuses } from '../../support/sharing/requests';
 import { startSuiteServer } from '../../support/suite-server';
 
-const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 const visitor = createTestClient(server.url);
 const host = await createUser(server, 'Hana Host');
 const guest = await createUser(server, 'Gil Guest');

@@ -18,7 +18,11 @@ export function getLastSegment(url: string): string {
 export async function createFileForm(fields: Record<string, string> = {}): Promise<FormData> {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append('file', new Blob([new Uint8Array(await createJpeg())]), 'upload');
+  form.append(
+    'file',
+    new Blob([new Uint8Array(await createJpeg({ width: 32, height: 24 }))]),
+    'upload',
+  );
   return form;
 }
 

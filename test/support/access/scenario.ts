@@ -1,20 +1,19 @@
+import { memberships } from '@everyroll/backend/db/schema/events';
 import { loadPageAssets } from '@everyroll/backend/pages/assets';
-import { inboxEndpoints } from '@everyroll/contract/inbox';
+import { toConsentColumns } from '@everyroll/backend/services/events/time-ranges';
+import type { Event } from '@everyroll/contract/events';
+import type { Role } from '@everyroll/contract/rules/roles';
 
 import { createTestClient } from '../api-client';
 import { postMessage } from '../chat/chat-client';
-import { createSubEvent, getTestRange, updateEvent, updateMemberRole } from '../events/requests';
+import { createSubEvent, getTestRange, updateEvent } from '../events/requests';
 import { insertNameOnlyUser } from '../events/server-state';
-import {
-  createEvent,
-  getTestTime,
-  joinEvent,
-  uploadProcessedMedia,
-  type TestUser,
-} from '../fixtures';
+import { createEvent, getTestTime, uploadProcessedMedia, type TestUser } from '../fixtures';
+import { insertItem } from '../gallery/album-items';
 import { createVideo } from '../media/video-files';
 import { tagItems, waitUntilReady } from '../recaps/recap-fixtures';
 import { createExport, saveWall } from '../sharing/requests';
+import { uploadScoredMedia } from '../tagging/fixtures';
 import type { TestServer } from '../test-server';
 import {
   createAvatar,
@@ -27,6 +26,18 @@ import {
 
 export const CALLER_NAMES = ['host', 'cohost', 'guest', 'stranger', 'signedOut'] as const;
 
+/** One statement, because the table needs hundreds of scenarios. */
+async function insertMemberships(
+  { context, clock }: TestServer,
+  event: Event,
+  members: { userId: string; role: Role }[],
+) {
+  const columns = { ...toConsentColumns(event), eventId: event.id, joinedAt: clock.getDate() };
+  await context.database
+    .insert(memberships)
+    .values(members.map((member) => ({ ...columns, ...member })));
+}
+
 /** An event with one caller of each kind, and another guest who owns its resources by default. */
 export async function createScenario(server: TestServer) {
   const insertUser = async () => (await insertNameOnlyUser(server)) as TestUser;
@@ -38,8 +49,11 @@ export async function createScenario(server: TestServer) {
     stranger: await insertUser(),
   };
   const event = await createEvent(users.host, { isPublic: true });
-  for (const user of [users.cohost, users.guest, users.otherGuest]) await joinEvent(user, event);
-  await updateMemberRole(users.host, event, users.cohost, 'cohost');
+  await insertMemberships(server, event, [
+    { userId: users.cohost.id, role: 'cohost' },
+    { userId: users.guest.id, role: 'guest' },
+    { userId: users.otherGuest.id, role: 'guest' },
+  ]);
   return {
     ...users,
     signedOut: { ...createTestClient(server.url), token: undefined },
@@ -51,13 +65,17 @@ export async function createScenario(server: TestServer) {
 type Scenario = Awaited<ReturnType<typeof createScenario>>;
 type ResourceFactory = (scenario: Scenario, owner: TestUser) => Promise<string> | string;
 
-async function createItem({ event }: Scenario, owner: TestUser): Promise<string> {
+function createItem({ server, event }: Scenario, owner: TestUser): Promise<string> {
+  return insertItem(server, event, { uploaderId: owner.id });
+}
+
+async function createPhoto({ event }: Scenario, owner: TestUser): Promise<string> {
   return (await uploadProcessedMedia(owner, event)).id;
 }
 
 async function createBlockedItem(scenario: Scenario, owner: TestUser): Promise<string> {
   scenario.server.moderator.verdict = 'blocked';
-  return createItem(scenario, owner).finally(() => (scenario.server.moderator.verdict = 'ok'));
+  return createPhoto(scenario, owner).finally(() => (scenario.server.moderator.verdict = 'ok'));
 }
 
 /** Creates what a `{placeholder}` in a row's path names, and returns the value to put there. */
@@ -68,12 +86,10 @@ export const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
   user: (_scenario, owner) => owner.id,
   hostUser: ({ host }) => host.id,
   item: createItem,
+  photo: createPhoto,
   blockedItem: createBlockedItem,
-  async itemInReview(scenario, owner) {
-    const id = await createBlockedItem(scenario, owner);
-    await owner.callEndpoint(inboxEndpoints.requestReview, { params: { id } });
-    return id;
-  },
+  itemInReview: ({ server, event }, owner) =>
+    insertItem(server, event, { uploaderId: owner.id, moderation: 'blocked', review: 'requested' }),
   async taggableItem(scenario, owner) {
     const { host, cohost, guest, stranger } = scenario;
     for (const user of [host, cohost, guest, stranger]) await tagItems(user, []);
@@ -84,12 +100,10 @@ export const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
       await uploadProcessedMedia(owner, event, { kind: 'video', content: await createVideo() })
     ).id;
   },
-  async film({ host, event }, owner) {
+  async film({ server, host, event }, owner) {
     await updateEvent(host, event, getTestRange('09:00', '10:00'));
-    await uploadProcessedMedia(owner, event, {
-      source: 'manual',
-      capturedAt: getTestTime('09:30'),
-    });
+    await uploadScoredMedia(owner, event, { source: 'manual', capturedAt: getTestTime('09:30') });
+    await server.runSweeps();
     return getLastSegment((await waitUntilReady(host, event)).videoUrl);
   },
   async filledEvent(scenario, owner) {

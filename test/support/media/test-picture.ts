@@ -1,4 +1,4 @@
-import { minBy, sumBy } from 'es-toolkit';
+import { chunk, minBy, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 
 type Rgb = [red: number, green: number, blue: number];
@@ -18,12 +18,13 @@ const UPRIGHT_LAYOUT = ['red', 'green', 'blue', 'yellow'] as const;
 /** A picture whose four colours show every rotation, mirroring and colour shift. */
 export function createPicture() {
   const { width, height } = PICTURE_SIZE;
-  const pixels = Array.from({ length: width * height }, (_, index) => {
-    const quadrantIndex =
-      (index < (width * height) / 2 ? 0 : 2) + (index % width < width / 2 ? 0 : 1);
-    return COLORS[UPRIGHT_LAYOUT[quadrantIndex] ?? 'red'];
-  });
-  return sharp(Buffer.from(pixels.flat()), { raw: { width, height, channels: 3 } });
+  const fillPixels = (pixelCount: number, pattern: Uint8Array) =>
+    Buffer.alloc(3 * pixelCount, pattern);
+  const halfRows = UPRIGHT_LAYOUT.map((name) => fillPixels(width / 2, Buffer.from(COLORS[name])));
+  const halves = chunk(halfRows, 2).map((row) =>
+    fillPixels((width * height) / 2, Buffer.concat(row)),
+  );
+  return sharp(Buffer.concat(halves), { raw: { width, height, channels: 3 } });
 }
 
 /** Reads the sRGB colour near the centre of each quadrant, ignoring any orientation tag. */

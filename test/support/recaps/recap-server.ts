@@ -5,8 +5,15 @@ import { fetchEvent } from '../events/requests';
 import { createEventWithGuest, getTestTime, type TestUser } from '../fixtures';
 import type { TestServer } from '../test-server';
 import { waitUntil } from '../wait-until';
+import { createCachingFilmEncoder } from './caching-film-encoder';
 import type { Marker } from './film-inspection';
-import { uploadMarkedPhotos } from './recap-fixtures';
+import { SMALL_FILM_VARIABLES, uploadMarkedPhotos } from './recap-fixtures';
+
+/** The events of most tests have the same title and photos, so all files share one cache. */
+export const RECAP_SERVER_OPTIONS = {
+  variables: SMALL_FILM_VARIABLES,
+  integrations: { filmEncoder: createCachingFilmEncoder() },
+};
 
 /** Sets the clock to `HH:mm` on the test day, and processes the deadlines that are then due. */
 export async function advanceClock(server: TestServer, timeOfDay: string): Promise<void> {
@@ -27,7 +34,7 @@ export async function waitUntilFailed(
   event: { id: string },
 ): Promise<void> {
   await waitUntil('the group recap has failed', async () => {
-    server.clock.advanceTime(2000);
+    server.clock.advanceTime(5000);
     await enqueueDueRecapBuilds(server.context);
     return (await fetchEvent(user, event)).recapStatus === 'failed';
   });

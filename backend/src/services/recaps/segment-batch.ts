@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { addSeconds } from 'date-fns';
 import { clamp } from 'es-toolkit';
 import pLimit from 'p-limit';
 
@@ -10,13 +11,13 @@ import type { Segment } from './recap-plans';
 import { createSegment } from './segment-cache';
 
 /** After this long a batch starts no further segment, so that other events get their turn. */
-const BATCH_DURATION_MS = 10_000;
+const BATCH_DURATION_SECONDS = 10;
 const INGEST_POLL_INTERVAL_MS = 500;
 const CONCURRENCY = clamp(availableParallelism(), 1, 4);
 
 /** Resolves to false if photos are still waiting to be processed at `deadline`. */
-async function waitUntilIngestIsIdle(context: Context, deadline: number, signal: AbortSignal) {
-  while (performance.now() < deadline) {
+async function waitUntilIngestIsIdle(context: Context, deadline: Date, signal: AbortSignal) {
+  while (context.clock.getDate() < deadline) {
     if (!(await hasPendingPhotos(context.database))) return true;
     await delay(INGEST_POLL_INTERVAL_MS, undefined, { signal });
   }
@@ -30,7 +31,7 @@ export async function encodeSegmentBatch(
   segments: Segment[],
   signal: AbortSignal,
 ): Promise<Set<string>> {
-  const deadline = performance.now() + BATCH_DURATION_MS;
+  const deadline = addSeconds(context.clock.getDate(), BATCH_DURATION_SECONDS);
   const failedHashes = new Set<string>();
   await pLimit(CONCURRENCY).map(segments, async (segment, index) => {
     try {

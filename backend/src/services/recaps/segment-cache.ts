@@ -7,9 +7,7 @@ import type { Context } from '../../context';
 import { runTransaction, type Executor, type Transaction } from '../../db/database';
 import { recapSegments } from '../../db/schema/recaps';
 import { createFilmFormat } from '../../integrations/film/film-format';
-import { encodeScene } from '../../integrations/film/scene-encoder';
 import type { SceneSources } from '../../integrations/film/scenes';
-import { encodeSoundtrack } from '../../integrations/film/soundtrack-encoder';
 import { getMediaKey } from '../media/storage-keys';
 import { cancelStorageDeletion, scheduleStorageDeletion } from '../storage-deletions';
 import { getSegmentLocation } from './recap-keys';
@@ -18,16 +16,17 @@ import { enqueueRecapBuild } from './recap-schedule';
 
 const WRITE_TIMEOUT_MINUTES = 10;
 
-function encodeSegment({ settings, storage }: Context, { content }: Segment, signal: AbortSignal) {
+function encodeSegment(context: Context, { content }: Segment, signal: AbortSignal) {
+  const { settings, storage, filmEncoder } = context;
   const format = createFilmFormat(settings);
-  if (content.type === 'soundtrack') return encodeSoundtrack(content, format, signal);
+  if (content.type === 'soundtrack') return filmEncoder.encodeSoundtrack(content, format, signal);
   const sources: SceneSources = {
     readPreview: async (mediaId) =>
       buffer(await storage.readObject(getMediaKey(mediaId, 'preview'))),
     withVideoFile: (mediaId, operation) =>
       storage.withLocalFile(getMediaKey(mediaId, 'video'), operation),
   };
-  return encodeScene(content, format, sources, signal);
+  return filmEncoder.encodeScene(content, format, sources, signal);
 }
 
 export async function createSegment(
