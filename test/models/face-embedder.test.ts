@@ -12,10 +12,10 @@ async function computeReferenceEmbedding(pixels: Float32Array): Promise<number[]
   const modelDirectory = path.dirname(
     createRequire(import.meta.url).resolve('@vladmandic/face-api/model/face_recognition_model.bin'),
   );
-  await tf.setBackend('cpu');
+  await tf.setBackend('wasm');
   const network = new faceApi.FaceRecognitionNet();
   await network.loadFromDisk(modelDirectory);
-  const input = tf.tensor3d(pixels, [EMBEDDER_INPUT_SIZE, EMBEDDER_INPUT_SIZE, 3]);
+  const input = faceApi.tf.tensor3d(pixels, [EMBEDDER_INPUT_SIZE, EMBEDDER_INPUT_SIZE, 3]);
   return [...(await (await network.forward(input)).data())];
 }
 

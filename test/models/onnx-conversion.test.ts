@@ -32,7 +32,8 @@ test("the converted moderation model returns nsfwjs's probabilities", async () =
 
   expect(probabilities).toHaveLength(expectedPredictions.length);
   for (const { className, probability } of expectedPredictions) {
-    expect(probabilities[MODERATION_CLASSES.indexOf(className)] / probability).toBeCloseTo(1, 3);
+    const actualProbability = probabilities[MODERATION_CLASSES.indexOf(className)];
+    expect(Number(actualProbability) / probability).toBeCloseTo(1, 3);
   }
 });
 
@@ -43,14 +44,14 @@ test("the converted object detector returns TensorFlow.js's outputs", async () =
     modelJson,
     new Uint8Array(weightBytes).buffer,
   ]);
-  const expectedGrids = referenceModel.execute(input, outputNodeNames);
+  const expectedGrids = [referenceModel.execute(input, outputNodeNames)].flat();
   const runModel = await loadOnnxModel(OBJECT_DETECTOR_MODEL);
 
-  const grids = await runModel(input.dataSync());
+  const grids = await runModel(input.dataSync<'float32'>());
 
   expect(grids).toHaveLength(expectedGrids.length);
   for (const [index, grid] of grids.entries()) {
-    expect(expectedGrids[index].flatten().sub(grid).abs().max().arraySync()).toBeLessThan(0.001);
+    expect(expectedGrids[index]?.flatten().sub(grid).abs().max().arraySync()).toBeLessThan(0.001);
   }
 });
 

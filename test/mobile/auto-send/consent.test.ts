@@ -163,6 +163,17 @@ describe('origins', () => {
     },
   );
 
+  test('an asset whose bytes are from another camera stays until it is sent anyway', async () => {
+    const { phone } = await createSendingGuest(server);
+    const assetId = await phone.takePhoto({ isImported: true });
+    expect(await drainAndListStatuses(phone)).toEqual(['other-app']);
+    expect(phone.transfers).toEqual([]);
+
+    await phone.autoSend.sendItemAnyway(getEntry(phone, assetId).key);
+
+    expect(await drainAndListStatuses(phone)).toEqual(['sent']);
+  });
+
   test("a queued asset that appears in another app's album stays from then on", async () => {
     const { phone } = await createSendingGuest(server);
     phone.setNetwork('airplane');

@@ -6,6 +6,7 @@ import {
 import { noop } from 'es-toolkit';
 
 import type { LocalFile } from '@/device/files';
+import type { AssetFile } from '@/device/library';
 import { ApiError } from '@/services/api/api-error';
 import { raceWithSignal, runDetached } from '@/services/tasks';
 
@@ -52,9 +53,16 @@ export function createItemSender(context: AutoSendContext, uploader: FileUploade
     };
   }
 
-  async function openFile({ file, assetId }: UploadItem): Promise<LocalFile | null> {
+  async function openFile({ file, assetId }: UploadItem): Promise<AssetFile | null> {
     if (file) return (await device.files.hasFile(file)) ? file : null;
     return (await device.library?.openAsset(assetId)) ?? null;
+  }
+
+  /** Some origins show only in the bytes. The new origin aborts the transfer without a failure. */
+  async function holdImportedAsset(item: UploadItem, file: AssetFile) {
+    if (!file.isImported || item.source !== 'auto') return;
+    await ledger.updateItem(getItemKey(item), { origin: 'other-app' });
+    throw new Error(`Asset ${item.assetId} is not from this device's camera`);
   }
 
   function createUploadRequest(item: UploadItem, file: LocalFile) {
@@ -93,6 +101,7 @@ export function createItemSender(context: AutoSendContext, uploader: FileUploade
         throw new FileUnavailableError('unreadable', { cause });
       });
       if (!file) throw new FileUnavailableError('missing');
+      await holdImportedAsset(item, file);
       fileBytes = file.bytes;
       const mediaId = await uploader.uploadFile({
         ...createUploadRequest(item, file),
