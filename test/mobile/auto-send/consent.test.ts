@@ -6,6 +6,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import type { MediaSaver } from '@/device/files';
 
+import { createMemorySecretStore } from '../../../dev/stand-ins/storage';
 import {
   createGuestPhone,
   createSendingGuest,
@@ -58,12 +59,36 @@ describe('the consented range', () => {
     for (const time of ['13:59:59.999', '14:00', '17:59:59.999', '18:00']) {
       await phone.takePhoto({ capturedAt: getTestTime(time) });
     }
-    await phone.takePhoto({ creationTime: null });
     await phone.drainQueue();
 
     const captureTimes = (await listStoredMedia(guest, event)).map((item) => item.capturedAt);
     expect(captureTimes.sort()).toEqual([getTestTime('14:00'), getTestTime('17:59:59.999')]);
     expect(phone.transfers).toHaveLength(2);
+  });
+
+  test('a listed asset without a capture time is skipped', async () => {
+    const { phone } = await createSendingGuest(server);
+    const { listAssets } = phone.device.library;
+    vi.spyOn(phone.device.library, 'listAssets').mockImplementation(async (query) => {
+      const page = await listAssets(query);
+      return { ...page, assets: page.assets.map((asset) => ({ ...asset, creationTime: null })) };
+    });
+
+    await phone.takePhoto();
+
+    expect(await drainAndListStatuses(phone)).toEqual([]);
+  });
+
+  test('a backup that is restored to a new phone brings no consent', async () => {
+    const { phone, guest } = await createSendingGuest(server);
+    await phone.killApp();
+    Object.assign(phone.device, { secrets: createMemorySecretStore() });
+    await phone.restartApp();
+    await phone.getRuntime().startSession(guest.session);
+
+    await phone.takePhoto();
+
+    expect(await drainAndListStatuses(phone)).toEqual([]);
   });
 
   test('an installation that has not answered sends nothing, whatever the membership says', async () => {

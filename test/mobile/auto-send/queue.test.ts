@@ -121,6 +121,15 @@ describe('failures', () => {
     expect(await drainAndListStatuses(phone)).toEqual(['backoff']);
   });
 
+  test('a transfer that stalls times out and backs off', async () => {
+    const { phone } = await createSendingGuest(server);
+    await startUnfinishedTransfer(phone);
+
+    phone.advanceTime(2 * MINUTE_MS);
+
+    expect(await drainAndListStatuses(phone)).toEqual(['backoff']);
+  });
+
   async function exhaustAttempts() {
     const { phone } = await createSendingGuest(server);
     answerTransfersWith(phone, 502, 'Bad gateway');
