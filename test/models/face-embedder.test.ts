@@ -8,11 +8,13 @@ import { expect, test } from 'vitest';
 
 import { createNodeModelRunner } from '../support/faces/node-face-device';
 
+// This backend cannot load at the same time as LiteRT, whose loader sets a worker's globals.
+await tf.setBackend('wasm');
+
 async function computeReferenceEmbedding(pixels: Float32Array): Promise<number[]> {
   const modelDirectory = path.dirname(
     createRequire(import.meta.url).resolve('@vladmandic/face-api/model/face_recognition_model.bin'),
   );
-  await tf.setBackend('wasm');
   const network = new faceApi.FaceRecognitionNet();
   await network.loadFromDisk(modelDirectory);
   const input = faceApi.tf.tensor3d(pixels, [EMBEDDER_INPUT_SIZE, EMBEDDER_INPUT_SIZE, 3]);
