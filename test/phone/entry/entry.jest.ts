@@ -11,6 +11,7 @@ import { createElement } from 'react';
 import { AppRegistry, Platform } from 'react-native';
 
 import { App } from '@/App';
+import type { Runtime } from '@/services/runtime';
 
 import { nativeCamera } from '../../support/phone/doubles/camera';
 import { mountFileSystem } from '../../support/phone/doubles/file-system';
@@ -26,6 +27,7 @@ const ROUTE_PARAMS = { eventId, mediaId, kind: 'group', purpose: 'sign-in' };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 const loggedErrors: unknown[][] = [];
+let runtime: Runtime;
 let unmountFileSystem: () => void;
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -34,24 +36,24 @@ jest.spyOn(console, 'error').mockImplementation((...details) => {
   if (!String(details[0]).includes('act(')) loggedErrors.push(details);
 });
 
-const getRuntime = () => screen.UNSAFE_getByType(App).props.runtime;
 const getNavigation = () =>
   screen.UNSAFE_root.findAll((node) => node.props.navigation?.push)[0].props.navigation;
 
 async function renderApp() {
   const [[, getRootComponent]] = registerComponent.mock.calls;
   render(createElement(getRootComponent()));
+  ({ runtime } = screen.UNSAFE_getByType(App).props);
   await screen.findAllByRole('button');
 }
 
 async function openEvent() {
   await renderApp();
-  await act(() => getRuntime().startSession(session));
+  await act(() => runtime.startSession(session));
   fireEvent.press(await screen.findByRole('button', { name: /Beach day/ }));
 }
 
 async function waitForQueries() {
-  const { services } = getRuntime().sessionStore.getState();
+  const { services } = runtime.sessionStore.getState();
   await waitFor(() => expect(services?.queryClient.isFetching() ?? 0).toBe(0));
 }
 
@@ -109,7 +111,11 @@ beforeAll(() => {
   jest.requireActual('../../../mobile/index');
 });
 afterEach(() => expect(loggedErrors.splice(0)).toEqual([]));
-afterAll(() => unmountFileSystem());
+// Jest fails the run if one platform's timers log while the same process tests the other.
+afterAll(async () => {
+  await runtime?.endSession('shutdown');
+  unmountFileSystem();
+});
 
 test('the entry defines and registers the background task before any render', () => {
   const [[taskName]] = jest.mocked(defineTask).mock.calls;
@@ -172,7 +178,7 @@ test('every signed-in screen renders', async () => {
 
 test('the reachability probe calls only the configured server', async () => {
   await renderApp();
-  await getRuntime().device.network.fetchState();
+  await runtime.device.network.fetchState();
   const probedUrls = jest.mocked(fetch).mock.calls.map(([url]) => url);
   expect(new Set(probedUrls)).toEqual(new Set([`${serverUrl}/health`]));
 });
