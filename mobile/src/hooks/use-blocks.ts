@@ -18,7 +18,6 @@ export function useBlocks() {
   const query = useQuery({
     queryKey: BLOCKS_KEY,
     queryFn: async () => (await api.callEndpoint(blockEndpoints.listBlockedUsers)).items,
-    meta: { isPersisted: true },
   });
   const { mutate: setBlocked } = useMutation({
     mutationFn: ({ id, isBlocked }: { id: string; isBlocked: boolean }) =>

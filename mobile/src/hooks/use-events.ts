@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { queryKeys } from '@/services/api/query-keys';
 import { findListedEvent } from '@/services/events/event-cache';
 import {
   createEventListQuery,
@@ -9,6 +10,7 @@ import {
   createSubEventsQuery,
 } from '@/services/events/event-queries';
 
+import { usePullToRefresh } from './use-pull-to-refresh';
 import { useRuntime, useServices } from './use-runtime';
 
 export function useEventList() {
@@ -35,4 +37,12 @@ export function useSubEvents(eventId: string) {
 /** Needs no session. */
 export function useInvitePreview(code: string) {
   return useQuery(createInvitePreviewQuery(useRuntime().publicApi, code));
+}
+
+/** Pull to refresh for a screen that shows several of an event's queries. */
+export function useEventRefresh(eventId: string) {
+  const { queryClient } = useServices();
+  return usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: queryKeys.getEventKey(eventId) }),
+  );
 }

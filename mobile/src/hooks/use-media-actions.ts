@@ -19,7 +19,7 @@ function createFolderRequest(folder: Folder, items: Media[]) {
 /** Actions on one item or a selection. Each resolves to the items that it did not complete. */
 export function useMediaActions() {
   const { t } = useTranslation('gallery');
-  const { api, device, gallery, autoSend } = useServices();
+  const { api, gallery, autoSend } = useServices();
   const { progress, cancelBatch, startBatch } = useMediaBatch();
 
   function downloadItems(items: Media[], timeZone: string) {
@@ -29,9 +29,7 @@ export function useMediaActions() {
         for (const item of chunkItems) {
           const url = api.resolveUrl(item.originalUrl);
           const fileName = getDownloadFileName(item, timeZone);
-          await autoSend.runLibrarySave(() =>
-            device.saver.saveRemoteMedia({ url, fileName, ...step }),
-          );
+          await autoSend.saveDownload({ url, fileName, ...step });
         }
       },
     });

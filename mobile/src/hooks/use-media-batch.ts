@@ -2,8 +2,7 @@ import type { Media } from '@everyroll/contract/media';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionDeniedError } from '@/device/files';
-import { getErrorMessage } from '@/i18n/error-messages';
+import { getSaveErrorMessage } from '@/i18n/error-messages';
 import { runBatch, type BatchOperation } from '@/services/gallery/batch';
 import { showToast } from '@/stores/toast-store';
 
@@ -20,15 +19,10 @@ export interface BatchProgress {
 
 /** Runs one batch at a time, with progress and cancellation, and reports its result in a toast. */
 export function useMediaBatch() {
-  const { t } = useTranslation(['gallery', 'common']);
+  const { t } = useTranslation('gallery');
   const { haptics } = useDevice();
   const [progress, setProgress] = useState<BatchProgress | null>(null);
   const abortController = useRef<AbortController>(null);
-
-  function describeFailure(error: unknown): string {
-    if (error instanceof PermissionDeniedError) return t('common:errors.saveDenied');
-    return error ? getErrorMessage(error) : t('result.unavailable');
-  }
 
   /** Resolves to the items that were not completed. */
   async function startBatch(type: BatchType, items: Media[], operation: BatchOperation<Media>) {
@@ -45,7 +39,7 @@ export function useMediaBatch() {
     const hasFailed = remainingItems.length > 0 && !signal.aborted;
     haptics?.playFeedback(hasFailed ? 'error' : 'success');
     if (hasFailed) {
-      const reason = describeFailure(error);
+      const reason = error ? getSaveErrorMessage(error) : t('result.unavailable');
       const count = remainingItems.length;
       showToast(completedCount > 0 ? t('result.partial', { summary, count, reason }) : reason);
     } else if (completedCount > 0) {

@@ -1,3 +1,4 @@
+import { PermissionDeniedError } from '@/device/files';
 import { ApiError, NetworkError } from '@/services/api/api-error';
 
 import { i18n } from './i18n';
@@ -15,4 +16,11 @@ export function translateSentence(sentence: string): string {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return translateSentence(error.message);
   return i18n.t(error instanceof NetworkError ? 'errors.network' : 'errors.unexpected');
+}
+
+/** For a failed save to the photo library. */
+export function getSaveErrorMessage(error: unknown): string {
+  return error instanceof PermissionDeniedError
+    ? i18n.t('errors.saveDenied')
+    : getErrorMessage(error);
 }

@@ -1,21 +1,17 @@
 import { memoize } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-function getColors(): Colors {
-  return Appearance.getColorScheme() === 'dark' ? darkColors : lightColors;
-}
+// Reading the scheme during a render can make Chromium skip its change event, so it is read once.
+const appearanceStore = createStore(() => ({ isDark: Appearance.getColorScheme() === 'dark' }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  appearanceStore.setState({ isDark: colorScheme === 'dark' }),
+);
 
-function subscribeToAppearance(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-/** In a browser, `useColorScheme` resubscribes on every render and so misses changes. */
 export function useColors(): Colors {
-  return useSyncExternalStore(subscribeToAppearance, getColors);
+  return useStore(appearanceStore).isDark ? darkColors : lightColors;
 }
 
 /** Returns a hook that gives the styles for the current theme; each theme's are built once. */

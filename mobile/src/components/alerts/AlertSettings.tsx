@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Notifier } from '@/device/notifications';
 import { useDevice, useServices } from '@/hooks/use-runtime';
+import { showErrorToast } from '@/stores/toast-store';
 
 function NotificationSection({ notifier }: { notifier: Notifier }) {
   const { t } = useTranslation(['alerts', 'common']);
@@ -42,7 +43,7 @@ function NotificationSection({ notifier }: { notifier: Notifier }) {
               isCompact
               variant="inverse"
               label={t('common:actions.openSettings')}
-              onPress={() => void openSystemSettings()}
+              onPress={() => void openSystemSettings().catch(showErrorToast)}
             />
           )}
         </Banner>

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useAreUploadsOpen } from '@/hooks/use-auto-send';
 import { useFileDrops } from '@/hooks/use-file-drops';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { useDevice } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { droppedFilesStore } from '@/stores/dropped-files-store';
@@ -18,6 +19,7 @@ export function AddMediaButtons({ event }: { event: Event }) {
   const navigation = useRootNavigation();
   const { camera } = useDevice();
   const isTextLarge = useIsTextLarge();
+  const isWindowShort = useIsWindowShort();
   const areUploadsOpen = useAreUploadsOpen(event);
   const [isReadingDrop, setIsReadingDrop] = useState(false);
   const openAddMedia = () => navigation.navigate('AddMedia', { eventId: event.id });
@@ -34,7 +36,7 @@ export function AddMediaButtons({ event }: { event: Event }) {
       <Button
         variant={camera ? 'inverse' : 'primary'}
         icon={isTextLarge ? undefined : 'plus'}
-        isCompact={isTextLarge}
+        isCompact={isTextLarge || isWindowShort}
         label={t('addMedia')}
         isLoading={isReadingDrop}
         onPress={openAddMedia}
@@ -45,7 +47,7 @@ export function AddMediaButtons({ event }: { event: Event }) {
           <IconButton
             variant="primary"
             icon="camera-outline"
-            size={SIZES.button}
+            size={isWindowShort ? SIZES.touchTarget : SIZES.button}
             label={t('openCamera')}
             onPress={() => navigation.navigate('Camera', { eventId: event.id })}
           />

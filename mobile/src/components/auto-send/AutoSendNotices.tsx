@@ -43,7 +43,7 @@ function AddedTimeBanner({ event }: { event: Event }) {
       <Button isCompact label={t('addedTime.accept')} onPress={acceptance.mutate} />
       <Button
         isCompact
-        variant="secondary"
+        variant="canvas"
         label={t('addedTime.decline')}
         onPress={() => void autoSend.declineWindow(event).catch(showErrorToast)}
       />
@@ -72,7 +72,7 @@ export function AutoSendNotices({ event }: { event: Event }) {
           title={t(`access.${libraryAccess}.title`)}
           message={t(`access.${libraryAccess}.message`)}
         >
-          <LibraryAccessButtons isCompact eventId={event.id} access={libraryAccess} />
+          <LibraryAccessButtons isInBanner eventId={event.id} access={libraryAccess} />
         </Banner>
       )}
     </View>

@@ -8,14 +8,14 @@ import { useRootNavigation } from '@/navigation/root-stack';
 interface LibraryAccessButtonsProps {
   eventId: string;
   access: 'none' | 'limited';
-  isCompact?: boolean;
+  isInBanner?: boolean;
   /** Called before another screen opens. */
   onNavigate?: () => void;
 }
 
 /** The ways forward while the library is not, or not fully, readable. */
 export function LibraryAccessButtons(props: LibraryAccessButtonsProps) {
-  const { eventId, access, isCompact, onNavigate } = props;
+  const { eventId, access, isInBanner, onNavigate } = props;
   const { t } = useTranslation('autoSend');
   const navigation = useRootNavigation();
   const { autoSend, device } = useServices();
@@ -45,13 +45,13 @@ export function LibraryAccessButtons(props: LibraryAccessButtonsProps) {
   return (
     <>
       <Button
-        isCompact={isCompact}
+        isCompact={isInBanner}
         label={t(isLimited ? 'access.selectMore' : 'access.addManually')}
         onPress={isLimited ? selection.mutate : openManualUpload}
       />
       <Button
-        isCompact={isCompact}
-        variant="secondary"
+        isCompact={isInBanner}
+        variant={isInBanner ? 'canvas' : 'secondary'}
         label={t(isLimited ? 'access.allowAll' : 'access.allow')}
         onPress={accessRequest.mutate}
       />

@@ -5,6 +5,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { getItemKey, type UploadItem } from '@/services/auto-send/storage/upload-item';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { ItemThumbnail } from './ItemThumbnail';
 
@@ -23,7 +24,11 @@ export function ThumbnailRow({ items }: { items: UploadItem[] }) {
       ))}
       {remainingCount > 0 && (
         <View style={[styles.tile, styles.remainder]}>
-          <AppText variant="label" color="accentText" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="label"
+            color="accentText"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
             +{formatNumber(remainingCount)}
           </AppText>
         </View>

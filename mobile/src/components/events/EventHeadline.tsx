@@ -4,29 +4,41 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { getTimeZoneCity } from '@/services/events/time-zones';
 import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { EventStatusBadge } from './EventStatusBadge';
 
-const MAX_LARGE_TITLE_LENGTH = 32;
+/** About as many characters as fit on a phone's line in the large type. */
+const LARGE_TITLE_LINE_LENGTH = 16;
 
 interface EventHeadlineProps {
   event: Pick<Event, 'title' | 'startAt' | 'endAt' | 'timeZone'>;
   maxTitleLineCount?: number;
+  /** A short text beside the status. */
+  summary?: string;
 }
 
 /** Status, title and times, for use over a cover. */
-export function EventHeadline({ event, maxTitleLineCount = 4 }: EventHeadlineProps) {
+export function EventHeadline({ event, maxTitleLineCount = 4, summary }: EventHeadlineProps) {
   const { t } = useTranslation('events');
   const range = useFormatters(event.timeZone).formatRange(event);
   const isDeviceTime = useFormatters().formatRange(event) === range;
+  const maxLargeTitleLength = LARGE_TITLE_LINE_LENGTH * (useIsWindowShort() ? 1 : 2);
   return (
     <View style={styles.headline}>
-      <EventStatusBadge window={event} />
+      <View style={styles.status}>
+        <EventStatusBadge window={event} />
+        {!!summary && (
+          <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+            {summary}
+          </AppText>
+        )}
+      </View>
       <AppText
         role="heading"
-        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'pageTitle'}
+        variant={event.title.length > maxLargeTitleLength ? 'title' : 'pageTitle'}
         color="onMedia"
         maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
         numberOfLines={maxTitleLineCount}
@@ -42,4 +54,13 @@ export function EventHeadline({ event, maxTitleLineCount = 4 }: EventHeadlinePro
   );
 }
 
-const styles = StyleSheet.create({ headline: { gap: 6 } });
+const styles = StyleSheet.create({
+  headline: { gap: 6 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: 4,
+  },
+});

@@ -7,11 +7,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useEventList } from '@/hooks/use-events';
 import { useFaceStatus } from '@/hooks/use-faces';
 import { useServices } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { queryKeys } from '@/services/api/query-keys';
-import { createEventListQuery } from '@/services/events/event-queries';
 import type { AlbumProgress } from '@/services/faces/matching/match-queue';
 
 import { FaceIllustration } from './FaceIllustration';
@@ -35,8 +35,8 @@ function SetUpCard({ canEnroll }: { canEnroll: boolean }) {
 
 function ProgressCard({ eventId, status, pendingCount, totalCount }: AlbumProgress) {
   const { t } = useTranslation(['faces', 'common']);
-  const { api, faces } = useServices();
-  const { data: events } = useQuery(createEventListQuery(api));
+  const { faces } = useServices();
+  const { data: events } = useEventList();
   const checkedCount = Math.max(0, totalCount - pendingCount);
   return (
     <Card>

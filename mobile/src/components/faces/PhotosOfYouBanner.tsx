@@ -1,4 +1,3 @@
-import type { Event } from '@everyroll/contract/events';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,19 +17,21 @@ import { createStylesHook } from '@/styles/theme';
 const MIN_ANNOUNCED_PENDING_COUNT = 4;
 
 interface PhotosOfYouBannerProps {
-  event: Event;
+  eventId: string;
+  /** Whether the grid below shows any. */
+  hasPhotos: boolean;
   onShowPhotos: () => void;
 }
 
 /** Above the gallery: an invitation to enrol, or the progress of matching. */
-export function PhotosOfYouBanner({ event, onShowPhotos }: PhotosOfYouBannerProps) {
+export function PhotosOfYouBanner({ eventId, hasPhotos, onShowPhotos }: PhotosOfYouBannerProps) {
   const { t } = useTranslation('faces');
   const styles = useStyles();
   const navigation = useRootNavigation();
   const { faces } = useServices();
   const { canEnroll, enrolledAt, isInvitationDismissed } = useFaceStatus();
   const progress = useStore(faces.progressStore, ({ albums }) =>
-    albums.find(({ eventId }) => eventId === event.id),
+    albums.find((album) => album.eventId === eventId),
   );
 
   if (progress && progress.pendingCount >= MIN_ANNOUNCED_PENDING_COUNT) {
@@ -56,7 +57,7 @@ export function PhotosOfYouBanner({ event, onShowPhotos }: PhotosOfYouBannerProp
     );
   }
 
-  if (!canEnroll || enrolledAt !== null || isInvitationDismissed || event.mediaCount === 0) {
+  if (!canEnroll || enrolledAt !== null || isInvitationDismissed || !hasPhotos) {
     return null;
   }
   return (

@@ -23,7 +23,7 @@ export function BatchProgressRow({ progress, onCancel }: BatchProgressRowProps) 
         <AppText variant="label" color="onMedia">
           {label}
         </AppText>
-        <ProgressBar fraction={fraction} label={label} />
+        <ProgressBar isOnMedia fraction={fraction} label={label} />
       </View>
       <Button isCompact variant="glass" label={t('selection.stop')} onPress={onCancel} />
     </View>

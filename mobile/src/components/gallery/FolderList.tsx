@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { QueryView } from '@/components/ui/QueryView';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useServices } from '@/hooks/use-runtime';
 import { createFoldersQuery } from '@/services/gallery/gallery-queries';
 
@@ -25,7 +25,7 @@ export function FolderList({ eventId, isEditableOnly, onSelect }: FolderListProp
     select: (folders) => folders.filter((folder) => folder.canEdit || !isEditableOnly),
   });
   return (
-    <QueryView query={query} skeleton={<Skeleton blockCount={2} />}>
+    <QueryView isInline query={query} skeleton={<ListSkeleton rowCount={2} />}>
       {(folders) => (
         <View>
           {folders.map((folder) => (

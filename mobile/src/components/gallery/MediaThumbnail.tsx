@@ -7,6 +7,7 @@ import { RemoteImage } from '@/components/ui/RemoteImage';
 import { formatPlaybackTime } from '@/i18n/formatters';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 interface MediaThumbnailProps {
   item: Pick<Media, 'thumbUrl'> & Partial<Pick<Media, 'thumbhash' | 'kind' | 'durationSec'>>;
@@ -27,7 +28,7 @@ export function MediaThumbnail({ item, style }: MediaThumbnailProps) {
       {item.kind === 'video' && (
         <View style={styles.videoBadge}>
           <Icon name="play" size={14} color="onMedia" />
-          <AppText variant="caption" color="onMedia" maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
             {formatPlaybackTime(item.durationSec ?? 0)}
           </AppText>
         </View>

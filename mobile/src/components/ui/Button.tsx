@@ -1,4 +1,4 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONES } from '@/styles/colors';
 import { RADII, SIZES } from '@/styles/metrics';
@@ -13,6 +13,8 @@ const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   inverse: { background: 'inverse', foreground: 'onInverse' },
   secondary: { background: 'placeholder', foreground: 'text' },
+  /** A secondary button on a card or banner. */
+  canvas: { background: 'canvas', foreground: 'text' },
   danger: TONES.danger,
   glass: { background: 'glassLight', foreground: 'onMedia' },
   text: { background: null, foreground: 'accentText' },
@@ -58,16 +60,23 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <Spinner color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
-      <AppText
-        variant={isCompact ? 'label' : 'rowTitle'}
-        color={foreground}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {/* The content keeps its space while loading, so that the button keeps its size. */}
+      <View style={[styles.content, isLoading && styles.hidden]}>
+        {icon && <Icon name={icon} size={20} color={foreground} />}
+        <AppText
+          variant={isCompact ? 'label' : 'rowTitle'}
+          color={foreground}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isLoading && (
+        <View style={styles.spinner}>
+          <Spinner color={foreground} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -78,11 +87,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 8,
     borderRadius: RADII.pill,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
   },
   compact: { minHeight: SIZES.touchTarget, paddingHorizontal: 16 },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+  spinner: { position: 'absolute', inset: 0, justifyContent: 'center' },
 });

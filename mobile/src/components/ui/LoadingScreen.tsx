@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import { BackHeader } from './BackHeader';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
-import { Skeleton } from './Skeleton';
+import { Spinner } from './Spinner';
 
 interface LoadingScreenProps {
   query: { error: Error | null; refetch: () => Promise<unknown> };
@@ -11,7 +13,15 @@ interface LoadingScreenProps {
 export function LoadingScreen({ query: { error, refetch } }: LoadingScreenProps) {
   return (
     <Screen header={<BackHeader />}>
-      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Skeleton />}
+      {error ? (
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      ) : (
+        <View style={styles.spinner}>
+          <Spinner />
+        </View>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, justifyContent: 'center' } });

@@ -9,9 +9,11 @@ interface ProgressBarProps {
   fraction: number;
   /** The accessible name. */
   label: string;
+  /** For a background that is dark in both themes. */
+  isOnMedia?: boolean;
 }
 
-export function ProgressBar({ fraction, label }: ProgressBarProps) {
+export function ProgressBar({ fraction, label, isOnMedia }: ProgressBarProps) {
   const styles = useStyles();
   const percentage = Math.round(clamp(fraction, 0, 1) * 100);
   return (
@@ -22,9 +24,9 @@ export function ProgressBar({ fraction, label }: ProgressBarProps) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={styles.track}
+      style={[styles.track, isOnMedia && styles.mediaTrack]}
     >
-      <View style={[styles.fill, { width: `${percentage}%` }]} />
+      <View style={[styles.fill, isOnMedia && styles.mediaFill, { width: `${percentage}%` }]} />
     </View>
   );
 }
@@ -37,4 +39,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentTint,
   },
   fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.accent },
+  mediaTrack: { backgroundColor: colors.glassLight },
+  mediaFill: { backgroundColor: colors.onMedia },
 }));

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 import { BackHeader } from './BackHeader';
@@ -6,15 +8,23 @@ import { PageTitle } from './PageTitle';
 import { QueryView, type QueryViewProps } from './QueryView';
 import { Screen } from './Screen';
 
+interface QueryScreenProps<Data> extends QueryViewProps<Data> {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the right of the header. */
+  actions?: ReactNode;
+}
+
 /** A titled screen that shows one query, with pull to refresh and all of the query's states. */
 export function QueryScreen<Data>({
   title,
   subtitle,
+  actions,
   ...viewProps
-}: QueryViewProps<Data> & { title: string; subtitle?: string }) {
+}: QueryScreenProps<Data>) {
   const { data, refetch } = viewProps.query;
   return (
-    <Screen header={<BackHeader />} pullToRefresh={usePullToRefresh(refetch)}>
+    <Screen header={<BackHeader>{actions}</BackHeader>} pullToRefresh={usePullToRefresh(refetch)}>
       <PageTitle title={title} subtitle={subtitle} />
       {data !== undefined && <OfflineBanner />}
       <QueryView {...viewProps} />

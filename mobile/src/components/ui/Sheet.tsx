@@ -37,7 +37,7 @@ export function Sheet(props: SheetProps) {
       >
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.container, { paddingTop: insets.top + SIZES.touchTarget }]}
+          style={[styles.container, { paddingTop: Math.max(insets.top + 8, SIZES.touchTarget) }]}
         >
           {/* Paper's surface fills the screen here, so it covers Paper's own backdrop. */}
           <Pressable

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -51,10 +51,11 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   // Large text in a fixed title and footer would leave no room for the content between them.
   const scrollsAsWhole = useIsTextLarge() && isScrollable;
+  const scrollRef = useRef<ScrollView>(null);
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(
-    () => offsetY.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, SLIDE_TIMING)),
+    () => offsetY.set(withTiming(isVisible ? 0 : offsetY.get() + SLIDE_DISTANCE, SLIDE_TIMING)),
     [isVisible, offsetY],
   );
 
@@ -98,7 +99,13 @@ export function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+        <ScrollView
+          ref={scrollRef}
+          persistentScrollbar
+          onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
           {content}
         </ScrollView>
       ) : (

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
@@ -13,18 +13,18 @@ import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
 interface SkeletonProps {
-  blockCount?: number;
-  blockStyle?: StyleProp<ViewStyle>;
   style?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
-/** Pulsing blocks in the shape of the content that is loading; list rows by default. */
-export function Skeleton({ blockCount = 4, blockStyle, style }: SkeletonProps) {
+/** Pulses its SkeletonBlocks, which have the shape of the content that is loading. */
+export function Skeleton({ style, children }: SkeletonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
+
   return (
     <Animated.View
       accessible
@@ -32,14 +32,47 @@ export function Skeleton({ blockCount = 4, blockStyle, style }: SkeletonProps) {
       aria-label={t('loading')}
       style={[styles.container, style, pulseStyle]}
     >
-      {range(blockCount).map((index) => (
-        <View key={index} style={[styles.block, blockStyle]} />
-      ))}
+      {children}
     </Animated.View>
+  );
+}
+
+export function SkeletonBlock({ style }: { style: StyleProp<ViewStyle> }) {
+  return <View style={[useStyles().block, style]} />;
+}
+
+export function CardSkeleton({ height, cardCount = 1 }: { height: number; cardCount?: number }) {
+  return (
+    <Skeleton>
+      {range(cardCount).map((index) => (
+        <SkeletonBlock key={index} style={{ height }} />
+      ))}
+    </Skeleton>
+  );
+}
+
+export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      {range(rowCount).map((index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock style={styles.icon} />
+          <View style={styles.lines}>
+            <SkeletonBlock style={{ height: 14, width: index % 2 === 0 ? '70%' : '55%' }} />
+            <SkeletonBlock style={styles.description} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   container: { gap: 12 },
-  block: { height: SIZES.row, borderRadius: RADII.banner, backgroundColor: colors.placeholder },
+  block: { borderRadius: RADII.card, backgroundColor: colors.placeholder },
+  row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  icon: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADII.field },
+  lines: { flex: 1, gap: 10 },
+  description: { height: 10, width: '35%' },
 }));

@@ -13,6 +13,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   /** A lower, rounder box, for search and chat. */
   isCompact?: boolean;
+  isInvalid?: boolean;
 }
 
 /** A borderless text input without a visible label. Forms use TextField. */
@@ -21,6 +22,7 @@ export function TextBox({
   leading,
   trailing,
   isCompact,
+  isInvalid,
   onFocus,
   onBlur,
   ...inputProps
@@ -29,7 +31,14 @@ export function TextBox({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, isCompact && styles.compact, isFocused && styles.focused]}>
+    <View
+      style={[
+        styles.box,
+        isCompact && styles.compact,
+        isInvalid && styles.invalid,
+        isFocused && styles.focused,
+      ]}
+    >
       {leading}
       <TextInput
         aria-label={label}
@@ -66,6 +75,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   compact: { minHeight: SIZES.touchTarget, borderRadius: RADII.banner },
   focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,

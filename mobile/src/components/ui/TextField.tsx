@@ -47,6 +47,7 @@ export function TextField<Values extends FieldValues, Output>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        isInvalid={fieldState.invalid}
         {...(isPassword && {
           secureTextEntry: !isRevealed,
           autoCapitalize: 'none',

@@ -3,14 +3,18 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { hideToast, toastStore } from '@/stores/toast-store';
 import { RADII, SIZES } from '@/styles/metrics';
 
 const TOAST_DURATION_MS = 5000;
+/** Clear of the tab bar and of action bars. */
+const MIN_BOTTOM_OFFSET = 84;
 
 /** Shows the message that `showToast` sets. Mounted once, by <App>. */
 export function Toast() {
   const { id, message, isVisible } = useStore(toastStore);
+  const bottom = Math.max(useKeyboardHeight(), MIN_BOTTOM_OFFSET);
   // The snackbar is a live region, which iOS does not have.
   useEffect(() => {
     if (isVisible && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
@@ -22,7 +26,7 @@ export function Toast() {
       onDismiss={hideToast}
       duration={TOAST_DURATION_MS}
       elevation={0}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
     >
       {message}
@@ -31,9 +35,7 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and of action bars.
   wrapper: {
-    bottom: 84,
     alignSelf: 'center',
     maxWidth: SIZES.readableWidth,
     pointerEvents: 'none',

@@ -12,11 +12,12 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button that shrinks and fades while pressed. */
 export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...props}
     />
   );

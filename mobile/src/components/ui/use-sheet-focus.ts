@@ -1,4 +1,5 @@
-import { useEffect, useId, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useId, useState } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,7 +7,7 @@ import { useKeyHandlers } from '@/hooks/use-key-handlers';
 import { useDevice } from '@/hooks/use-runtime';
 import { registerOpenSheet, sheetStore } from '@/stores/sheet-store';
 
-/** Keeps the keyboard within the open sheet whose panel is given to `setPanel`. */
+/** Keeps the focus within the panel given to `setPanel`, and closes it with its screen. */
 export function useSheetFocus(isVisible: boolean, onDismiss: () => void) {
   const id = useId();
   const { keyboard } = useDevice();
@@ -21,6 +22,14 @@ export function useSheetFocus(isVisible: boolean, onDismiss: () => void) {
   );
   useEffect(() => (isVisible ? keyboard?.saveFocus() : undefined), [isVisible, keyboard]);
   useKeyHandlers({ Escape: onDismiss }, isTopmost);
+
+  // A tapped notification or link can open another screen, which the sheet would still cover.
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(onDismiss);
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => handleBlur()) : undefined),
+    [isVisible, navigation],
+  );
 
   return { setPanel, isTopmost };
 }

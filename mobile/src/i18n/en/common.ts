@@ -16,7 +16,7 @@ export const common = {
   tabs: { events: 'Events', uploads: 'Uploads', settings: 'Settings' },
   loading: 'Loading',
   linkCopied: 'Link copied',
-  offline: 'You are offline. This is what was here last time.',
+  offline: 'You are offline.',
   errors: {
     networkTitle: 'No connection',
     network: 'Everyroll cannot be reached. Check your connection and try again.',

@@ -17,6 +17,7 @@ export const events = {
     summary_other: '{{count, number}} shared albums',
     create: 'Create event',
     scan: 'Scan QR',
+    enterCode: 'Enter an invite code',
     open: 'Open album',
     emptyTitle: 'Everyone’s photos,\nin one album',
     emptyMessage: 'Set the hours and invite your people. What they shoot arrives by itself.',

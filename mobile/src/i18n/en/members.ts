@@ -4,6 +4,8 @@ export const members = {
   summary_other: '{{count, number}} people in {{title}}',
   search: 'Search members',
   noResults: 'Nobody here has that name.',
+  aloneTitle: 'Just you so far',
+  aloneMessage: 'Invite your guests. They appear here as they join.',
   roles: { host: 'Host', cohost: 'Co-host', guest: 'Guest' },
   ownName: '{{name}} (you)',
   blockedRole: '{{role}} · Blocked',

@@ -140,7 +140,7 @@ export const uploads = {
       reason: 'Auto-send is only for what your camera took.',
     },
     'other-app': {
-      title: 'Saved from another app',
+      title: 'Saved from another app or device',
       reason: 'Auto-send is only for what your camera took.',
     },
     'other-event': {

@@ -19,4 +19,4 @@ export function PickPrompt() {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 0 } });
+const styles = StyleSheet.create({ card: { paddingHorizontal: 0, paddingVertical: 12 } });

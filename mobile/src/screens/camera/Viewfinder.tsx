@@ -44,6 +44,9 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
   const [hasMicrophone, setHasMicrophone] = useState(false);
   const [isReady, setIsReady] = useState(false);
   const isBusy = state.status !== 'idle';
+  // Unmounting the preview would discard a capture that is under way.
+  const hasPreview = isFocused || isBusy;
+  if (!hasPreview && isReady) setIsReady(false);
   const shutterAppearance = state.status === 'recording' ? 'recording' : mode;
   const shutterHandlers = { photo: takePhoto, video: startRecording, recording: stopRecording };
 
@@ -59,7 +62,7 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
       {isFocused && <StatusBar style="light" />}
       <View style={styles.frame}>
         <View style={[StyleSheet.absoluteFill, state.status === 'exposing' && styles.exposing]}>
-          {isFocused && (
+          {hasPreview && (
             <camera.Preview
               ref={cameraRef}
               facing={facing}

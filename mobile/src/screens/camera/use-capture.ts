@@ -1,5 +1,5 @@
 import type { Event } from '@everyroll/contract/events';
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,7 @@ export function useCapture(event: Event, cameraRef: RefObject<CameraHandle | nul
   const { t } = useTranslation('camera');
   const { autoSend, device } = useServices();
   const [state, setState] = useState<CaptureState>({ status: 'idle' });
+  const isFocused = useIsFocused();
   const hasExplainedLibraryRef = useRef(false);
 
   const stopRecording = () => cameraRef.current?.stopRecording();
@@ -22,8 +23,9 @@ export function useCapture(event: Event, cameraRef: RefObject<CameraHandle | nul
   usePreventRemove(state.status === 'recording', stopRecording);
   useEffect(() => {
     if (state.status !== 'recording') return undefined;
+    if (!isFocused) cameraRef.current?.stopRecording();
     return device.lifecycle.subscribe(() => cameraRef.current?.stopRecording());
-  }, [device, cameraRef, state]);
+  }, [device, cameraRef, isFocused, state]);
 
   async function saveShot(capture: Promise<MediaFile>, capturedAt: number) {
     device.haptics?.playFeedback('impact');

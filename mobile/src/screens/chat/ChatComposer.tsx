@@ -56,7 +56,7 @@ export function ChatComposer({ eventId, onSend }: { eventId: string; onSend: () 
   }
 
   return (
-    <View style={[styles.composer, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+    <View style={[styles.composer, { paddingBottom: insets.bottom + 8 }]}>
       {isOffline && (
         <AppText variant="caption" color="warningText" isCentered>
           {t('offline')}

@@ -11,6 +11,7 @@ import type { TimelineEntry } from '@/services/chat/chat-timeline';
 import { READABLE_COLUMN, SIZES } from '@/styles/metrics';
 
 import { ChatComposer } from './ChatComposer';
+import { ChatSkeleton } from './ChatSkeleton';
 import { MessageList } from './MessageList';
 
 export function ChatTab({ event }: EventTabProps) {
@@ -43,7 +44,7 @@ export function ChatTab({ event }: EventTabProps) {
         />
       ) : (
         <ScrollView contentContainerStyle={styles.status}>
-          <QueryView query={historyQuery}>
+          <QueryView query={historyQuery} skeleton={<ChatSkeleton />}>
             {() => (
               <EmptyState icon="chat-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
             )}

@@ -16,7 +16,7 @@ import type { CoverChange } from './CoverField';
 /** The mutation resolves to the saved event, or to null if the host declines to hide items. */
 export function useEventSave(eventId: string | undefined, initialFields: EventFields) {
   const { t } = useTranslation('events');
-  const { api, queryClient, autoSend } = useServices();
+  const { api, device, queryClient, autoSend } = useServices();
 
   async function confirmWindow(id: string, window: Pick<EventFields, 'startAt' | 'endAt'>) {
     const { hiddenCount } = await api.callEndpoint(eventEndpoints.previewWindowChange, {
@@ -61,6 +61,7 @@ export function useEventSave(eventId: string | undefined, initialFields: EventFi
       // The event exists by now, so failing the whole save would invite a duplicate.
       showToast(t('cover.uploadFailed', { reason: getErrorMessage(error) }));
     }
+    if (change.type === 'replace') void device.files.deleteFile(change.file);
   }
 
   return useMutation({

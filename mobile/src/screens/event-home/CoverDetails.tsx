@@ -1,6 +1,6 @@
 import type { Event } from '@everyroll/contract/events';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AutoSendChip } from '@/components/auto-send/AutoSendChip';
 import { CoverScrim } from '@/components/events/CoverScrim';
@@ -9,7 +9,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
+import { useEventSummary } from '@/hooks/use-event-summary';
 import { useMembers } from '@/hooks/use-events';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
 import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
@@ -17,23 +19,50 @@ import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 import { PublicAlbumChip } from './PublicAlbumChip';
 
 const AVATAR_COUNT = 3;
-/** In a shorter window, a long title would push the photos off the screen. */
-const MIN_FULL_TITLE_WINDOW_HEIGHT = 760;
 
-export function CoverDetails({ event }: { event: Event }) {
+function MembersRow({ event }: { event: Event }) {
   const { t } = useTranslation('events');
   const navigation = useRootNavigation();
-  const { height, fontScale } = useWindowDimensions();
-  const isWindowShort = height / fontScale < MIN_FULL_TITLE_WINDOW_HEIGHT;
   const eventId = event.id;
   const { data: members = [] } = useMembers(eventId);
   const memberCountLabel = t('memberCount', { count: event.memberCount });
+
+  return (
+    <View style={[styles.row, styles.wrapping]}>
+      <Touchable
+        aria-label={memberCountLabel}
+        onPress={() => navigation.navigate('Members', { eventId })}
+        style={[styles.row, styles.members]}
+      >
+        <View style={styles.avatars}>
+          {members.slice(0, AVATAR_COUNT).map((member) => (
+            <Avatar key={member.id} user={member} size={26} />
+          ))}
+        </View>
+        <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          {memberCountLabel}
+        </AppText>
+      </Touchable>
+      <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+        {t('itemCount', { count: event.mediaCount })}
+      </AppText>
+    </View>
+  );
+}
+
+/** In a short window, the details take fewer lines so that the photos stay on the screen. */
+export function CoverDetails({ event }: { event: Event }) {
+  const { t } = useTranslation('events');
+  const navigation = useRootNavigation();
+  const isWindowShort = useIsWindowShort();
+  const eventId = event.id;
+  const summary = useEventSummary(event);
   return (
     <View style={styles.details}>
       <CoverScrim />
       <View style={styles.row}>
         <View style={styles.headline}>
-          <EventHeadline event={event} maxTitleLineCount={isWindowShort ? 2 : undefined} />
+          <EventHeadline event={event} {...(isWindowShort && { maxTitleLineCount: 2, summary })} />
         </View>
         {event.recapStatus === 'ready' && (
           <IconButton
@@ -45,25 +74,7 @@ export function CoverDetails({ event }: { event: Event }) {
           />
         )}
       </View>
-      <View style={[styles.row, styles.wrapping]}>
-        <Touchable
-          aria-label={memberCountLabel}
-          onPress={() => navigation.navigate('Members', { eventId })}
-          style={[styles.row, styles.members]}
-        >
-          <View style={styles.avatars}>
-            {members.slice(0, AVATAR_COUNT).map((member) => (
-              <Avatar key={member.id} user={member} size={26} />
-            ))}
-          </View>
-          <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-            {memberCountLabel}
-          </AppText>
-        </Touchable>
-        <AppText variant="label" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
-          {t('itemCount', { count: event.mediaCount })}
-        </AppText>
-      </View>
+      {!isWindowShort && <MembersRow event={event} />}
       <View style={[styles.row, styles.wrapping]}>
         <AutoSendChip event={event} />
         {(event.isPublic || event.hasWall) && <PublicAlbumChip event={event} />}

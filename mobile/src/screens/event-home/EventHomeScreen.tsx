@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConsentGate } from '@/components/auto-send/ConsentGate';
 import { EventLoader } from '@/components/events/EventLoader';
@@ -29,6 +29,7 @@ interface EventHomeProps {
 
 function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const cover = useCoverCollapse(tab === 'chat');
   const unreadMessageCount = useUnreadMessageCount(event.id);
@@ -40,7 +41,12 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.canvas}>
+    // The tabs pad for the home bar, and the keyboard covers that padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.canvas}
+    >
       {isFocused && <StatusBar style="light" />}
       <GestureDetector gesture={cover.dragGesture}>
         <View collapsable={false}>

@@ -80,5 +80,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
   },
   selectedTab: { backgroundColor: colors.accentTint },
-  badge: { position: 'absolute', top: -2, right: 0 },
+  badge: { position: 'absolute', top: -6, right: -2 },
 }));

@@ -2,23 +2,13 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+
 export const COLLAPSE_DURATION_MS = 260;
 const RESIZE_TIMEOUT_MS = 2 * COLLAPSE_DURATION_MS;
 const SCROLL_THRESHOLD = 24;
 const DRAG_THRESHOLD = 16;
 const MIN_EXPANDED_WINDOW_HEIGHT = 520;
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 /** Collapses the cover on a scroll or drag, under the keyboard, and while `isCollapseForced`. */
 export function useCoverCollapse(isCollapseForced: boolean) {
@@ -26,7 +16,7 @@ export function useCoverCollapse(isCollapseForced: boolean) {
   const [isCollapsedByUser, setIsCollapsedByUser] = useState(
     height / fontScale < MIN_EXPANDED_WINDOW_HEIGHT,
   );
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const isCollapsed = isCollapsedByUser || isCollapseForced || isKeyboardVisible;
   const previousOffsetY = useRef(0);
   const isResizing = useRef(false);

@@ -1,20 +1,16 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CoverArt } from '@/components/events/CoverArt';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 660;
 
-interface EmptyEventListProps {
-  onCreate: () => void;
-  onScan: () => void;
-}
-
-export function EmptyEventList({ onCreate, onScan }: EmptyEventListProps) {
+/** `children` are the buttons. */
+export function EmptyEventList({ children }: { children: ReactNode }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
   const { height } = useWindowDimensions();
@@ -31,10 +27,7 @@ export function EmptyEventList({ onCreate, onScan }: EmptyEventListProps) {
         </AppText>
         <AppText color="textSecondary">{t('list.emptyMessage')}</AppText>
       </View>
-      <View style={styles.group}>
-        <Button variant="inverse" icon="plus" label={t('list.create')} onPress={onCreate} />
-        <Button variant="secondary" icon="qrcode-scan" label={t('list.scan')} onPress={onScan} />
-      </View>
+      <View style={styles.group}>{children}</View>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { EventCover } from '@/components/events/EventCover';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useEventSummary } from '@/hooks/use-event-summary';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { RADII } from '@/styles/metrics';
@@ -27,6 +28,7 @@ interface EventRowProps {
 export function EventRow({ event, status, onPress }: EventRowProps) {
   const { t } = useTranslation('events');
   const styles = useStyles();
+  const summary = useEventSummary(event);
   const isTextLarge = useIsTextLarge();
   const { formatDateTime } = useFormatters(event.timeZone);
   return (
@@ -45,8 +47,7 @@ export function EventRow({ event, status, onPress }: EventRowProps) {
           {formatDateTime(event.startAt)}
         </AppText>
         <AppText variant="caption" color="textCaption">
-          {t('itemCount', { count: event.mediaCount })} ·{' '}
-          {t('memberCount', { count: event.memberCount })}
+          {summary}
         </AppText>
       </View>
     </Touchable>

@@ -1,24 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
+import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FolderNameSheet } from '@/components/gallery/FolderNameSheet';
-import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { PageTitle } from '@/components/ui/PageTitle';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { createFoldersQuery } from '@/services/gallery/gallery-queries';
-import { RADII, SIZES } from '@/styles/metrics';
+import { SIZES } from '@/styles/metrics';
 
 import { FolderCard } from './FolderCard';
 
@@ -28,31 +24,26 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
   const { eventId } = route.params;
   const { t } = useTranslation('gallery');
   const query = useQuery(createFoldersQuery(useServices().api, eventId));
-  const pullToRefresh = usePullToRefresh(query.refetch);
   const [isCreating, setIsCreating] = useState(false);
   const maxColumnCount = useWindowDimensions().width >= SIZES.readableWidth ? 3 : 2;
   const columnCount = useIsTextLarge() ? maxColumnCount - 1 : maxColumnCount;
   const createProps = { label: t('folders.create'), onPress: () => setIsCreating(true) };
 
   return (
-    <Screen
-      pullToRefresh={pullToRefresh}
-      header={
-        <BackHeader>
-          {!!query.data?.length && <IconButton variant="primary" icon="plus" {...createProps} />}
-        </BackHeader>
-      }
-    >
-      <PageTitle title={t('folders.title')} subtitle={t('folders.subtitle')} />
-      {query.data && <OfflineBanner />}
-      <QueryView
+    <>
+      <QueryScreen
+        title={t('folders.title')}
+        subtitle={t('folders.subtitle')}
+        actions={
+          !!query.data?.length && <IconButton variant="primary" icon="plus" {...createProps} />
+        }
         query={query}
         skeleton={
-          <Skeleton
-            blockCount={columnCount}
-            style={styles.skeleton}
-            blockStyle={styles.skeletonCard}
-          />
+          <Skeleton style={styles.skeleton}>
+            {range(columnCount).map((index) => (
+              <SkeletonBlock key={index} style={styles.skeletonCard} />
+            ))}
+          </Skeleton>
         }
       >
         {(folders) =>
@@ -77,13 +68,13 @@ export function FoldersScreen({ route }: ScreenProps<'Folders'>) {
             </EmptyState>
           )
         }
-      </QueryView>
+      </QueryScreen>
       <FolderNameSheet
         eventId={eventId}
         isVisible={isCreating}
         onDismiss={() => setIsCreating(false)}
       />
-    </Screen>
+    </>
   );
 }
 
@@ -91,5 +82,5 @@ const styles = StyleSheet.create({
   grid: { marginHorizontal: -CARD_PADDING, flexDirection: 'row', flexWrap: 'wrap', rowGap: 24 },
   card: { paddingHorizontal: CARD_PADDING },
   skeleton: { flexDirection: 'row' },
-  skeletonCard: { flex: 1, height: 160, borderRadius: RADII.card },
+  skeletonCard: { flex: 1, aspectRatio: 1 },
 });

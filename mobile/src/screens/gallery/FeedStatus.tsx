@@ -1,5 +1,6 @@
 import type { Event } from '@everyroll/contract/events';
 import type { GalleryFilters } from '@everyroll/contract/gallery';
+import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,7 +9,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { clearGalleryFilters, hasFilters } from '@/stores/gallery-filter-store';
 
@@ -58,11 +59,14 @@ export function FeedStatus({ event, feed, width }: FeedStatusProps) {
   if (error) return <ErrorState error={error} onRetry={() => void feed.refresh()} />;
   const { columnCount, tileSize } = getGridMetrics(width);
   return (
-    <Skeleton
-      blockCount={columnCount * (isEmpty ? SKELETON_ROW_COUNT : 1)}
-      style={styles.skeleton}
-      blockStyle={[styles.block, { width: Math.floor(tileSize), height: tileSize }]}
-    />
+    <Skeleton style={styles.skeleton}>
+      {range(columnCount * (isEmpty ? SKELETON_ROW_COUNT : 1)).map((index) => (
+        <SkeletonBlock
+          key={index}
+          style={[styles.block, { width: Math.floor(tileSize), height: tileSize }]}
+        />
+      ))}
+    </Skeleton>
   );
 }
 

@@ -12,7 +12,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useAccount } from '@/hooks/use-account';
 import { useMembers } from '@/hooks/use-events';
 import { useServices } from '@/hooks/use-runtime';
@@ -63,7 +63,7 @@ function FacetOptions({ eventId, facet, onSelect }: FacetOptionsProps) {
   }
 
   return (
-    <QueryView query={query} skeleton={<Skeleton blockCount={2} />}>
+    <QueryView isInline query={query} skeleton={<ListSkeleton rowCount={2} />}>
       {(options) =>
         options.length > 0 ? (
           <View style={facet === 'hashtag' && styles.chips}>{options.map(renderOption)}</View>

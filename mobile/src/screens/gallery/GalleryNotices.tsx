@@ -16,6 +16,7 @@ export function GalleryNotices({ event, feed }: { event: Event; feed: GalleryFee
   const { id: userId, displayName } = useAccount();
   const isOffline = useIsOffline();
   const isLoaded = useStore(feed.store, (state) => state.isLoaded);
+  const hasPhotos = useStore(feed.store, (state) => state.items.length > 0);
   return (
     <View style={styles.notices}>
       {isOffline && isLoaded && (
@@ -25,7 +26,8 @@ export function GalleryNotices({ event, feed }: { event: Event; feed: GalleryFee
       )}
       <AutoSendNotices event={event} />
       <PhotosOfYouBanner
-        event={event}
+        eventId={event.id}
+        hasPhotos={hasPhotos}
         onShowPhotos={() => replaceGalleryFilters(event.id, 'person', userId, displayName)}
       />
       <LocalItemsStrip event={event} />

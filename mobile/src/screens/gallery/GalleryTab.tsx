@@ -84,7 +84,7 @@ export function GalleryTab(props: EventTabProps) {
           <View
             style={[
               styles.addButtons,
-              { marginBottom: insets.bottom + SIZES.margin },
+              { marginBottom: Math.max(insets.bottom + 4, SIZES.margin) },
               hasFilters(filters.values) && styles.hidden,
             ]}
           >

@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useItemLabel } from '@/hooks/use-item-label';
 import { RADII } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { LONG_PRESS_DURATION_MS } from './grid-metrics';
 
@@ -29,7 +30,7 @@ function HeartBadge({ count }: { count: number }) {
   return (
     <View style={styles.heartBadge}>
       <Icon name="heart" size={12} color="onMedia" />
-      <AppText variant="caption" color="onMedia" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" color="onMedia" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {formatNumber(count)}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { GalleryItem } from '@everyroll/contract/gallery';
 import type { Media } from '@everyroll/contract/media';
 import { useFocusEffect } from '@react-navigation/native';
-import { unionBy, xorBy } from 'es-toolkit';
+import { xorBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
@@ -33,7 +33,6 @@ export function useSelection() {
   const actions = useMemo(
     () => ({
       setItems: (items: Media[]) => setItems(items),
-      addItem: (item: GalleryItem) => setItems((items) => unionBy(items ?? [], [item], getId)),
       toggleItem: (item: GalleryItem) => setItems((items) => xorBy(items ?? [], [item], getId)),
       startSelection: () => setItems([]),
       endSelection: () => setItems(null),

@@ -4,6 +4,7 @@ import { EventLoader } from '@/components/events/EventLoader';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryScreen } from '@/components/ui/QueryScreen';
+import { CardSkeleton } from '@/components/ui/Skeleton';
 import { countInboxEntries, useInbox } from '@/hooks/use-inbox';
 import { useMediaRemovals } from '@/hooks/use-media-removals';
 import type { ScreenProps } from '@/navigation/root-stack';
@@ -19,7 +20,12 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>) {
   return (
     <EventLoader eventId={eventId}>
       {(event) => (
-        <QueryScreen title={t('title')} subtitle={t('subtitle')} query={query}>
+        <QueryScreen
+          title={t('title')}
+          subtitle={t('subtitle')}
+          query={query}
+          skeleton={<CardSkeleton height={320} />}
+        >
           {(inbox) => (
             <>
               {inbox.heldCount > 0 && (

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { InviteLoader } from '@/components/events/InviteLoader';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -11,7 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useDevice } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 
-import { InviteLoader } from './InviteLoader';
+import { InviteDetails } from './InviteDetails';
 import { QrScanner } from './QrScanner';
 
 export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
@@ -26,7 +27,12 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
   if (inviteCode) {
     return (
       <Screen header={<BackHeader />}>
-        <InviteLoader code={inviteCode} onReset={() => setInviteCode(undefined)} />
+        <InviteLoader
+          code={inviteCode}
+          dismissal={{ label: t('join.tryAnother'), onPress: () => setInviteCode(undefined) }}
+        >
+          {(preview) => <InviteDetails key={preview.inviteCode} preview={preview} />}
+        </InviteLoader>
       </Screen>
     );
   }

@@ -12,6 +12,7 @@ import { InviteSheet } from '@/components/events/InviteSheet';
 import { AppText } from '@/components/ui/AppText';
 import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { QueryView } from '@/components/ui/QueryView';
@@ -92,6 +93,15 @@ function MemberList({ event }: { event: Event }) {
             {() => <AppText color="textSecondary">{t('noResults')}</AppText>}
           </QueryView>
         }
+        ListFooterComponent={
+          members.length === 1 ? (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('aloneTitle')}
+              message={t('aloneMessage')}
+            />
+          ) : null
+        }
         renderItem={({ item }) => <MemberRow member={item} onPress={() => selectMember(item)} />}
       />
       <MemberMenu
@@ -114,6 +124,6 @@ export function MembersScreen({ route }: ScreenProps<'Members'>) {
 }
 
 const styles = StyleSheet.create({
-  list: { ...READABLE_COLUMN, paddingHorizontal: SIZES.margin },
+  list: { ...READABLE_COLUMN, flexGrow: 1, paddingHorizontal: SIZES.margin },
   listHeader: { paddingVertical: 12, gap: 16 },
 });

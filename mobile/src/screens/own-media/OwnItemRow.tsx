@@ -48,7 +48,7 @@ export function OwnItemRow({ item, onDelete }: { item: OwnItem; onDelete: () => 
           </Touchable>
         )}
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={1}>
+          <AppText variant="rowTitle" numberOfLines={2}>
             {item.eventTitle}
           </AppText>
           <AppText variant="bodySmall" color="textCaption">

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useMediaActions } from '@/hooks/use-media-actions';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useServices } from '@/hooks/use-runtime';
@@ -29,7 +29,7 @@ export function OwnMediaScreen({ route }: ScreenProps<'OwnMedia'>) {
 
   function renderStatus() {
     if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
-    if (query.isPending || query.hasNextPage) return <Skeleton />;
+    if (query.isPending || query.hasNextPage) return <ListSkeleton />;
     if (items.length > 0) return null;
     return (
       <EmptyState
@@ -54,7 +54,9 @@ export function OwnMediaScreen({ route }: ScreenProps<'OwnMedia'>) {
           }
           ListHeaderComponentStyle={styles.header}
           ListFooterComponent={renderStatus()}
+          ListFooterComponentStyle={styles.footer}
           contentContainerStyle={{
+            flexGrow: 1,
             paddingHorizontal: SIZES.margin,
             paddingBottom: insets.bottom + 24,
           }}
@@ -71,4 +73,5 @@ export function OwnMediaScreen({ route }: ScreenProps<'OwnMedia'>) {
 const styles = StyleSheet.create({
   column: { ...READABLE_COLUMN, flex: 1 },
   header: { paddingVertical: 12 },
+  footer: { flexGrow: 1 },
 });

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton } from '@/components/ui/Skeleton';
+import { CardSkeleton } from '@/components/ui/Skeleton';
 import { useRecaps } from '@/hooks/use-recaps';
 import type { EventTabProps } from '@/screens/event-home/event-tab-props';
 import { QueryTab } from '@/screens/event-home/QueryTab';
-import { RADII } from '@/styles/metrics';
 
 import { FilmCard } from './FilmCard';
 import { RecapStatusCard } from './RecapStatusCard';
@@ -17,7 +16,7 @@ export function RecapTab({ event, onScrollOffsetChange }: EventTabProps) {
     <QueryTab
       query={query}
       onScrollOffsetChange={onScrollOffsetChange}
-      skeleton={<Skeleton blockCount={2} blockStyle={styles.skeleton} />}
+      skeleton={<CardSkeleton height={220} cardCount={2} />}
     >
       {(recaps) => (
         <View style={styles.cards}>
@@ -42,5 +41,4 @@ export function RecapTab({ event, onScrollOffsetChange }: EventTabProps) {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 20 },
   card: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  skeleton: { height: 220, borderRadius: RADII.card },
 });

@@ -3,8 +3,8 @@ import type { ReadyRecap, RecapKind } from '@everyroll/contract/recaps';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { PermissionDeniedError } from '@/device/files';
 import { useDevice, useServices } from '@/hooks/use-runtime';
+import { getSaveErrorMessage } from '@/i18n/error-messages';
 import { showToast } from '@/stores/toast-store';
 
 /** Keeps a name of four-byte characters within the 255 bytes that file systems allow. */
@@ -16,15 +16,16 @@ export interface FilmProps {
   film: ReadyRecap;
 }
 
+/** The prefix keeps auto-send from taking a saved film for a new video. */
 function createFileName(description: string): string {
   const words = description.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('')}.mp4`;
+  return `Everyroll-${[...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('')}.mp4`;
 }
 
 /** `share` is null where the device cannot share files. */
 export function useFilmActions({ event, kind, film }: FilmProps) {
-  const { t } = useTranslation(['recaps', 'common']);
-  const { saver, sharing, haptics } = useDevice();
+  const { t } = useTranslation('recaps');
+  const { sharing, haptics } = useDevice();
   const { api, autoSend } = useServices();
   const file = {
     url: api.resolveUrl(film.videoUrl),
@@ -32,16 +33,13 @@ export function useFilmActions({ event, kind, film }: FilmProps) {
   };
 
   const save = useMutation({
-    async mutationFn() {
-      try {
-        await autoSend.runLibrarySave(() => saver.saveRemoteMedia(file));
-        haptics?.playFeedback('success');
-        showToast(t('saved'));
-      } catch (error) {
-        if (!(error instanceof PermissionDeniedError)) throw error;
-        showToast(t('common:errors.saveDenied'));
-      }
+    mutationFn: () => autoSend.saveDownload(file),
+    meta: { showsOwnError: true },
+    onSuccess() {
+      haptics?.playFeedback('success');
+      showToast(t('saved'));
     },
+    onError: (error) => showToast(getSaveErrorMessage(error)),
   });
   const share = useMutation({
     mutationFn: async () => sharing.shareFile?.({ ...file, mimeType: 'video/mp4' }),

@@ -22,7 +22,7 @@ export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>) 
         await api.callEndpoint(accountEndpoints.confirmEmail, { body }),
       );
       showToast(t('confirmEmail.confirmed'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
     meta: { showsOwnError: true },
   });

@@ -29,7 +29,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     onSuccess(account) {
       queryClient.setQueryData(queryKeys.account, account);
       allowNavigation();
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const submitForm = form.handleSubmit((values) => update.mutate(values));

@@ -6,11 +6,15 @@ import { FaceSettingsRow } from '@/components/faces/FaceSettingsRow';
 import { BlockedPeopleRow } from '@/components/inbox/BlockedPeopleRow';
 import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/use-account';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useServices } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
+import { queryKeys } from '@/services/api/query-keys';
 
 import { AccountSection } from './AccountSection';
 import { ProfileSummary } from './ProfileSummary';
@@ -19,9 +23,14 @@ export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const { email, isEmailConfirmed } = useAccount();
   const navigation = useRootNavigation();
+  const { queryClient } = useServices();
+  const pullToRefresh = usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: queryKeys.account }),
+  );
   return (
-    <Screen>
+    <Screen pullToRefresh={pullToRefresh}>
       <PageTitle title={t('title')} />
+      <OfflineBanner />
       <ProfileSummary />
       {!isEmailConfirmed && (
         <Banner

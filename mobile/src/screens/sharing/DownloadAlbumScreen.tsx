@@ -10,8 +10,10 @@ import { BackHeader } from '@/components/ui/BackHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
+import { useEventRefresh } from '@/hooks/use-events';
 import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useZipDownload } from '@/hooks/use-zip-download';
 import { useRootNavigation, type ScreenProps } from '@/navigation/root-stack';
@@ -79,11 +81,13 @@ function Downloads({ event }: { event: Event }) {
 
 export function DownloadAlbumScreen({ route }: ScreenProps<'DownloadAlbum'>) {
   const { t } = useTranslation('sharing');
+  const pullToRefresh = useEventRefresh(route.params.eventId);
   return (
     <EventLoader eventId={route.params.eventId}>
       {(event) => (
-        <Screen header={<BackHeader />}>
+        <Screen header={<BackHeader />} pullToRefresh={pullToRefresh}>
           <PageTitle title={t('download.title')} subtitle={t('download.subtitle')} />
+          <OfflineBanner />
           {event.mediaCount === 0 ? <EmptyAlbum /> : <Downloads event={event} />}
         </Screen>
       )}
@@ -94,6 +98,6 @@ export function DownloadAlbumScreen({ route }: ScreenProps<'DownloadAlbum'>) {
 const styles = StyleSheet.create({
   card: { padding: SIZES.margin },
   summary: { marginBottom: 4, flexDirection: 'row', alignItems: 'center', gap: 16 },
-  cover: { width: 88, height: 88, borderRadius: RADII.banner, overflow: 'hidden' },
+  cover: { width: 72, height: 72, borderRadius: RADII.banner, overflow: 'hidden' },
   text: { flex: 1, gap: 2 },
 });

@@ -67,7 +67,7 @@ export function DownloadOptions({ event, ...controls }: { event: Event } & Downl
   };
 
   return (
-    <QueryView query={combinedQuery}>
+    <QueryView isInline query={combinedQuery}>
       {({ ownTags, subEvents, folders }) => (
         <>
           {ownTags && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -9,13 +9,11 @@ import { useClipboard } from '@/hooks/use-clipboard';
 import { useDevice } from '@/hooks/use-runtime';
 import { showErrorToast } from '@/stores/toast-store';
 import { SIZES } from '@/styles/metrics';
-import { createStylesHook } from '@/styles/theme';
 
 type LinkKind = 'publicAlbum' | 'wall' | 'card';
 
 function LinkButtons({ kind, url }: { kind: LinkKind; url: string }) {
   const { t } = useTranslation(['sharing', 'common']);
-  const styles = useStyles();
   const { links, sharing } = useDevice();
   const { shareText } = sharing;
   const { copyLink } = useClipboard();
@@ -32,20 +30,20 @@ function LinkButtons({ kind, url }: { kind: LinkKind; url: string }) {
       />
       <Button
         isCompact
-        variant="secondary"
+        variant="canvas"
         label={t('common:actions.copyLink')}
         accessibilityLabel={t('link.copyLabel', { name })}
         onPress={() => copyLink(url)}
-        style={[styles.button, styles.secondaryButton]}
+        style={styles.button}
       />
       {shareText && (
         <Button
           isCompact
-          variant="secondary"
+          variant="canvas"
           label={t('common:actions.share')}
           accessibilityLabel={t('link.shareLabel', { name })}
           onPress={() => void shareText(url).catch(showErrorToast)}
-          style={[styles.button, styles.secondaryButton]}
+          style={styles.button}
         />
       )}
     </View>
@@ -64,7 +62,7 @@ interface LinkCardProps {
 export function LinkCard({ kind, url, header, children }: LinkCardProps) {
   const { t } = useTranslation('sharing');
   return (
-    <Card style={useStyles().card}>
+    <Card style={styles.card}>
       {header}
       <AppText variant="bodySmall" color="textSecondary">
         {t(`${kind}.description`)}
@@ -75,9 +73,8 @@ export function LinkCard({ kind, url, header, children }: LinkCardProps) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   card: { paddingTop: 8, paddingHorizontal: SIZES.margin, gap: 0 },
   buttons: { marginTop: 16, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
-  secondaryButton: { backgroundColor: colors.canvas },
-}));
+});

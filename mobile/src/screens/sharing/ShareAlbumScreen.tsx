@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
+import { useEventRefresh } from '@/hooks/use-events';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 
@@ -20,10 +21,11 @@ import { WallCard } from './WallCard';
 function ShareAlbum({ event }: { event: Event }) {
   const { t } = useTranslation('sharing');
   const { api } = useServices();
+  const pullToRefresh = useEventRefresh(event.id);
   const canManage = hasRole(event.membership.role, 'cohost');
   const cardPath = buildPath(pageEndpoints.getTableCardPage.path, { code: event.inviteCode });
   return (
-    <Screen header={<BackHeader />}>
+    <Screen header={<BackHeader />} pullToRefresh={pullToRefresh}>
       <PageTitle title={t('title')} subtitle={event.title} />
       <OfflineBanner />
       <PublicAlbumCard event={event} canManage={canManage} />

@@ -11,7 +11,6 @@ export function useWall(eventId: string) {
   const query = useQuery({
     queryKey,
     queryFn: async () => (await api.callEndpoint(wallEndpoints.getWall, { params })).wall,
-    meta: { isPersisted: true },
   });
   const update = useMutation({
     /** Null revokes the wall. */

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { InviteLoader } from '@/components/events/InviteLoader';
 import { InvitePreviewCard } from '@/components/events/InvitePreviewCard';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { PageTitle } from '@/components/ui/PageTitle';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useInvitePreview } from '@/hooks/use-events';
 import { useDevice } from '@/hooks/use-runtime';
 import { pendingInviteStore } from '@/stores/pending-invite-store';
 
@@ -16,12 +14,17 @@ import { GuestForm } from './GuestForm';
 /** The Welcome screen for someone who opened an invite while signed out. */
 export function InviteWelcome({ inviteCode }: { inviteCode: string }) {
   const { t } = useTranslation('accounts');
-  const previewQuery = useInvitePreview(inviteCode);
   // Whoever auto-sends needs an account that they can recover, to delete their items later.
   const canAutoSend = useDevice().library !== undefined;
   return (
     <Screen>
-      <QueryView query={previewQuery}>
+      <InviteLoader
+        code={inviteCode}
+        dismissal={{
+          label: t('invite.dismiss'),
+          onPress: () => pendingInviteStore.setState({ inviteCode: null }),
+        }}
+      >
         {(preview) => (
           <>
             <PageTitle title={t('invite.title')} />
@@ -36,14 +39,7 @@ export function InviteWelcome({ inviteCode }: { inviteCode: string }) {
             )}
           </>
         )}
-      </QueryView>
-      {previewQuery.isError && (
-        <Button
-          variant="text"
-          label={t('invite.dismiss')}
-          onPress={() => pendingInviteStore.setState({ inviteCode: null })}
-        />
-      )}
+      </InviteLoader>
     </Screen>
   );
 }

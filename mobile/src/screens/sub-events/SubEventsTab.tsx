@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { CardSkeleton } from '@/components/ui/Skeleton';
 import { useSubEvents } from '@/hooks/use-events';
 import { useRootNavigation } from '@/navigation/root-stack';
 import type { EventTabProps } from '@/screens/event-home/event-tab-props';
@@ -31,37 +32,39 @@ export function SubEventsTab({ event, onScrollOffsetChange, onShowGallery }: Sub
     onShowGallery();
   }
 
+  const addProps = { icon: 'plus', label: t('subEvents.add'), onPress: () => openForm() } as const;
+
   return (
-    <QueryTab query={query} onScrollOffsetChange={onScrollOffsetChange}>
-      {(subEvents) => (
-        <>
-          {subEvents.length === 0 && (
-            <EmptyState
-              icon="timeline-clock-outline"
-              title={t('subEvents.emptyTitle')}
-              message={t(canEdit ? 'subEvents.emptyHostMessage' : 'subEvents.emptyGuestMessage')}
-            />
-          )}
-          {subEvents.map((subEvent, index) => (
-            <SubEventCard
-              key={subEvent.id}
-              subEvent={subEvent}
-              ordinal={index + 1}
-              timeZone={event.timeZone}
-              onOpen={() => openSubEvent(subEvent)}
-              onEdit={canEdit ? () => openForm(subEvent.id) : undefined}
-            />
-          ))}
-          {canEdit && (
-            <Button
-              variant={subEvents.length === 0 ? 'inverse' : 'secondary'}
-              icon="plus"
-              label={t('subEvents.add')}
-              onPress={() => openForm()}
-            />
-          )}
-        </>
-      )}
+    <QueryTab
+      query={query}
+      skeleton={<CardSkeleton height={180} cardCount={2} />}
+      onScrollOffsetChange={onScrollOffsetChange}
+    >
+      {(subEvents) =>
+        subEvents.length === 0 ? (
+          <EmptyState
+            icon="timeline-clock-outline"
+            title={t('subEvents.emptyTitle')}
+            message={t(canEdit ? 'subEvents.emptyHostMessage' : 'subEvents.emptyGuestMessage')}
+          >
+            {canEdit && <Button variant="inverse" {...addProps} />}
+          </EmptyState>
+        ) : (
+          <>
+            {subEvents.map((subEvent, index) => (
+              <SubEventCard
+                key={subEvent.id}
+                subEvent={subEvent}
+                ordinal={index + 1}
+                timeZone={event.timeZone}
+                onOpen={() => openSubEvent(subEvent)}
+                onEdit={canEdit ? () => openForm(subEvent.id) : undefined}
+              />
+            ))}
+            {canEdit && <Button variant="secondary" {...addProps} />}
+          </>
+        )
+      }
     </QueryTab>
   );
 }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,19 +21,17 @@ function EmptyReceipt() {
   const navigation = useRootNavigation();
   const { library } = useDevice();
   return (
-    <View style={styles.empty}>
-      <EmptyState
-        icon="shield-check-outline"
-        title={t('empty.title')}
-        message={t(library ? 'empty.phoneMessage' : 'empty.deviceMessage')}
-      >
-        <Button
-          variant="secondary"
-          label={t('empty.action')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Events' })}
-        />
-      </EmptyState>
-    </View>
+    <EmptyState
+      icon="shield-check-outline"
+      title={t('empty.title')}
+      message={t(library ? 'empty.phoneMessage' : 'empty.deviceMessage')}
+    >
+      <Button
+        variant="secondary"
+        label={t('empty.action')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Events' })}
+      />
+    </EmptyState>
   );
 }
 
@@ -76,4 +74,4 @@ export function UploadQueueScreen() {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: 24 }, empty: { paddingTop: 64 } });
+const styles = StyleSheet.create({ list: { flexGrow: 1, paddingBottom: 24 } });

@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/use-formatters';
 import { useServices } from '@/hooks/use-runtime';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 export function HeartButton({ item }: { item: GalleryItem }) {
   const { t } = useTranslation('gallery');
@@ -45,7 +46,7 @@ export function HeartButton({ item }: { item: GalleryItem }) {
         <AppText
           variant="label"
           color={isHearted ? 'stage' : 'onMedia'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
         >
           {formatNumber(count)}
         </AppText>

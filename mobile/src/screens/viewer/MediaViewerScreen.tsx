@@ -7,9 +7,10 @@ import { useStore } from 'zustand';
 
 import { BackHeader } from '@/components/ui/BackHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryView } from '@/components/ui/QueryView';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
+import { StageScreen } from '@/components/ui/StageScreen';
 import { useServices } from '@/hooks/use-runtime';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { hasErrorStatus } from '@/services/api/api-error';
@@ -68,6 +69,12 @@ function SingleItemViewer({ mediaId, onClose }: { mediaId: string; onClose: () =
   if (query.data && !isUnavailable) {
     return <Viewer item={query.data} slideIndex={0} onMove={noop} onClose={onClose} />;
   }
+  if (!query.error)
+    return (
+      <StageScreen>
+        <Spinner color="onMedia" />
+      </StageScreen>
+    );
   return (
     <Screen header={<BackHeader />}>
       {isUnavailable ? (
@@ -77,9 +84,7 @@ function SingleItemViewer({ mediaId, onClose }: { mediaId: string; onClose: () =
           message={t('viewer.unavailableMessage')}
         />
       ) : (
-        <QueryView query={query} skeleton={<Spinner />}>
-          {() => null}
-        </QueryView>
+        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
       )}
     </Screen>
   );

@@ -1,54 +1,57 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { VideoView } from 'expo-video';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { BufferingIndicator } from '@/components/ui/BufferingIndicator';
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/hooks/use-runtime';
+import { useAutoplay } from '@/hooks/use-autoplay';
 import { SIZES } from '@/styles/metrics';
 
-/** Plays at once, with the system's own controls. */
-export function ViewerVideo({ videoPath }: { videoPath: string }) {
+function VideoAttempt({ videoPath, onRetry }: { videoPath: string; onRetry: () => void }) {
   const { t } = useTranslation(['gallery', 'common']);
-  const url = useServices().api.resolveUrl(videoPath);
-  const player = useVideoPlayer(url);
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const isFocused = useIsFocused();
+  const { player, hasLoaded, hasFailed } = useAutoplay(videoPath);
 
-  useEffect(() => {
-    if (isFocused) player.play();
-    else player.pause();
-  }, [isFocused, player]);
-
+  if (hasFailed) {
+    return (
+      <View style={styles.failure}>
+        <View style={styles.banner}>
+          <Banner tone="glass" icon="alert-circle-outline" message={t('viewer.playbackFailed')}>
+            <Button isCompact variant="glass" label={t('common:actions.retry')} onPress={onRetry} />
+          </Banner>
+        </View>
+      </View>
+    );
+  }
   return (
     <>
       <VideoView
         player={player}
-        nativeControls
+        nativeControls={hasLoaded}
         playsInline
         contentFit="contain"
         style={styles.video}
       />
-      {status === 'error' && (
-        <View style={[StyleSheet.absoluteFill, styles.failure]}>
-          <Banner tone="glass" icon="alert-circle-outline" message={t('viewer.playbackFailed')}>
-            <Button
-              isCompact
-              variant="glass"
-              label={t('common:actions.retry')}
-              onPress={() => void player.replaceAsync(url).then(() => player.play())}
-            />
-          </Banner>
-        </View>
-      )}
+      {!hasLoaded && <BufferingIndicator />}
     </>
+  );
+}
+
+/** Plays over the slide's still picture, with the system's own controls. */
+export function ViewerVideo({ videoPath }: { videoPath: string }) {
+  const [retryCount, setRetryCount] = useState(0);
+  return (
+    <VideoAttempt
+      key={retryCount}
+      videoPath={videoPath}
+      onRetry={() => setRetryCount(retryCount + 1)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
-  failure: { justifyContent: 'center', padding: SIZES.margin },
+  failure: { position: 'absolute', inset: 0, justifyContent: 'center', padding: SIZES.margin },
+  banner: { width: '100%', maxWidth: 360, alignSelf: 'center' },
 });

@@ -135,7 +135,6 @@ export async function startAutoSendService(scope: AccountScope) {
     eventStore,
     queueStore: publisher.queueStore,
     transferStore: sender.transferStore,
-    runLibrarySave: librarySaves.runLibrarySave,
     saveDownload: librarySaves.saveDownload,
     checkSentItems: outcomeTracker.checkSentItems,
     deleteSentItem: outcomeTracker.deleteSentItem,

@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { BufferingIndicator } from '@/components/ui/BufferingIndicator';
 import { IconButton } from '@/components/ui/IconButton';
-import { Spinner } from '@/components/ui/Spinner';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { StageScreen } from '@/components/ui/StageScreen';
 import { useItemRemoval } from '@/hooks/use-recaps';
-import { useServices } from '@/hooks/use-runtime';
 import { RADII } from '@/styles/metrics';
 
 import { useFilmActions, type FilmProps } from '../use-film-actions';
 import { PlaybackControls } from './PlaybackControls';
 import { PlaybackProblem } from './PlaybackProblem';
-import { PlayerLayout } from './PlayerLayout';
 import { usePlayback } from './use-playback';
 
 function FilmActions(props: FilmProps) {
@@ -44,18 +44,22 @@ export function FilmPlayer({ event, kind, film, onReload }: FilmProps & { onRelo
   // A rebuild must not restart the film that is being watched, unless one of its items is removed.
   const [playedFilm] = useState(film);
   useItemRemoval(playedFilm.mediaIds, onReload);
-  const playback = usePlayback(
-    useServices().api.resolveUrl(playedFilm.videoUrl),
-    playedFilm.durationSec,
-  );
-  const hasFailed = playback.status === 'error';
+  const playback = usePlayback(playedFilm.videoUrl, playedFilm.durationSec);
+  const { hasLoaded, hasFailed, isBuffering } = playback;
   return (
-    <PlayerLayout
+    <StageScreen
       title={event.title}
       actions={<FilmActions event={event} kind={kind} film={film} />}
       footer={!hasFailed && <PlaybackControls playback={playback} />}
     >
       <View style={styles.frame}>
+        {!hasLoaded && (
+          <RemoteImage
+            path={playedFilm.posterUrl}
+            thumbhash={playedFilm.posterThumbhash}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <VideoView
           player={playback.player}
           nativeControls={false}
@@ -73,11 +77,11 @@ export function FilmPlayer({ event, kind, film, onReload }: FilmProps & { onRelo
           onPress={playback.togglePlayback}
           style={styles.overlay}
         >
-          {playback.status === 'loading' && <Spinner color="onMedia" />}
+          {isBuffering && <BufferingIndicator />}
         </Pressable>
       </View>
       {hasFailed && <PlaybackProblem problem="failed" onRetry={onReload} />}
-    </PlayerLayout>
+    </StageScreen>
   );
 }
 
@@ -90,5 +94,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  overlay: { flex: 1, justifyContent: 'center' },
+  overlay: { flex: 1 },
 });

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { EventLoader } from '@/components/events/EventLoader';
 import { Spinner } from '@/components/ui/Spinner';
+import { StageScreen } from '@/components/ui/StageScreen';
 import { useRecaps } from '@/hooks/use-recaps';
 import type { ScreenProps } from '@/navigation/root-stack';
 
 import { FilmPlayer } from './FilmPlayer';
 import { PlaybackProblem } from './PlaybackProblem';
-import { PlayerLayout } from './PlayerLayout';
 
 export function RecapPlayerScreen({ route }: ScreenProps<'RecapPlayer'>) {
   const { eventId } = route.params;
@@ -33,13 +33,13 @@ export function RecapPlayerScreen({ route }: ScreenProps<'RecapPlayer'>) {
             onReload={reloadFilm}
           />
         ) : (
-          <PlayerLayout title={event.title}>
+          <StageScreen title={event.title}>
             {query.isPending ? (
               <Spinner color="onMedia" />
             ) : (
               <PlaybackProblem problem={recap ? 'unavailable' : 'failed'} onRetry={reloadFilm} />
             )}
-          </PlayerLayout>
+          </StageScreen>
         )
       }
     </EventLoader>

@@ -1,7 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEvent, useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { type VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
+
+import { useAutoplay } from '@/hooks/use-autoplay';
 
 const POSITION_INTERVAL_MS = 100;
 
@@ -13,17 +14,15 @@ function updatePlayer(
   Object.assign(player, changes);
 }
 
-/** Plays `url` while the screen is focused. */
-export function usePlayback(url: string, durationSec: number) {
-  const player = useVideoPlayer(url);
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+/** The state and controls of the film at `videoPath`. */
+export function usePlayback(videoPath: string, durationSec: number) {
+  const autoplay = useAutoplay(videoPath);
+  const { player, hasLoaded } = autoplay;
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { muted: isMuted } = useEvent(player, 'mutedChange', { muted: player.muted });
   const [positionSec, setPositionSec] = useState(0);
-  const isFocused = useIsFocused();
   const hasEnded = !isPlaying && positionSec >= durationSec;
 
-  useEffect(() => (isFocused ? player.play() : player.pause()), [isFocused, player]);
   // The browser player never stops the timer of its own `timeUpdate` event.
   useEffect(() => {
     if (!isPlaying) return;
@@ -39,14 +38,13 @@ export function usePlayback(url: string, durationSec: number) {
 
   function togglePlayback() {
     if (hasEnded) seekTo(0);
-    if (isPlaying) player.pause();
-    else player.play();
+    if (!isPlaying) player.play();
+    else if (hasLoaded) player.pause();
   }
 
   const toggleSound = () => updatePlayer(player, { muted: !isMuted });
   return {
-    player,
-    status,
+    ...autoplay,
     isPlaying,
     isMuted,
     hasEnded,

@@ -5,29 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { useScreenKeyHandlers } from '@/hooks/use-key-handlers';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { RADII, SIZES } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
-interface PlayerLayoutProps {
-  title: string;
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface StageScreenProps {
+  title?: string;
   /** Buttons at the top right. */
   actions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function PlayerLayout({ title, actions, footer, children }: PlayerLayoutProps) {
+/** A black screen with a close button, which centres `children`. */
+export function StageScreen({ title, actions, footer, children }: StageScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
   const isFocused = useIsFocused();
-  const closePlayer = () => navigation.goBack();
-  useScreenKeyHandlers({ Escape: closePlayer });
+  const closeScreen = () => navigation.goBack();
+  useScreenKeyHandlers({ Escape: closeScreen });
   return (
     <SafeAreaView style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
@@ -36,20 +38,22 @@ export function PlayerLayout({ title, actions, footer, children }: PlayerLayoutP
           variant="glassLight"
           icon="close"
           label={t('actions.close')}
-          onPress={closePlayer}
+          onPress={closeScreen}
         />
         <View style={styles.titleArea}>
-          <View style={styles.titlePill}>
-            <AppText
-              role="heading"
-              variant="label"
-              color="onMedia"
-              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-              numberOfLines={1}
-            >
-              {title}
-            </AppText>
-          </View>
+          {!!title && (
+            <View style={styles.titlePill}>
+              <AppText
+                role="heading"
+                variant="label"
+                color="onMedia"
+                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+                numberOfLines={1}
+              >
+                {title}
+              </AppText>
+            </View>
+          )}
         </View>
         {actions}
       </View>
