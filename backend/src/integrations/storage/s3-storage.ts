@@ -1,31 +1,18 @@
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
-import { AwsV4Signer } from 'aws4fetch';
+import { unescape } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
 import { withTemporaryFile } from '../temporary-directories';
+import { sendS3Request, type S3Options, type S3Request } from './s3-requests';
 import { readFileChunks, type ByteRange, type Storage } from './storage';
 
-export interface S3Options {
-  bucketUrl: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
-
-interface S3Request {
-  method: 'GET' | 'HEAD' | 'PUT' | 'DELETE';
-  key: string;
-  query?: Record<string, string>;
-  headers?: Record<string, string>;
-  body?: Uint8Array | AsyncIterable<Uint8Array>;
-}
-
-// Keys contain no character that XML escapes.
+// The quotes in the ETags of a full page exceed the parser's limit on entities.
 const xmlParser = new XMLParser({
   processEntities: false,
+
   parseTagValue: false,
   isArray: (name) => name === 'Contents',
 });
@@ -37,34 +24,8 @@ const listingSchema = z.object({
   }),
 });
 
-async function createResponseError({ method, key }: S3Request, response: Response): Promise<Error> {
-  const description = await response.text();
-  const error = new Error(`S3 ${method} "${key}" failed with ${response.status}: ${description}`);
-  const isFull = response.status === 507 || description.includes('QuotaExceeded');
-  return isFull ? Object.assign(error, { code: 'ENOSPC' }) : error;
-}
-
-export function createS3Storage({ bucketUrl, ...credentials }: S3Options): Storage {
-  async function sendRequest(request: S3Request): Promise<Response> {
-    const { method, key, query, body } = request;
-    const encodedKey = key.split('/').map(encodeURIComponent).join('/');
-    const url = `${bucketUrl.replace(/\/$/, '')}/${encodedKey}?${new URLSearchParams(query).toString()}`;
-    const signer = new AwsV4Signer({
-      ...credentials,
-      service: 's3',
-      method,
-      url,
-      headers: request.headers,
-    });
-    const { headers } = await signer.sign();
-    // While redirects are allowed, fetch keeps a copy of the whole body in memory to resend it.
-    const options = { method, headers, body, duplex: 'half', redirect: 'error', window: null };
-    const response = await fetch(url, options as RequestInit);
-    const isAbsent = response.status === 404 && (method === 'HEAD' || method === 'DELETE');
-    if (!response.ok && !isAbsent) throw await createResponseError(request, response);
-    if (method !== 'GET') await response.arrayBuffer();
-    return response;
-  }
+export function createS3Storage(options: S3Options): Storage {
+  const sendRequest = (request: S3Request) => sendS3Request(options, request);
 
   async function readObject(key: string, range?: ByteRange): Promise<Readable> {
     const headers = range && { range: `bytes=${range.start}-${range.end}` };
@@ -78,7 +39,7 @@ export function createS3Storage({ bucketUrl, ...credentials }: S3Options): Stora
       const response = await sendRequest({ method: 'GET', key: '', query });
       const page = listingSchema.parse(xmlParser.parse(await response.text())).ListBucketResult;
       // Stores that keep real directories list the empty ones, with a trailing slash.
-      yield* page.Contents.map(({ Key }) => Key).filter((key) => !key.endsWith('/'));
+      yield* page.Contents.map(({ Key }) => unescape(Key)).filter((key) => !key.endsWith('/'));
       query['continuation-token'] = page.NextContinuationToken ?? '';
     } while (query['continuation-token']);
   }
@@ -86,13 +47,18 @@ export function createS3Storage({ bucketUrl, ...credentials }: S3Options): Stora
   return {
     async writeObject(key, body) {
       if (body instanceof Uint8Array) {
-        await sendRequest({ method: 'PUT', key, body });
+        await sendRequest({ method: 'PUT', key, createBody: () => body });
         return;
       }
       // A PUT needs its length first. Unlike a multipart upload, it leaves nothing after a crash.
       await withTemporaryFile(body, async (filePath) => {
         const headers = { 'content-length': String((await stat(filePath)).size) };
-        await sendRequest({ method: 'PUT', key, headers, body: readFileChunks(filePath) });
+        await sendRequest({
+          method: 'PUT',
+          key,
+          headers,
+          createBody: () => readFileChunks(filePath),
+        });
       });
     },
     readObject,
