@@ -12,6 +12,7 @@ import { createLogger } from './logger';
 import { loadSigningKey } from './services/signed-links';
 import { assertStorageWritable } from './services/storage-check/write-check';
 import type { Settings } from './settings/settings';
+import { localSweeps } from './tasks/maintenance';
 import { jobHandlers, sweeps } from './tasks/tasks';
 
 export interface RunningServer {
@@ -47,11 +48,14 @@ export async function startServer(
   // Last, so that a process that cannot listen has claimed no job.
   const worker =
     settings.PROCESS_ROLE === 'api'
-      ? null
-      : startWorker({ ...context, database: jobDatabase }, jobHandlers, sweeps);
+      ? startWorker(context, [], localSweeps)
+      : startWorker({ ...context, database: jobDatabase }, jobHandlers, [
+          ...sweeps,
+          ...localSweeps,
+        ]);
 
   async function stop() {
-    await Promise.all([api?.stop(), worker?.stop(), metrics?.stop()]);
+    await Promise.all([api?.stop(), worker.stop(), metrics?.stop()]);
     await Promise.all([jobQueue.stop(), messageBus.close(), closeIntegrations(integrations)]);
     await Promise.all([database.$client.end(), jobDatabase.$client.end()]);
   }

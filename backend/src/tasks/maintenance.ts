@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@everyroll/contract/limits';
 
-import type { TaskGroup } from '../jobs/job-types';
+import { removeAbandonedDirectories } from '../integrations/temporary-directories';
+import type { Sweep, TaskGroup } from '../jobs/job-types';
 import { deleteExpiredExports } from '../services/exports/export-links';
 import { deleteExpiredCounters } from '../services/rate-limits';
 import { purgeDueObjects } from '../services/storage-deletions';
@@ -13,3 +14,12 @@ export const maintenanceTasks: TaskGroup = {
     { name: 'expire-exports', intervalMs: MINUTE_MS, runSweep: deleteExpiredExports },
   ],
 };
+
+/** These act on the local machine, which may run no worker, so every process runs them. */
+export const localSweeps: Sweep[] = [
+  {
+    name: 'remove-temporary-directories',
+    intervalMs: MINUTE_MS,
+    runSweep: removeAbandonedDirectories,
+  },
+];

@@ -1,6 +1,3 @@
-import { MINUTE_MS } from '@everyroll/contract/limits';
-
-import { removeAbandonedDirectories } from '../integrations/temporary-directories';
 import type { JobHandler, TaskGroup } from '../jobs/job-types';
 import { buildRecaps } from '../services/recaps/recap-builder';
 import { enqueueDueRecapBuilds, recapQueue } from '../services/recaps/recap-schedule';
@@ -13,12 +10,5 @@ const buildHandler: JobHandler<{ eventId: string }> = {
 
 export const recapTasks: TaskGroup = {
   jobHandlers: [buildHandler],
-  sweeps: [
-    { name: 'schedule-recaps', intervalMs: 2000, runSweep: enqueueDueRecapBuilds },
-    {
-      name: 'remove-temporary-directories',
-      intervalMs: MINUTE_MS,
-      runSweep: removeAbandonedDirectories,
-    },
-  ],
+  sweeps: [{ name: 'schedule-recaps', intervalMs: 2000, runSweep: enqueueDueRecapBuilds }],
 };

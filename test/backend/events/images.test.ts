@@ -19,6 +19,8 @@ import {
   createUser,
   type TestUser,
 } from '../../support/fixtures';
+import { downloadFile } from '../../support/media/requests';
+import { createGeotaggedJpeg, hasLocation } from '../../support/sharing/geotagged-photo';
 import { startSuiteServer } from '../../support/suite-server';
 import { waitUntil } from '../../support/wait-until';
 
@@ -81,6 +83,15 @@ describe('covers', async () => {
     });
   });
 
+  test('a blocked cover is purged', async () => {
+    const event = await createEvent(host);
+    server.moderator.verdict = 'blocked';
+    await uploadCover(event);
+    await waitUntilModerated(event);
+
+    await expect.poll(() => listRetainedKeys(server, `events/${event.id}`)).toEqual([]);
+  });
+
   test('a replaced cover is unreachable and purged', async () => {
     const event = await createEventWithCover();
     await uploadCover(event);
@@ -122,8 +133,8 @@ describe('avatars', () => {
   const fetchAvatarUrl = async (user: TestUser) =>
     (await user.callEndpoint(accountEndpoints.getAccount)).avatarUrl;
 
-  async function uploadApprovedAvatar(user: TestUser): Promise<string> {
-    await uploadImage(user, '/me/avatar');
+  async function uploadApprovedAvatar(user: TestUser, content?: Uint8Array): Promise<string> {
+    await uploadImage(user, '/me/avatar', content);
     const avatarUrl = await waitUntil('the avatar is approved', () => fetchAvatarUrl(user));
     return new URL(avatarUrl, server.url).pathname;
   }
@@ -134,6 +145,13 @@ describe('avatars', () => {
     expect((await guest.fetchPath(avatarPath)).status).toBe(200);
     await leaveEvent(guest, event);
     expect((await guest.fetchPath(avatarPath)).status).toBe(404);
+  });
+
+  test('an avatar holds no location', async () => {
+    const user = await createUser(server);
+    const avatarPath = await uploadApprovedAvatar(user, await createGeotaggedJpeg());
+
+    expect(await hasLocation(await downloadFile(user, avatarPath))).toBe(false);
   });
 
   test('a blocked avatar is reported to its owner and never shown', async () => {

@@ -5,7 +5,8 @@ import type { Context } from '../../context';
 import { runTransaction } from '../../db/database';
 import { imageSubmissions } from '../../db/schema/images';
 import { UNLIMITED_RETRIES, type Queue } from '../../jobs/job-types';
-import { getImageObject } from './image-objects';
+import { scheduleStorageDeletion } from '../storage-deletions';
+import { getImageObject, getImagePrefix } from './image-objects';
 import { createAvatarOwner, createCoverOwner, type ImageOwner } from './image-owners';
 import { replaceApprovedImage } from './image-removal';
 
@@ -50,6 +51,8 @@ export async function moderateImage(
       await replaceApprovedImage(context, transaction, owner, imageId);
     } else {
       await transaction.update(imageSubmissions).set({ moderation: 'blocked' }).where(isPending);
+      const prefix = getImagePrefix(owner, imageId);
+      await scheduleStorageDeletion(transaction, [prefix], context.clock.getDate());
     }
     await owner.publishChange(transaction);
   });
