@@ -59,6 +59,7 @@ button {
 .caption {
   color: var(--text-caption);
   font-size: 0.875rem;
+  text-wrap: balance;
 }
 
 .icon {
@@ -167,6 +168,7 @@ button {
 
 .notice p {
   margin-bottom: 12px;
+  text-wrap: balance;
   color: var(--text-secondary);
 }
 

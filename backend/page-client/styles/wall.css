@@ -50,6 +50,7 @@
   line-height: 1.1;
   letter-spacing: -0.035em;
   text-align: center;
+  text-wrap: balance;
 }
 
 .slides:not(:empty) + .wall-message {

@@ -25,6 +25,7 @@ import { startListener } from './listener';
 import type { Metrics } from './metrics';
 import { createRouter } from './router';
 import { routeGroups } from './route-groups';
+import { handlePageError } from './send-page';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
@@ -32,7 +33,9 @@ const MAX_SOCKET_FRAME_BYTES = 32 * 1024;
 const MAX_PATH_PARAMETER_LENGTH = 2000;
 
 function handleUnknownPath(request: FastifyRequest, reply: FastifyReply) {
-  return handleError(new NotFoundError('There is nothing at this address.'), request, reply);
+  // A browser that opens a mistyped or truncated link asks for HTML by name; API clients do not.
+  const sendError = request.headers.accept?.includes('text/html') ? handlePageError : handleError;
+  return sendError(new NotFoundError('There is nothing at this address.'), request, reply);
 }
 
 export async function buildApi(

@@ -1,5 +1,7 @@
 import { toTimestamp, type Instant, type TimeRange } from '@everyroll/contract/rules/time-range';
 
+import { formatWindowDates } from '../services/events/time-ranges';
+
 /** Formats values in the reader's `locale`, with times in the event's `timeZone`. */
 export function createPageFormatters(locale: string, timeZone: string) {
   const dateTimeOptions = {
@@ -22,7 +24,7 @@ export function createPageFormatters(locale: string, timeZone: string) {
 
   return {
     formatDateTime: (instant: Instant) => dateTimeFormat.format(toTimestamp(instant)),
-    formatDateRange: createRangeFormatter({ timeZone, dateStyle: 'long' }),
+    formatDateRange: (window: TimeRange) => formatWindowDates(window, locale, timeZone),
     formatTimeRange: createRangeFormatter(dateTimeOptions),
     formatZonedTimeRange: createRangeFormatter({ ...dateTimeOptions, timeZoneName: 'short' }),
     formatCount: (count: number, noun: 'photo' | 'member') =>

@@ -73,6 +73,19 @@ test.each(['/j/AAAA2222', '/card/AAAA2222', '/p/unknown', '/p/%00', '/w/unknown'
   },
 );
 
+test.each(['/j', '/j/50%off'])('a browser gets a page for the unknown path %s', async (path) => {
+  const response = await fetchPath(path, { headers: { accept: 'text/html,*/*;q=0.8' } });
+
+  expect(response.status).toBe(404);
+  expect(await response.text()).toContain('<h1>This link doesn’t work</h1>');
+});
+
+test('an event that ends at midnight has one date', async () => {
+  const { inviteCode } = await createEvent(host, { endAt: '2030-06-16T00:00:00Z' });
+
+  expect(await fetchHtml(`/card/${inviteCode}`)).toContain('>June 15, 2030<');
+});
+
 test("a server that runs from sources serves the stylesheet with the app's colours", async () => {
   const [, stylesheetPath] = /rel="stylesheet" href="([^"]+)"/.exec(await fetchHtml(invitePath));
 

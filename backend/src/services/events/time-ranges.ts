@@ -1,5 +1,5 @@
 import { findWindowError } from '@everyroll/contract/rules/event-window';
-import type { TimeRange } from '@everyroll/contract/rules/time-range';
+import { toTimestamp, type TimeRange } from '@everyroll/contract/rules/time-range';
 import { sql, type SQL } from 'drizzle-orm';
 
 import { media } from '../../db/schema/media';
@@ -12,6 +12,12 @@ export function toDateRange(range: TimeRange): TimeRange<Date> {
 
 export function toConsentColumns(range: TimeRange) {
   return { consentStartAt: new Date(range.startAt), consentEndAt: new Date(range.endAt) };
+}
+
+/** A window excludes its end, so one that ends at midnight does not span the next date. */
+export function formatWindowDates(window: TimeRange, locale: string, timeZone: string): string {
+  const dateFormat = new Intl.DateTimeFormat(locale, { timeZone, dateStyle: 'long' });
+  return dateFormat.formatRange(toTimestamp(window.startAt), toTimestamp(window.endAt) - 1);
 }
 
 /** Applies a partial edit to `range`. Throws ValidationError if the result is not a valid range. */

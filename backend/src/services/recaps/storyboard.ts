@@ -10,6 +10,7 @@ import {
   type PlateScene,
   type Scene,
 } from '../../integrations/film/scenes';
+import { formatWindowDates } from '../events/time-ranges';
 import { getRankingScore, rankItems, type RecapItem } from './item-selection';
 
 const MONTAGE_ITEM_COUNT = 3;
@@ -37,18 +38,13 @@ export interface StoryboardSources {
 }
 
 function createTitlePlate({ event }: StoryboardSources, kind: RecapKind): PlateScene {
-  const dateFormat = new Intl.DateTimeFormat(PLATE_LOCALE, {
-    dateStyle: 'long',
-    timeZone: event.timeZone,
-  });
   return {
     type: 'plate',
     variant: 'title',
     beatCount: OPENING_BEAT_COUNT,
     kicker: kind === 'group' ? 'The highlights' : 'You at',
     heading: event.title,
-    // The window excludes `endAt`, so an event that ends at midnight spans one date.
-    caption: dateFormat.formatRange(event.startAt, new Date(event.endAt.getTime() - 1)),
+    caption: formatWindowDates(event, PLATE_LOCALE, event.timeZone),
   };
 }
 
