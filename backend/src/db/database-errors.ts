@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 const DEADLOCK_DETECTED = '40P01';
 /**
  * Connection exceptions, rollbacks, exhausted resources, shutdowns and restarts, lock timeouts, and
@@ -17,13 +18,17 @@ export class DatabaseConnectionError extends Error {
   }
 }
 
-export function findSqlState(error: unknown): string | undefined {
+function findSqlState(error: unknown): string | undefined {
   const driverError = error instanceof DrizzleQueryError ? error.cause : error;
   return driverError instanceof pg.DatabaseError ? driverError.code : undefined;
 }
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return findSqlState(error) === FOREIGN_KEY_VIOLATION;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return findSqlState(error) === UNIQUE_VIOLATION;
 }
 
 export function isDeadlock(error: unknown): boolean {

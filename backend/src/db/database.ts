@@ -8,7 +8,7 @@ import type { Logger } from 'pino';
 import { resolveBackendPath } from '../paths';
 import type { Settings } from '../settings/settings';
 import { StartupError } from '../startup-error';
-import { DatabaseConnectionError, findSqlState, isDeadlock } from './database-errors';
+import { DatabaseConnectionError, isDeadlock } from './database-errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
@@ -20,7 +20,6 @@ const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const CONNECTION_TIMEOUT_MS = 30_000;
 const MAX_DEADLOCK_RETRY_COUNT = 3;
 const MIGRATION_LOCK_ID = 1;
-const UNIQUE_VIOLATION = '23505';
 
 export async function connectDatabase(settings: Settings, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
@@ -107,8 +106,4 @@ export function getSingleRow<Row>(rows: Row[]): Row {
   const [row] = rows;
   if (row === undefined) throw new Error('Expected the statement to return one row, received 0');
   return row;
-}
-
-export function isUniqueViolation(error: unknown): boolean {
-  return findSqlState(error) === UNIQUE_VIOLATION;
 }

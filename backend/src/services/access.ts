@@ -34,7 +34,7 @@ export interface CallerByAccessLevel {
   media: MediaCaller;
 }
 
-const EVENT_NOT_FOUND_MESSAGE = 'This event is no longer available.';
+export const EVENT_NOT_FOUND_MESSAGE = 'This event is no longer available.';
 const MEDIA_NOT_FOUND_MESSAGE = 'This photo or video is no longer available.';
 
 const getMembershipQuery = definePreparedQuery((executor) =>

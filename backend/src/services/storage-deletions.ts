@@ -35,6 +35,13 @@ export async function cancelStorageDeletion(executor: Executor, prefix: string):
   if (rowCount === 0) throw new Error(`Storage prefix "${prefix}" was purged before its commit`);
 }
 
+/** Frees the space at once. The deletion that is scheduled for `prefix` covers a failure here. */
+export async function deleteObjectsEarly(context: Context, prefix: string): Promise<void> {
+  await context.storage.deleteObjects(prefix).catch((error: unknown) => {
+    context.logger.warn({ err: error, prefix }, 'Failed to delete objects ahead of their purge');
+  });
+}
+
 /** A prefix that cannot be deleted is postponed, so that it blocks no other. */
 async function purgePrefix(
   { storage, clock, logger }: Context,

@@ -3,11 +3,16 @@ import path from 'node:path';
 import { assertProgramsInstalled } from '@everyroll/backend/integrations/external-programs';
 import { runFfmpeg, throwDecodingError } from '@everyroll/backend/integrations/ffmpeg/ffmpeg';
 import { createImagingProcess } from '@everyroll/backend/integrations/imaging/imaging-process';
-import { DecoderInterruptedError } from '@everyroll/backend/integrations/undecodable-media-error';
+import { createTagEditor } from '@everyroll/backend/integrations/metadata/tag-editor';
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
+import {
+  DecoderInterruptedError,
+  UndecodableMediaError,
+} from '@everyroll/backend/integrations/undecodable-media-error';
 import { probeVideo } from '@everyroll/backend/integrations/video/video-probe';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { withFile } from '../../support/media/media-tools';
+import { createJpeg } from '../../support/fixtures';
 import { createVideo } from '../../support/media/video-files';
 
 const ENDLESS_RUN = '-re -f lavfi -i color=size=2x2:rate=1 -f null -'.split(' ');
@@ -32,6 +37,18 @@ test('an aborted ffmpeg run is not blamed on its file', async () => {
   });
 });
 
+test('a lost ExifTool process is not blamed on its file', async () => {
+  const tagEditor = createTagEditor();
+
+  const edit = withTemporaryFile(await createJpeg(), async (filePath) => {
+    await tagEditor.listPrivateTags(filePath);
+    await tagEditor.close();
+    await tagEditor.stripTags(filePath);
+  });
+
+  await expect(edit).rejects.not.toBeInstanceOf(UndecodableMediaError);
+});
+
 test.skipIf(process.platform !== 'linux')('ffmpeg cannot exceed its memory limit', async () => {
   const largeFrameRun = '-f lavfi -i color -vf scale=16000:16000 -frames:v 1 -f null -'.split(' ');
 
@@ -41,9 +58,9 @@ test.skipIf(process.platform !== 'linux')('ffmpeg cannot exceed its memory limit
 });
 
 test('a playlist that names another video is not followed', async () => {
-  const probe = withFile(await createVideo(), (videoPath) => {
+  const probe = withTemporaryFile(await createVideo(), (videoPath) => {
     const playlist = `#EXTM3U\n#EXT-X-TARGETDURATION:1\n#EXTINF:1,\n${videoPath}\n#EXT-X-ENDLIST\n`;
-    return withFile(Buffer.from(playlist), (filePath) =>
+    return withTemporaryFile(Buffer.from(playlist), (filePath) =>
       probeVideo({ filePath, mimeType: 'video/mp4' }),
     );
   });

@@ -1,4 +1,5 @@
 import { createBox } from '@everyroll/backend/integrations/formats/iso-boxes';
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
 import { UndecodableMediaError } from '@everyroll/backend/integrations/undecodable-media-error';
 import type { Media } from '@everyroll/contract/media';
 import sharp, { type Sharp } from 'sharp';
@@ -11,7 +12,6 @@ import {
   convertWithFfmpeg,
   createTagInspector,
   listContentPacketHashes,
-  withFile,
 } from '../../support/media/media-tools';
 import { replaceMethod } from '../../support/media/method-gates';
 import { downloadFile, listStoredKeys } from '../../support/media/requests';
@@ -56,7 +56,7 @@ const clip = await createVideo({ encoding: `-pix_fmt yuv420p ${VIDEO_TAGS}`, has
 /** Drones and dashboard cameras record their position as a text track. */
 function addLocationTrack(video: Buffer): Promise<Buffer> {
   const subtitles = Buffer.from(`1\n00:00:00,000 --> 00:00:01,000\n${SECRET}\n`);
-  return withFile(subtitles, (filePath) =>
+  return withTemporaryFile(subtitles, (filePath) =>
     convertWithFfmpeg(
       video,
       `-f srt -i ${filePath} -c copy -c:s mov_text -movflags use_metadata_tags -f mov`,

@@ -1,6 +1,7 @@
 import { createBox } from '@everyroll/backend/integrations/formats/iso-boxes';
 import { renderImage, renderPhoto } from '@everyroll/backend/integrations/imaging/photo-rendering';
 import { inspectPhoto } from '@everyroll/backend/integrations/imaging/photo-source';
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
 import sharp from 'sharp';
 import { thumbHashToApproximateAspectRatio } from 'thumbhash';
 import { describe, expect, test } from 'vitest';
@@ -9,7 +10,7 @@ import { createJpeg } from '../../support/fixtures';
 import { assembleDng } from '../../support/media/dng-files';
 import { assembleHeic, encodeHeicTiles, encodeIntegers } from '../../support/media/heic-files';
 import { createGreyJpeg } from '../../support/media/jpeg-files';
-import { convertWithFfmpeg, withFile } from '../../support/media/media-tools';
+import { convertWithFfmpeg } from '../../support/media/media-tools';
 import {
   createPicture,
   measureColorError,
@@ -50,18 +51,18 @@ const FILES_BY_FORMAT = {
 
 describe.each(Object.entries(FILES_BY_FORMAT))('%s', (_format, content) => {
   test('is measured at its size', async () => {
-    expect(await withFile(content, inspectPhoto)).toEqual(PICTURE_SIZE);
+    expect(await withTemporaryFile(content, inspectPhoto)).toEqual(PICTURE_SIZE);
   });
 
   test('is rendered in true colour', async () => {
-    const { preview, thumbnail } = await withFile(content, renderPhoto);
+    const { preview, thumbnail } = await withTemporaryFile(content, renderPhoto);
 
     expect(await measureColorError(preview)).toBeLessThan(MAX_COLOR_ERROR);
     expect(await measureColorError(thumbnail)).toBeLessThan(MAX_COLOR_ERROR);
   });
 
   test('is recognised as truncated without its last bytes', async () => {
-    await expect(withFile(content.subarray(0, -20), inspectPhoto)).rejects.toMatchObject({
+    await expect(withTemporaryFile(content.subarray(0, -20), inspectPhoto)).rejects.toMatchObject({
       reason: 'truncated',
     });
   });
@@ -79,10 +80,10 @@ test.each([
 ])('EXIF orientation %i is applied', async (orientation, expectedLayout, expectedSize) => {
   const content = await createPicture().withMetadata({ orientation }).jpeg().toBuffer();
 
-  const { preview } = await withFile(content, renderPhoto);
+  const { preview } = await withTemporaryFile(content, renderPhoto);
 
   expect(await readLayout(preview)).toEqual(expectedLayout.split(' '));
-  expect(await withFile(content, inspectPhoto)).toEqual(expectedSize);
+  expect(await withTemporaryFile(content, inspectPhoto)).toEqual(expectedSize);
 });
 
 test.each([
@@ -98,7 +99,7 @@ test.each([
     { width: 96, height: 128 },
   ],
 ])("a HEIC file's %s is applied", async (_transform, property, expectedLayout, expectedSize) => {
-  const { preview } = await withFile(assembleHeic(heicTiles, [property]), renderPhoto);
+  const { preview } = await withTemporaryFile(assembleHeic(heicTiles, [property]), renderPhoto);
 
   expect(await readLayout(preview)).toEqual(expectedLayout.split(' '));
   expect(await sharp(preview).metadata()).toMatchObject(expectedSize);
@@ -110,7 +111,7 @@ test('a PQ AVIF is tone mapped to natural colours', async () => {
     `${createHdrArguments('smpte2084')} -cpu-used 8 -f avif`,
   );
 
-  const { thumbnail } = await withFile(content, renderPhoto);
+  const { thumbnail } = await withTemporaryFile(content, renderPhoto);
 
   expect(await measureColorError(thumbnail)).toBeLessThan(2 * MAX_COLOR_ERROR);
 });
@@ -122,7 +123,7 @@ test('a CMYK JPEG is converted to RGB', async () => {
     .jpeg()
     .toBuffer();
 
-  const { preview } = await withFile(content, renderPhoto);
+  const { preview } = await withTemporaryFile(content, renderPhoto);
 
   expect(await sharp(preview).metadata()).toMatchObject({ space: 'srgb', hasProfile: false });
   expect(await readLayout(preview)).toEqual(['red', 'green', 'blue', 'yellow']);
@@ -133,7 +134,7 @@ test.each(['png', 'webp', 'avif'] as const)(
   async (format) => {
     const content = await createPicture().ensureAlpha(0).toFormat(format, { effort: 1 }).toBuffer();
 
-    const { thumbnail } = await withFile(content, renderPhoto);
+    const { thumbnail } = await withTemporaryFile(content, renderPhoto);
 
     expect(Math.min(...(await readQuadrantColors(thumbnail)).flat())).toBeGreaterThan(250);
   },
@@ -142,10 +143,10 @@ test.each(['png', 'webp', 'avif'] as const)(
 test('a DNG is shown by its largest preview, upright', async () => {
   const content = assembleDng(jpeg, 6);
 
-  const { preview } = await withFile(content, renderPhoto);
+  const { preview } = await withTemporaryFile(content, renderPhoto);
 
   expect(await readLayout(preview)).toEqual(['blue', 'red', 'yellow', 'green']);
-  expect(await withFile(content, inspectPhoto)).toEqual(PORTRAIT_SIZE);
+  expect(await withTemporaryFile(content, inspectPhoto)).toEqual(PORTRAIT_SIZE);
 });
 
 test('a JPEG with stray bytes between its segments is rendered', async () => {
@@ -156,13 +157,16 @@ test('a JPEG with stray bytes between its segments is rendered', async () => {
     jpeg.subarray(tableOffset),
   ]);
 
-  const { thumbnail } = await withFile(content, renderPhoto);
+  const { thumbnail } = await withTemporaryFile(content, renderPhoto);
 
   expect(await measureColorError(thumbnail)).toBeLessThan(MAX_COLOR_ERROR);
 });
 
 test('a large photo gets a 1600-pixel preview, a thumbnail and a thumbhash of its shape', async () => {
-  const photo = await withFile(await createJpeg({ width: 1500, height: 2000 }), renderPhoto);
+  const photo = await withTemporaryFile(
+    await createJpeg({ width: 1500, height: 2000 }),
+    renderPhoto,
+  );
 
   expect(await sharp(photo.preview).metadata()).toMatchObject({ width: 1200, height: 1600 });
   expect(await sharp(photo.thumbnail).metadata()).toMatchObject({ width: 384, height: 512 });
@@ -181,7 +185,7 @@ test.each([
     .jpeg()
     .toBuffer();
 
-  const { moderationPixels } = await withFile(content, renderPhoto);
+  const { moderationPixels } = await withTemporaryFile(content, renderPhoto);
 
   expect(moderationPixels.length).toBe(224 * 224 * 3);
 });
@@ -189,7 +193,7 @@ test.each([
 test('an image of a given size is converted to sRGB', async () => {
   const size = { width: 64, height: 64, fit: 'cover' } as const;
 
-  const image = await withFile(FILES_BY_FORMAT['Display P3 HEIC'], (path) =>
+  const image = await withTemporaryFile(FILES_BY_FORMAT['Display P3 HEIC'], (path) =>
     renderImage(path, size),
   );
 
@@ -204,7 +208,7 @@ test('an image of a given size is converted to sRGB', async () => {
 test('a photo of 200 megapixels is rendered', async () => {
   const content = await createGreyJpeg({ width: 16_320, height: 12_240 });
 
-  const { preview } = await withFile(content, renderPhoto);
+  const { preview } = await withTemporaryFile(content, renderPhoto);
 
   expect(await sharp(preview).metadata()).toMatchObject({ width: 1600, height: 1200 });
 });

@@ -1,20 +1,10 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 
-import { withTemporaryDirectory } from '@everyroll/backend/integrations/temporary-directories';
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
 import { execa } from 'execa';
 import { ExifTool } from 'exiftool-vendored';
 
-export function withFile<T>(
-  content: Uint8Array,
-  operation: (filePath: string) => Promise<T>,
-): Promise<T> {
-  return withTemporaryDirectory(async (directory) => {
-    const filePath = path.join(directory, 'file');
-    await writeFile(filePath, content);
-    return operation(filePath);
-  });
-}
+export { withTemporaryFile as withFile };
 
 /** Runs ffmpeg on `content`. Both argument lists are split at spaces. */
 export function convertWithFfmpeg(
@@ -23,7 +13,7 @@ export function convertWithFfmpeg(
   inputArguments = '',
 ): Promise<Buffer> {
   const splitArguments = (text: string) => text.split(/\s+/).filter(Boolean);
-  return withFile(content, async (filePath) => {
+  return withTemporaryFile(content, async (filePath) => {
     const outputPath = `${filePath}-output`;
     await execa`ffmpeg -loglevel error ${splitArguments(inputArguments)} -i ${filePath} ${splitArguments(outputArguments)} ${outputPath}`;
     return readFile(outputPath);
@@ -36,7 +26,7 @@ interface VideoDescription {
 }
 
 export function describeVideo(content: Uint8Array): Promise<VideoDescription> {
-  return withFile(content, async (filePath) => {
+  return withTemporaryFile(content, async (filePath) => {
     const { stdout } =
       await execa`ffprobe -loglevel error -of json -show_streams -show_packets -show_data_hash md5 ${filePath}`;
     return JSON.parse(stdout);
@@ -61,7 +51,7 @@ export function createTagInspector() {
     content: Uint8Array,
     readArgs: string[] = [],
   ): Promise<Record<string, unknown>> {
-    return withFile(content, (filePath) => exifTool.readRaw(filePath, { readArgs }));
+    return withTemporaryFile(content, (filePath) => exifTool.readRaw(filePath, { readArgs }));
   }
 
   return {
@@ -74,7 +64,7 @@ export function createTagInspector() {
       return (await readTags(content, ['-ImageDataHash'])).ImageDataHash;
     },
     addTags(content: Uint8Array, writeArgs: string[]): Promise<Buffer> {
-      return withFile(content, async (filePath) => {
+      return withTemporaryFile(content, async (filePath) => {
         await exifTool.write(filePath, {}, { writeArgs });
         return readFile(filePath);
       });

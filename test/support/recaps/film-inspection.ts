@@ -1,8 +1,5 @@
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { runFfmpeg, runFfprobe } from '@everyroll/backend/integrations/ffmpeg/ffmpeg';
-import { withTemporaryDirectory } from '@everyroll/backend/integrations/temporary-directories';
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
 import { chunk, uniq } from 'es-toolkit';
 
 const FFMPEG_OPTIONS = { timeoutMs: 120_000, niceness: 0 };
@@ -23,17 +20,9 @@ interface FilmProbe {
   packets: { codec_type: string; pts_time: string; flags: string }[];
 }
 
-function withFilmFile<T>(film: Buffer, operation: (filePath: string) => Promise<T>): Promise<T> {
-  return withTemporaryDirectory(async (directory) => {
-    const filePath = path.join(directory, 'film.mp4');
-    await writeFile(filePath, film);
-    return operation(filePath);
-  });
-}
-
 export function probeFilm(film: Buffer): Promise<FilmProbe> {
   const entries = ['-show_entries', 'stream:packet=codec_type,pts_time,flags'];
-  return withFilmFile(
+  return withTemporaryFile(
     film,
     (filePath) => runFfprobe([...entries, filePath], FFMPEG_OPTIONS) as Promise<FilmProbe>,
   );
@@ -41,7 +30,7 @@ export function probeFilm(film: Buffer): Promise<FilmProbe> {
 
 /** Rejects if any part of the film is damaged. */
 function decodeFilm(film: Buffer, outputArguments: string[]): Promise<Buffer> {
-  return withFilmFile(film, (filePath) =>
+  return withTemporaryFile(film, (filePath) =>
     runFfmpeg(
       ['-xerror', '-threads', '1', '-i', filePath, ...outputArguments, 'pipe:1'],
       FFMPEG_OPTIONS,

@@ -1,13 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
 import { execa } from 'execa';
-
-import { withFile } from '../media/media-tools';
 
 /** Extracts with `unzip`, which verifies each checksum. Resolves to the contents by sorted path. */
 export function extractArchive(archive: Uint8Array): Promise<Map<string, Buffer>> {
-  return withFile(archive, async (archivePath) => {
+  return withTemporaryFile(archive, async (archivePath) => {
     const outputDirectory = `${archivePath}-extracted`;
     await execa({ env: { LC_ALL: 'C.UTF-8' } })`unzip -q -n ${archivePath} -d ${outputDirectory}`;
     const entries = await readdir(outputDirectory, { recursive: true, withFileTypes: true });

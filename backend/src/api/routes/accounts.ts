@@ -4,10 +4,10 @@ import type { Context } from '../../context';
 import { deleteAccount } from '../../services/accounts/account-deletion';
 import {
   confirmEmail,
-  getStatistics,
   requestEmailConfirmation,
   updateAccount,
 } from '../../services/accounts/profile';
+import { getStatistics } from '../../services/accounts/statistics';
 import { serializeAccount } from '../../services/accounts/user-serializer';
 import { getUser } from '../../services/accounts/users';
 import type { Router } from '../router';

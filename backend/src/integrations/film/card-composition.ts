@@ -1,8 +1,9 @@
 import { mapValues, zip } from 'es-toolkit';
 import sharp from 'sharp';
 
+import type { Size } from '../imaging/imaging';
 import { arrangeCards } from './card-layout';
-import { scaleLength, type FilmFormat, type Size } from './film-format';
+import { scaleLength, type FilmFormat } from './film-format';
 import type { Composition, Layer, PhotoScene, Rectangle, SceneSources, VideoScene } from './scenes';
 
 // No image is rendered twice, so the operation cache would only retain memory.

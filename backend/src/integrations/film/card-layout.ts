@@ -1,6 +1,7 @@
 import { sum, sumBy } from 'es-toolkit';
 
-import { DESIGN_SIZE, type Size } from './film-format';
+import type { Size } from '../imaging/imaging';
+import { DESIGN_SIZE } from './film-format';
 import type { Rectangle } from './scenes';
 
 const MARGIN = 36;

@@ -1,4 +1,5 @@
 import type { Settings } from '../../settings/settings';
+import type { Size } from '../imaging/imaging';
 
 export const FRAME_RATE = 30;
 export const ENCODING_TIMEOUT_MS = 15 * 60_000;
@@ -8,11 +9,6 @@ export const DESIGN_SIZE = { width: 1080, height: 1920 };
 
 /** Faster music is counted in half time, so that scenes stay long enough to be seen. */
 const MAX_CUT_TEMPO_BPM = 130;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface FilmFormat extends Size {
   /** A whole number, so that cuts stay on the beat however many scenes are joined. */

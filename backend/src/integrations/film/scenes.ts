@@ -1,4 +1,4 @@
-import type { Size } from './film-format';
+import type { Size } from '../imaging/imaging';
 
 export const BEATS_PER_BAR = 4;
 /** The length of the title plate and of the soundtrack's introduction. */

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { escape } from 'es-toolkit';
 import sharp from 'sharp';
 
-import type { Size } from './film-format';
+import type { Size } from '../imaging/imaging';
 
 const FONTS = {
   bold: { description: 'Inter Bold', file: '700Bold/Inter_700Bold.ttf' },

@@ -1,6 +1,6 @@
 import { open, readFile, stat } from 'node:fs/promises';
 
-import { readFileSample } from './format-detection';
+import { DNG_MIME_TYPE, readFileSample } from './format-detection';
 import { listFileBoxes } from './iso-boxes';
 import { parseJpegImage } from './jpeg-segments';
 
@@ -71,7 +71,7 @@ export async function isFileTruncated(filePath: string, mimeType: string): Promi
       return !(await readFileEnd(filePath, GIF_END_SEARCH_BYTES)).includes(GIF_END);
     case 'image/webp':
       return isWebpTruncated(filePath);
-    case 'image/x-adobe-dng':
+    case DNG_MIME_TYPE:
       // The format has neither a total length nor an end marker.
       return false;
     case 'video/webm':

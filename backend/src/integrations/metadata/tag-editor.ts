@@ -40,6 +40,9 @@ const STRIP_ARGUMENTS = [
 ];
 
 const PRIVATE_TAG_ARGUMENTS = ['-ee', '-a', '-G3:1', '-location:all', '-*SerialNumber*'];
+/** How the process pool reports a timeout or a lost process, and ExifTool a full disk. */
+const ENVIRONMENT_ERROR_PATTERN =
+  /^(timeout:|proc\.|std(in|out|err)\.|Process terminated|BatchCluster has ended|Error (creating|writing) )/;
 const TASK_TIMEOUT_MS = 120_000;
 const MAX_PROCESS_COUNT = 4;
 const MAX_PROCESS_IDLE_MS = 30_000;
@@ -62,19 +65,17 @@ async function startExifTool(): Promise<ExifTool> {
 
 /** Edits photo metadata through a pool of ExifTool processes, which starts on first use. */
 export function createTagEditor() {
-  let exifTool: Promise<ExifTool> | undefined;
-  const getExifTool = () => (exifTool ??= startExifTool());
+  let startedTool: Promise<ExifTool> | undefined;
+  const getExifTool = () => (startedTool ??= startExifTool());
 
   async function writeTags(filePath: string, writeArguments: string[]) {
     const writeArgs = ['-n', ...writeArguments, '-overwrite_original'];
+    const exifTool = await getExifTool();
     // One tag is always set, because ExifTool refuses to create a block without any.
-    await (
-      await getExifTool()
-    )
-      .write(filePath, { ExifVersion: '0232' }, { writeArgs })
-      .catch((cause: unknown) => {
-        throw new UndecodableMediaError('damaged', { cause });
-      });
+    await exifTool.write(filePath, { ExifVersion: '0232' }, { writeArgs }).catch((cause: Error) => {
+      if (ENVIRONMENT_ERROR_PATTERN.test(cause.message)) throw cause;
+      throw new UndecodableMediaError('damaged', { cause });
+    });
   }
 
   return {
@@ -90,12 +91,11 @@ export function createTagEditor() {
       writeTags(filePath, xmpPath ? [...STRIP_ARGUMENTS, `-XMP<=${xmpPath}`] : STRIP_ARGUMENTS),
     /** Lists the location and serial number tags of the file and of all that it embeds. */
     async listPrivateTags(filePath: string): Promise<string[]> {
-      const tags = await (
-        await getExifTool()
-      ).readRaw(filePath, { readArgs: PRIVATE_TAG_ARGUMENTS });
+      const exifTool = await getExifTool();
+      const tags = await exifTool.readRaw(filePath, { readArgs: PRIVATE_TAG_ARGUMENTS });
       return Object.keys(tags).filter((name) => name.includes(':'));
     },
-    close: async () => (await exifTool)?.end(),
+    close: async () => (await startedTool)?.end(),
   };
 }
 

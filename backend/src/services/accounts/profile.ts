@@ -1,15 +1,13 @@
 import type { Account, EmailProof } from '@everyroll/contract/accounts';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import { getSingleRow, isUniqueViolation, runTransaction } from '../../db/database';
+import { runTransaction } from '../../db/database';
+import { isUniqueViolation } from '../../db/database-errors';
 import { users, type UserRow } from '../../db/schema/accounts';
-import { memberships } from '../../db/schema/events';
-import { media } from '../../db/schema/media';
 import type { Caller } from '../access';
 import { UnauthorizedError } from '../errors';
 import { publishToUser } from '../live-updates';
-import { isVisible } from '../media/media-state';
 import { redeemEmailCode, requestEmailCode } from './email-codes';
 import { authenticateSessionId } from './sessions';
 import { serializeAccount } from './user-serializer';
@@ -62,19 +60,4 @@ export async function confirmEmail(
   } catch (error) {
     throw isUniqueViolation(error) ? createEmailTakenError() : error;
   }
-}
-
-export async function getStatistics({ database }: Context, { userId }: Caller) {
-  const mediaTotals = await database
-    .select({
-      mediaCount: count(),
-      heartCount: sql<number>`coalesce(sum(${media.heartCount}), 0)::int`,
-    })
-    .from(media)
-    .where(and(eq(media.uploaderId, userId), isVisible))
-    .then(getSingleRow);
-  return {
-    ...mediaTotals,
-    eventCount: await database.$count(memberships, eq(memberships.userId, userId)),
-  };
 }

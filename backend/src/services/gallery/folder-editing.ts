@@ -2,12 +2,8 @@ import type { Folder } from '@everyroll/contract/folders';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Context } from '../../context';
-import {
-  getSingleRow,
-  isUniqueViolation,
-  runTransaction,
-  type Transaction,
-} from '../../db/database';
+import { getSingleRow, runTransaction, type Transaction } from '../../db/database';
+import { isUniqueViolation } from '../../db/database-errors';
 import { folderItems, folders } from '../../db/schema/gallery';
 import { media } from '../../db/schema/media';
 import type { MemberCaller } from '../access';

@@ -9,7 +9,11 @@ import type { MediaRow } from '../../db/schema/media';
 import { inspectVideo } from '../../integrations/video/video-probe';
 import type { MemberCaller } from '../access';
 import { getMediaKey, getMediaPrefix } from '../media/storage-keys';
-import { cancelStorageDeletion, scheduleStorageDeletion } from '../storage-deletions';
+import {
+  cancelStorageDeletion,
+  deleteObjectsEarly,
+  scheduleStorageDeletion,
+} from '../storage-deletions';
 import { insertMedia, type FileColumns } from './media-insertion';
 import { storeOriginal } from './original-storage';
 
@@ -38,13 +42,6 @@ async function receiveFile(
       : { ...(await context.imaging.inspectPhoto(filePath)), durationSec: null },
   );
   return { id, kind, mimeType, contentHash, bytes, ...measurements };
-}
-
-/** Frees the space at once. The deletion that is scheduled for `prefix` covers a failure here. */
-export async function deleteObjectsEarly(context: Context, prefix: string): Promise<void> {
-  await context.storage.deleteObjects(prefix).catch((error: unknown) => {
-    context.logger.warn({ err: error, prefix }, 'Failed to delete objects ahead of their purge');
-  });
 }
 
 /** Resolves once the file is durable, and its row and processing job are committed. */

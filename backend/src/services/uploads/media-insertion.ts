@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/database';
 import { events, memberships, subEvents } from '../../db/schema/events';
 import { media, type MediaRow } from '../../db/schema/media';
-import type { MemberCaller } from '../access';
+import { EVENT_NOT_FOUND_MESSAGE, type MemberCaller } from '../access';
 import { NotFoundError } from '../errors';
 import { isMembershipOf } from '../events/conditions';
 import { enqueueProcessing } from '../media/processing-queues';
@@ -28,7 +28,7 @@ async function lockMembership(
     .innerJoin(memberships, isMembershipOf(caller.event.id, caller.userId))
     .where(eq(events.id, caller.event.id))
     .for('share');
-  if (!row) throw new NotFoundError('This event is no longer available.');
+  if (!row) throw new NotFoundError(EVENT_NOT_FOUND_MESSAGE);
   return { ...caller, ...row };
 }
 

@@ -9,8 +9,8 @@ import { resumableUploads, type ResumableUploadRow } from '../../db/schema/uploa
 import { FORMAT_SAMPLE_BYTES } from '../../integrations/formats/format-detection';
 import type { MemberCaller } from '../access';
 import { RequestError } from '../errors';
-import { scheduleStorageDeletion } from '../storage-deletions';
-import { deleteObjectsEarly, ingestMedia } from './ingest';
+import { deleteObjectsEarly, scheduleStorageDeletion } from '../storage-deletions';
+import { ingestMedia } from './ingest';
 import { getSupportedFormat } from './original-storage';
 import { assertReservable } from './quotas';
 import { assertUploadAllowed, assertWithinSizeLimit } from './upload-checks';
