@@ -1,6 +1,7 @@
 /** @jsxImportSource preact */
 import { buildPath } from '@everyroll/contract/endpoint';
 import { pageEndpoints } from '@everyroll/contract/pages';
+import { SAVED_FILE_PREFIX } from '@everyroll/contract/rules/media-formats';
 import { mdiImageMultipleOutline, mdiPlay } from '@mdi/js';
 import { sumBy } from 'es-toolkit';
 
@@ -86,7 +87,7 @@ function RecapLink({ url }: { url: string }) {
       href={url}
       data-kind="video"
       data-caption="The recap"
-      data-file-name="Everyroll-recap.mp4"
+      data-file-name={`${SAVED_FILE_PREFIX}recap.mp4`}
     >
       <Icon path={mdiPlay} />
       Watch the recap

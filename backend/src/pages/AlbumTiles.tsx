@@ -1,5 +1,6 @@
 /** @jsxImportSource preact */
 import type { PublicItem } from '@everyroll/contract/public-album';
+import { SAVED_FILE_PREFIX } from '@everyroll/contract/rules/media-formats';
 import { mdiPlay } from '@mdi/js';
 import { renderToString } from 'preact-render-to-string';
 
@@ -25,7 +26,7 @@ export function AlbumTiles({ items, formatters, eagerCount = 0 }: AlbumTilesProp
         href={item.videoUrl ?? item.previewUrl}
         data-kind={item.kind}
         data-caption={caption}
-        data-file-name={`Everyroll-${item.id.slice(0, 8)}.${item.videoUrl ? 'mp4' : 'jpg'}`}
+        data-file-name={`${SAVED_FILE_PREFIX}${item.id.slice(0, 8)}.${item.videoUrl ? 'mp4' : 'jpg'}`}
       >
         <img
           loading={index < eagerCount ? 'eager' : 'lazy'}

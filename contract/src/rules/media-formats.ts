@@ -10,6 +10,9 @@ export interface MediaFormat {
   extension: string;
 }
 
+/** Starts the name of every file that is saved from an album. */
+export const SAVED_FILE_PREFIX = 'Everyroll-';
+
 const MEDIA_FORMATS: MediaFormat[] = [
   { mimeType: 'image/jpeg', kind: 'photo', extension: 'jpg' },
   { mimeType: 'image/heic', kind: 'photo', extension: 'heic' },
@@ -35,5 +38,5 @@ export function getDownloadFileName(
 ): string {
   const localTime = format(toTimestamp(item.capturedAt), 'yyyyMMdd-HHmmss', { in: tz(timeZone) });
   const extension = findMediaFormat(item.mimeType)?.extension ?? 'bin';
-  return `Everyroll-${localTime}-${item.id.slice(0, 8)}.${extension}`;
+  return `${SAVED_FILE_PREFIX}${localTime}-${item.id.slice(0, 8)}.${extension}`;
 }
