@@ -7,7 +7,7 @@ import { createPhoneDevice } from '@/device/phone/phone-device';
 
 import { nativeAuthentication, SecurityLevel } from '../doubles/authentication';
 import { nativeCamera } from '../doubles/camera';
-import { nativeDateTimePicker, selectNativeTime } from '../doubles/date-time-picker';
+import { DateTimePickerAndroid, selectNativeTime } from '../doubles/date-time-picker';
 import { buildSettings } from '../doubles/device-settings';
 import { writeCacheFile } from '../doubles/file-system';
 import { nativePicker } from '../doubles/image-picker';
@@ -70,7 +70,7 @@ const nativeControls: PhoneControls = {
       const buttons = input.findAllByType('Pressable');
       buttons.find(({ props }) => props['aria-label'].includes('time'))?.props.onPress();
     }
-    const props = nativeDateTimePicker.dialogProps ?? input.findByType('DateTimePicker').props;
+    const props = DateTimePickerAndroid.dialogProps ?? input.findByType('DateTimePicker').props;
     selectNativeTime(props, hour, minute);
   },
   showQrCode(text) {

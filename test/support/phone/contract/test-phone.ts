@@ -20,7 +20,7 @@ export interface LaunchOptions {
   launchUrl?: string;
 }
 
-export interface AssetFields {
+interface AssetFields {
   kind?: MediaKind;
   creationTime?: number;
   /** Whether limited access covers the asset. */

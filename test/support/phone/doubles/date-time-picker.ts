@@ -10,8 +10,11 @@ interface PickerProps {
   onValueChange: (event: object, date: Date) => void;
 }
 
-export const nativeDateTimePicker = createNativeState(() => ({
+export const DateTimePickerAndroid = createNativeState(() => ({
   dialogProps: null as PickerProps | null,
+  open(props: PickerProps) {
+    this.dialogProps = props;
+  },
 }));
 
 /** The iOS view keeps the seconds of `value`, and TimePickerModule.java clears them. */
@@ -22,11 +25,5 @@ export function selectNativeTime(props: PickerProps, hour: number, minute: numbe
   if (props.mode === 'time') date.setSeconds(0, 0);
   props.onValueChange({ nativeEvent: { timestamp: date.getTime() } }, new Date(date.getTime()));
 }
-
-export const DateTimePickerAndroid = {
-  open(props: PickerProps) {
-    nativeDateTimePicker.dialogProps = props;
-  },
-};
 
 export default 'DateTimePicker';
