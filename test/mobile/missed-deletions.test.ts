@@ -14,7 +14,7 @@ import {
   createMembersQuery,
   createSubEventsQuery,
 } from '@/services/events/event-queries';
-import { createFoldersQuery } from '@/services/gallery/gallery-queries';
+import { createFacetQuery, createFoldersQuery } from '@/services/gallery/gallery-queries';
 
 import {
   createGuestPhone,
@@ -167,6 +167,17 @@ describe('once the app connects again, the cache of a closed screen', () => {
     await expect
       .poll(() => phone.getServices().queryClient.getQueryData(query.queryKey))
       .toMatchObject([{ id: guest.id }]);
+  });
+
+  test('is dropped if it is held in memory only', async () => {
+    const { phone, event } = await createGuestPhone(server, { state: { isForeground: false } });
+    const { queryClient } = phone.getServices();
+    const query = createFacetQuery(phone.getServices().api, event.id, 'person');
+    await queryClient.fetchQuery(query);
+
+    phone.store.setState({ isForeground: true });
+
+    await expect.poll(() => queryClient.getQueryData(query.queryKey)).toBeUndefined();
   });
 
   test('is kept for the six latest events only', async () => {

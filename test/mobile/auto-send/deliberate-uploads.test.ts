@@ -1,4 +1,5 @@
-import { HOUR_MS } from '@everyroll/contract/limits';
+import { DAY_MS, HOUR_MS } from '@everyroll/contract/limits';
+import { mediaEndpoints } from '@everyroll/contract/media';
 import { describe, expect, test } from 'vitest';
 
 import { planBatch, type DatedFile } from '@/services/auto-send/sources/batch-plan';
@@ -10,6 +11,7 @@ import {
   drainAndListStatuses,
   editWindow,
   getEntry,
+  listStatuses,
 } from '../../support/auto-send/fixtures';
 import { createJpeg, getTestTime } from '../../support/fixtures';
 import type { HeadlessPhone } from '../../support/phone/headless-phone';
@@ -63,6 +65,37 @@ describe('a camera shot', () => {
     await phone.autoSend.addCameraShot(event, shot, shot.capturedAt);
     await editWindow(host, event, '14:00', '22:00');
     expect(await drainAndListStatuses(phone)).toEqual(['private']);
+  });
+});
+
+describe('the only copy of a sent camera shot', () => {
+  async function sendOnlyCopy() {
+    const { phone, host, event } = await createGuestPhone(server);
+    setPermission(phone.store, 'library', 'denied');
+    const shot = await createFile(phone, '15:30');
+    await phone.autoSend.addCameraShot(event, shot, shot.capturedAt);
+    await expect.poll(() => phone.listEntries()[0]?.status).toBe('visible');
+    return { phone, host, id: String(phone.listEntries()[0]?.item.mediaId) };
+  }
+
+  test('stays on the phone when a host deletes the item, also after the receipt expires', async () => {
+    const { phone, host, id } = await sendOnlyCopy();
+
+    await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
+    await expect.poll(() => listStatuses(phone)).toEqual(['deleted']);
+    phone.advanceTime(68 * DAY_MS);
+    await phone.restartApp();
+    await phone.drainQueue();
+
+    expect(phone.device.files.countAppFiles()).toBe(1);
+  });
+
+  test('is deleted when its owner deletes the item in the gallery', async () => {
+    const { phone, id } = await sendOnlyCopy();
+
+    await phone.getServices().gallery.deleteItem(id);
+
+    await expect.poll(phone.device.files.countAppFiles).toBe(0);
   });
 });
 

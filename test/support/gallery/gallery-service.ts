@@ -1,5 +1,6 @@
 import type { LiveUpdate } from '@everyroll/contract/live';
 import type { GalleryFilters } from '@everyroll/contract/gallery';
+import { mediaEndpoints } from '@everyroll/contract/media';
 import { QueryClient } from '@tanstack/react-query';
 import { asyncNoop } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
@@ -35,7 +36,9 @@ export function startTestGallery(user: TestUser) {
       },
     },
   };
-  const service = startGalleryService(scope as unknown as AccountScope);
+  const service = startGalleryService(scope as unknown as AccountScope, (id) =>
+    user.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } }),
+  );
   onTestFinished(service.stop);
 
   async function openFeed(event: { id: string }, filters: GalleryFilters = {}) {

@@ -45,8 +45,8 @@ function refetchQuery({ api, queryClient }: AccountScope, query: Query): Promise
 
 /**
  * Invalidation refetches only what is on screen, so a closed screen would still show a deleted
- * message, folder or member offline. This refetches such data for the latest events, and drops it
- * for the others.
+ * message, folder or member offline. This refetches the stored data of the latest events, and drops
+ * the rest.
  */
 export function startOfflineEventSync(scope: AccountScope): AccountService {
   const { queryClient } = scope;
@@ -65,7 +65,7 @@ export function startOfflineEventSync(scope: AccountScope): AccountService {
     if (query.isActive()) return;
     // A request that began before the change could return the deleted data.
     void query.cancel({ silent: true });
-    const request = isRetained ? refetchQuery(scope, query) : null;
+    const request = isRetained && isPersistedQuery(query) ? refetchQuery(scope, query) : null;
     if (request === null) queryCache.remove(query);
   }
 
@@ -79,7 +79,11 @@ export function startOfflineEventSync(scope: AccountScope): AccountService {
   const scheduleRefresh = throttle(refreshOutdatedQueries, REFRESH_INTERVAL_MS);
 
   function markOutdated(queryKey: QueryKey) {
-    const queries = queryCache.findAll({ queryKey, type: 'inactive', predicate: isPersistedQuery });
+    const queries = queryCache.findAll({
+      queryKey,
+      type: 'inactive',
+      predicate: ({ state }) => state.data !== undefined,
+    });
     for (const query of queries) outdatedQueries.add(query);
     if (queries.length > 0) scheduleRefresh();
   }

@@ -89,9 +89,12 @@ export function startOutcomeTracker(context: AutoSendContext) {
     return checkTask.requestRun();
   }
 
+  /** A camera shot's only copy goes with it. A deletion by someone else keeps that copy. */
   async function deleteSentItem(mediaId: string) {
     await deleteMedia(api, mediaId);
     await recordOutcome(mediaId, 'deleted');
+    const item = findItem(mediaId);
+    if (item?.isOnlyCopy) await ledger.updateItem(getItemKey(item), { isOnlyCopy: false });
   }
 
   ledger.listItems().forEach(trackItem);

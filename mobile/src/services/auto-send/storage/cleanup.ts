@@ -18,7 +18,8 @@ export async function removeExpiredEvents(context: AutoSendContext): Promise<voi
       .map(({ id }) => id),
   );
   for (const item of ledger.listItems()) {
-    if (item.isOnlyCopy && item.state !== 'done') expiredIds.delete(item.eventId);
+    const isOnServer = item.state === 'done' && item.outcome !== 'deleted';
+    if (item.isOnlyCopy && !isOnServer) expiredIds.delete(item.eventId);
   }
   if (expiredIds.size === 0) return;
 
@@ -44,9 +45,9 @@ export async function deleteRetainedFiles({ device, ledger }: AutoSendContext): 
 export function startFileCleanup({ device, ledger }: AutoSendContext) {
   async function releaseFile(item: UploadItem | undefined) {
     if (!item?.file || item.state !== 'done' || item.outcome === 'processing') return;
-    if (item.isOnlyCopy && item.outcome !== 'deleted') return;
+    if (item.isOnlyCopy) return;
     await device.files.deleteFile(item.file);
-    await ledger.updateItem(getItemKey(item), { file: null, isOnlyCopy: false });
+    await ledger.updateItem(getItemKey(item), { file: null });
   }
 
   runDetached('Deleting sent files', Promise.all(ledger.listItems().map(releaseFile)));

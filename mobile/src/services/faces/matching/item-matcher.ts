@@ -24,7 +24,7 @@ function isRejectedByOwner(error: unknown): boolean {
  * `unreadable` when only that item is affected, and rejects when every item would be.
  */
 export function createItemMatcher(
-  { api, device }: AccountScope,
+  { api }: AccountScope,
   { runModel, decoder }: FaceDevice,
   profile: FaceProfile,
   signal: AbortSignal,
