@@ -1,39 +1,45 @@
 import { sendDueBatches } from '@everyroll/backend/services/alerts/alert-batches';
 import { alertEndpoints } from '@everyroll/contract/alerts';
 import { blockEndpoints } from '@everyroll/contract/blocks';
+import type { Event } from '@everyroll/contract/events';
 import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { beforeEach, expect, test } from 'vitest';
 
 import { listAlerts } from '../support/alerts/alert-feed';
 import { removeMember, updateEvent } from '../support/events/requests';
-import { createEventWithGuest, getTestTime, uploadProcessedMedia } from '../support/fixtures';
+import {
+  createEventWithGuest,
+  getTestTime,
+  uploadProcessedMedia,
+  type TestUser,
+} from '../support/fixtures';
 import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
-let host, guest, event;
+let host: TestUser, guest: TestUser, event: Event;
 
 beforeEach(async () => {
   ({ host, guest, event } = await createEventWithGuest(server));
 });
 
-async function uploadAndSweep(user) {
+async function uploadAndSweep(user: TestUser) {
   const item = await uploadProcessedMedia(user, event);
   await sendDueBatches(server.context);
   return item;
 }
 
 /** Runs several sweeps at once, as several workers do. */
-async function sweepAt(timeOfDay) {
+async function sweepAt(timeOfDay: string) {
   server.clock.setTime(getTestTime(timeOfDay));
   await Promise.all([1, 2, 3].map(() => sendDueBatches(server.context)));
 }
 
-async function listBatchSizes(user) {
+async function listBatchSizes(user: TestUser) {
   return (await listAlerts(user, 'new-media')).map((alert) => alert.itemCount);
 }
 
-function muteEvent(user) {
+function muteEvent(user: TestUser) {
   return user.callEndpoint(membershipEndpoints.updateMembership, {
     params: { id: event.id },
     body: { muted: true },
@@ -107,6 +113,17 @@ test('a moderation alert reaches hosts despite batching and muting', async () =>
   expect(await listAlerts(host, 'media-blocked')).toHaveLength(1);
 });
 
+test('a moderation alert names neither the item nor its uploader', async () => {
+  server.moderator.verdict = 'blocked';
+  await uploadProcessedMedia(guest, event);
+
+  const alerts = await listAlerts(host, 'media-blocked');
+
+  expect(alerts.map((alert) => Object.keys(alert).sort())).toEqual([
+    ['createdAt', 'eventId', 'eventTitle', 'id', 'isRead', 'itemCount', 'kind'],
+  ]);
+});
+
 test('members are told when the album goes public', async () => {
   await updateEvent(host, event, { isPublic: true });
 
@@ -123,9 +140,9 @@ test('a removed member no longer sees the alerts of that event', async () => {
 
 test('an alert can be marked as read', async () => {
   await uploadAndSweep(guest);
-  const [{ id }] = await listAlerts(host, 'new-media');
+  const ids = (await listAlerts(host, 'new-media')).map(({ id }) => id);
 
-  await host.callEndpoint(alertEndpoints.markAlertsRead, { body: { ids: [id] } });
+  await host.callEndpoint(alertEndpoints.markAlertsRead, { body: { ids } });
 
   expect(await listAlerts(host, 'new-media')).toMatchObject([{ isRead: true }]);
 });

@@ -1,14 +1,20 @@
 import { blockEndpoints } from '@everyroll/contract/blocks';
+import type { Event } from '@everyroll/contract/events';
 import { beforeEach, expect, test } from 'vitest';
 
 import { listMessageTexts, openChat, postMessage } from '../support/chat/chat-client';
 import { fetchEvent } from '../support/events/requests';
-import { createEventWithGuest, createUser, uploadProcessedMedia } from '../support/fixtures';
+import {
+  createEventWithGuest,
+  createUser,
+  uploadProcessedMedia,
+  type TestUser,
+} from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
 import { openLiveSocket } from '../support/test-socket';
 
 const server = await startSuiteServer();
-let host, guest, event;
+let host: TestUser, guest: TestUser, event: Event;
 
 beforeEach(async () => {
   ({ host, guest, event } = await createEventWithGuest(server));

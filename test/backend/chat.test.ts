@@ -1,27 +1,36 @@
 import { authorizeMember } from '@everyroll/backend/services/access';
+import { authenticateToken } from '@everyroll/backend/services/accounts/sessions';
 import { sendMessage } from '@everyroll/backend/services/chat/message-sending';
 import { removeMember as saveMemberRemoval } from '@everyroll/backend/services/events/members';
-import { chatEndpoints } from '@everyroll/contract/chat';
+import { chatEndpoints, type ChatMessage } from '@everyroll/contract/chat';
+import type { Event } from '@everyroll/contract/events';
 import { SOCKET_CLOSE_CODES } from '@everyroll/contract/live';
+import { range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { listMessageTexts, openChat, postMessage } from '../support/chat/chat-client';
 import { lockTable } from '../support/database-locks';
 import { removeMember } from '../support/events/requests';
-import { createEventWithGuest } from '../support/fixtures';
+import { createEventWithGuest, type TestUser } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
 import { startTestServer } from '../support/test-server';
 
 const server = await startSuiteServer();
-let host, guest, event, params;
+let host: TestUser, guest: TestUser, event: Event, params: { id: string };
 
 beforeEach(async () => {
   ({ host, guest, event } = await createEventWithGuest(server));
   params = { id: event.id };
 });
 
-function deleteMessage(user, messageId) {
+function deleteMessage(user: TestUser, messageId: string) {
   return user.callEndpoint(chatEndpoints.deleteMessage, { params: { ...params, messageId } });
+}
+
+/** Resolves to the sequence of the guest's new message. */
+async function postSequencedMessage(text: string): Promise<number> {
+  const { message } = await (await openChat(guest, event)).sendMessage(text);
+  return (message as ChatMessage).sequence;
 }
 
 test('a message reaches another member with its sender and time', async () => {
@@ -63,20 +72,22 @@ test('members on two servers see concurrent messages in the order of the history
   ];
 
   await Promise.all(
-    Array.from({ length: 20 }, (_, index) => chats[index % 2].sendMessage(`Message ${index}`)),
+    range(10).flatMap((index) =>
+      chats.map((chat, chatIndex) => chat.sendMessage(`Message ${chatIndex}.${index}`)),
+    ),
   );
 
   const expectedTexts = await listMessageTexts(host, event);
   expect(expectedTexts).toHaveLength(20);
   for (const chat of chats)
-    expect(await chat.waitForText(expectedTexts.at(-1))).toEqual(expectedTexts);
+    expect(await chat.waitForText(expectedTexts.at(-1) ?? '')).toEqual(expectedTexts);
 });
 
 test('a socket replays the messages after a sequence', async () => {
-  const { message } = await (await openChat(guest, event)).sendMessage('Seen');
+  const sequence = await postSequencedMessage('Seen');
   await postMessage(guest, event, 'Missed');
 
-  const chat = await openChat(host, event, `?after=${message.sequence}`);
+  const chat = await openChat(host, event, `?after=${sequence}`);
 
   expect(await chat.waitForText('Missed')).toEqual(['Missed']);
 });
@@ -91,7 +102,7 @@ test('the history pages backwards without gaps', async () => {
   });
   const secondPage = await host.callEndpoint(chatEndpoints.listMessages, {
     params,
-    query: { limit: 2, before: firstPage.nextBefore },
+    query: { limit: 2, before: firstPage.nextBefore ?? undefined },
   });
 
   expect([...firstPage.items, ...secondPage.items].map(({ text }) => text)).toEqual([
@@ -128,13 +139,13 @@ test('a malformed frame gets an error and leaves the socket usable', async () =>
 });
 
 test("the unread count covers others' messages after the read position", async () => {
-  const { message } = await (await openChat(guest, event)).sendMessage('Read');
+  const sequence = await postSequencedMessage('Read');
   await postMessage(guest, event, 'Unread');
   await postMessage(host, event, 'Own');
 
   await host.callEndpoint(chatEndpoints.markMessagesRead, {
     params,
-    body: { sequence: message.sequence },
+    body: { sequence },
   });
 
   expect(await host.callEndpoint(chatEndpoints.getUnreadCount, { params })).toEqual({
@@ -144,7 +155,8 @@ test("the unread count covers others' messages after the read position", async (
 
 test('a resend does not bring a deleted message back', async () => {
   const chat = await openChat(guest, event);
-  await deleteMessage(host, (await chat.sendMessage('Oops', 'client-1')).id);
+  const { id } = await chat.sendMessage('Oops', 'client-1');
+  await deleteMessage(host, String(id));
 
   await chat.sendMessage('Oops', 'client-1');
 
@@ -163,11 +175,12 @@ test("a removed member's socket gets no message while its access check is delaye
   const { context } = server;
   const guestChat = await openChat(guest, event);
   const hostChat = await openChat(host, event);
-  const caller = await authorizeMember(context.database, { userId: host.id }, event.id);
+  const session = await authenticateToken(context.database, host.token);
+  const caller = await authorizeMember(context.database, session, event.id);
   const unlockTable = await lockTable(server, 'sessions');
 
   await saveMemberRemoval(context, caller, guest.id);
-  await sendMessage(context, caller, { clientId: 'client-1', text: 'Private' });
+  await sendMessage(context, caller, { type: 'send', clientId: 'client-1', text: 'Private' });
   await hostChat.waitForText('Private');
   await unlockTable();
   await guestChat.closeCode;

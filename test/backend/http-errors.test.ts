@@ -8,7 +8,7 @@ import { startSuiteServer } from '../support/suite-server';
 const server = await startSuiteServer();
 const user = await createUser(server);
 
-function postJson(path, body) {
+function postJson(path: string, body: string) {
   return user.fetchPath(path, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },

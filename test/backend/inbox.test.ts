@@ -1,16 +1,18 @@
-import { inboxEndpoints } from '@everyroll/contract/inbox';
+import type { Event } from '@everyroll/contract/events';
+import { inboxEndpoints, type ReviewDecision } from '@everyroll/contract/inbox';
+import type { Media } from '@everyroll/contract/media';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { listAlerts } from '../support/alerts/alert-feed';
 import { postMessage } from '../support/chat/chat-client';
 import { fetchMedia } from '../support/events/requests';
-import { createEventWithGuest, uploadProcessedMedia } from '../support/fixtures';
+import { createEventWithGuest, uploadProcessedMedia, type TestUser } from '../support/fixtures';
 import { deleteMedia } from '../support/media/requests';
 import { startSuiteServer } from '../support/suite-server';
 import { openLiveSocket } from '../support/test-socket';
 
 const server = await startSuiteServer();
-let host, guest, event, item;
+let host: TestUser, guest: TestUser, event: Event, item: Media;
 
 beforeEach(async () => {
   ({ host, guest, event } = await createEventWithGuest(server));
@@ -26,7 +28,7 @@ describe('review of a blocked item', () => {
 
   const requestReview = () =>
     guest.callEndpoint(inboxEndpoints.requestReview, { params: { id: item.id } });
-  const decideReview = (user, decision) =>
+  const decideReview = (user: TestUser, decision: ReviewDecision) =>
     user.callEndpoint(inboxEndpoints.decideReview, { params: { id: item.id }, body: { decision } });
 
   test('before a request, the host learns only a count', async () => {
@@ -111,7 +113,7 @@ describe('reports', () => {
   });
 
   test('dismissing closes the report', async () => {
-    const [{ id: reportId }] = (await getInbox()).mediaReports;
+    const reportId = (await getInbox()).mediaReports[0]?.id ?? '';
 
     await host.callEndpoint(inboxEndpoints.dismissReport, { params: { id: event.id, reportId } });
 

@@ -7,7 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 const moderator = createModelModerator();
 afterAll(() => moderator.close());
 
-test.each([
+test.each<[Record<string, number>, string]>([
   [{ Porn: 0.7, Neutral: 0.3 }, 'blocked'],
   [{ Porn: 0.4, Hentai: 0.4, Neutral: 0.2 }, 'blocked'],
   [{ Porn: 0.69, Neutral: 0.31 }, 'ok'],

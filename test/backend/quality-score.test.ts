@@ -29,7 +29,7 @@ test('a score is above 0 and at most 1', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test.each(['edgeStrength', 'pixelCount', 'personCount'])(
+test.each(['edgeStrength', 'pixelCount', 'personCount'] as const)(
   'a higher %s never lowers the score',
   (name) => {
     const property = fc.property(qualityInputs, (inputs) => {

@@ -14,6 +14,7 @@ import { fetchInvitePreview } from '../support/events/requests';
 import {
   createEvent,
   createEventWithGuest,
+  createUser,
   joinEvent,
   uploadProcessedMedia,
 } from '../support/fixtures';
@@ -32,14 +33,14 @@ beforeEach(async () => {
 });
 
 /** Takes the place of the thousands of requests that some limits allow. */
-async function setUseCount(limitName, count) {
+async function setUseCount(limitName: string, count: number) {
   await database
     .update(rateLimitCounters)
     .set({ count })
     .where(like(rateLimitCounters.key, `${limitName}:%`));
 }
 
-function isRateLimited(request) {
+function isRateLimited(request: Promise<unknown>) {
   return request.then(
     () => false,
     (error) => error.status === 429,
@@ -60,12 +61,12 @@ function reportItem() {
   return guest.callEndpoint(inboxEndpoints.reportMedia, { params: { id: item.id }, body: {} });
 }
 
-function requestWrongInvite(address) {
+function requestWrongInvite(address: string) {
   const headers = { 'x-forwarded-for': address };
   return fetch(`${server.url}/invites/wrong`, { method: 'HEAD', headers });
 }
 
-function runLimited(operation) {
+function runLimited<T>(operation: () => Promise<T>) {
   return limitFailures(server.context, ONE_FAILURE_LIMIT, 'subject', operation);
 }
 
@@ -85,6 +86,14 @@ test.each([
 
   expect(await isRateLimited(sendRequest())).toBe(false);
   expect(await isRateLimited(sendRequest())).toBe(true);
+});
+
+test('a successful sign-up does not count against its address', async () => {
+  await sendWrongPassword().catch(noop);
+  await setUseCount('sign-in-failure', 2499);
+  await createUser(server);
+
+  expect(await isRateLimited(createUser(server))).toBe(false);
 });
 
 test('the 301st chat message of a minute is refused', async () => {

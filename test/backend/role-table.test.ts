@@ -1,11 +1,17 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 
 import { buildApi } from '@everyroll/backend/api/api';
+import type { FastifyInstance } from 'fastify';
 import { expect, test } from 'vitest';
 
 import { createFileForm } from '../support/access/resources';
-import { ROLE_TABLE } from '../support/access/role-table';
-import { CALLER_NAMES, createScenario, RESOURCE_FACTORIES } from '../support/access/scenario';
+import { ROLE_TABLE, type Outcome, type RequestOptions } from '../support/access/role-table';
+import {
+  CALLER_NAMES,
+  createScenario,
+  RESOURCE_FACTORIES,
+  type Caller,
+} from '../support/access/scenario';
 import { RECAP_SERVER_OPTIONS } from '../support/recaps/recap-server';
 import { startSuiteServer } from '../support/suite-server';
 import { openTestSocket } from '../support/test-socket';
@@ -17,13 +23,18 @@ const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 /** A scenario that creates each resource when a path first names it. */
 async function createTarget() {
   const scenario = await createScenario(server);
-  const valuesByKey = {};
+  const valuesByKey: Record<string, string> = {};
 
-  async function resolvePath(pathTemplate, ownerName = 'otherGuest') {
+  async function resolvePath(
+    pathTemplate: string,
+    ownerName: 'guest' | 'otherGuest' = 'otherGuest',
+  ) {
     let path = pathTemplate;
-    for (const [placeholder, name] of pathTemplate.matchAll(PLACEHOLDER_PATTERN)) {
+    for (const [placeholder, name = ''] of pathTemplate.matchAll(PLACEHOLDER_PATTERN)) {
+      const createResource = RESOURCE_FACTORIES[name];
+      if (!createResource) throw new Error(`No factory for placeholder ${placeholder}`);
       const key = `${ownerName}/${name}`;
-      valuesByKey[key] ??= await RESOURCE_FACTORIES[name](scenario, scenario[ownerName]);
+      valuesByKey[key] ??= await createResource(scenario, scenario[ownerName]);
       path = path.replace(placeholder, valuesByKey[key]);
     }
     return path;
@@ -35,16 +46,21 @@ async function createTarget() {
 // Requests that change nothing share these. A film ends its event, so it has one of its own.
 const [liveTarget, endedTarget] = [await createTarget(), await createTarget()];
 
-async function attemptHandshake(caller, path) {
+async function attemptHandshake(caller: Caller, path: string): Promise<Outcome> {
   try {
     (await openTestSocket(caller, path)).close();
     return 'ok';
   } catch (error) {
-    return Number(/\d{3}/.exec(error.message));
+    return Number(/\d{3}/.exec(String(error)));
   }
 }
 
-async function sendRequest(caller, method, path, { json, form, text, headers }) {
+async function sendRequest(
+  caller: Caller,
+  method: string,
+  path: string,
+  { json, form, text, headers }: RequestOptions,
+): Promise<Outcome> {
   if (method === 'WS') return attemptHandshake(caller, path);
   const response = await caller.fetchPath(path, {
     method,
@@ -56,7 +72,7 @@ async function sendRequest(caller, method, path, { json, form, text, headers }) 
   return response.status < 400 ? 'ok' : response.status;
 }
 
-function normalizeRoute(route) {
+function normalizeRoute(route: string) {
   return route
     .replace(/^WS/, 'GET')
     .replace(/\?.*/, '')
@@ -65,21 +81,23 @@ function normalizeRoute(route) {
 
 /** Lists what Fastify registers, apart from CORS preflight and the HEAD twin of each GET route. */
 async function listServerRoutes() {
-  const routes = [];
-  const recordRoutes = ({ fastify }) =>
-    fastify.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
+  const routes: string[] = [];
+  const recordRoutes = (message: unknown) => {
+    const { fastify } = message as { fastify: FastifyInstance };
+    fastify.addHook('onRoute', ({ method, url }) => void routes.push(`${method} ${url}`));
+  };
   subscribe('fastify.initialization', recordRoutes);
   await (await buildApi(server.context)).close();
   unsubscribe('fastify.initialization', recordRoutes);
-  const isHeadTwin = (route) =>
+  const isHeadTwin = (route: string) =>
     route.startsWith('HEAD') && routes.includes(route.replace('HEAD', 'GET'));
   return routes.filter((route) => route !== 'OPTIONS *' && !isHeadTwin(route));
 }
 
 test.each(ROLE_TABLE)('%s answers %j', async (request, expectedOutcomes, options = {}) => {
-  const [method, pathTemplate] = request.split(' ');
+  const [method = '', pathTemplate = ''] = request.split(' ');
   const isReadOnly = ['GET', 'HEAD', 'WS'].includes(method);
-  const outcomes = [];
+  const outcomes: Outcome[] = [];
   const sharedTarget = pathTemplate.includes('{film}') ? endedTarget : liveTarget;
   let target = isReadOnly ? sharedTarget : await createTarget();
 

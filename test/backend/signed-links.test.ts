@@ -1,19 +1,20 @@
 import { accountEndpoints } from '@everyroll/contract/accounts';
+import type { Event } from '@everyroll/contract/events';
 import { beforeEach, expect, test } from 'vitest';
 
 import { fetchMedia, removeMember } from '../support/events/requests';
-import { createEventWithGuest, uploadProcessedMedia } from '../support/fixtures';
+import { createEventWithGuest, uploadProcessedMedia, type TestUser } from '../support/fixtures';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
-let host, guest, event, thumbUrl;
+let host: TestUser, guest: TestUser, event: Event, thumbUrl: string;
 
 beforeEach(async () => {
   ({ host, guest, event } = await createEventWithGuest(server));
   ({ thumbUrl } = await fetchMedia(guest, await uploadProcessedMedia(host, event)));
 });
 
-async function getStatus(path) {
+async function getStatus(path: string) {
   return (await fetch(server.url + path)).status;
 }
 

@@ -3,10 +3,15 @@ import path from 'node:path';
 import { createSubprocessClient } from '@everyroll/backend/integrations/subprocess/subprocess-client';
 import { expect, onTestFinished, test } from 'vitest';
 
+import type { EngineRequest } from '../support/tagging/scripted-engine';
+
 const ENGINE_PATH = path.join(import.meta.dirname, '../support/tagging/scripted-engine.ts');
 
 function createEngine(options = {}) {
-  const engine = createSubprocessClient({ modulePath: ENGINE_PATH, ...options });
+  const engine = createSubprocessClient<EngineRequest, { processId: number; value?: number }>({
+    modulePath: ENGINE_PATH,
+    ...options,
+  });
   onTestFinished(() => engine.close());
   return engine;
 }
@@ -29,7 +34,7 @@ test('each of several concurrent requests gets its own reply', async () => {
   expect(replies.map(({ value }) => value)).toEqual([1, 2, 3]);
 });
 
-test.each(['throw', 'crash'])(
+test.each(['throw', 'crash'] as const)(
   'only the request that makes the engine %s fails',
   async (behavior) => {
     const { sendRequest } = createEngine();

@@ -7,13 +7,13 @@ import { selectLabels } from '@everyroll/backend/integrations/tagging/labels';
 import { createModelTagger } from '@everyroll/backend/integrations/tagging/model-tagger';
 import { parseSettings } from '@everyroll/backend/settings/settings';
 import { formatHashtags, parseHashtags } from '@everyroll/contract/rules/hashtags';
-import { OBJECT_CLASSES } from '@everyroll/models/objects/specification';
+import { OBJECT_CLASSES, type ObjectClass } from '@everyroll/models/objects/specification';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createJpeg } from '../support/fixtures';
 
-function createDetection(objectClass, area = 0.2, score = 0.9) {
+function createDetection(objectClass: ObjectClass, area = 0.2, score = 0.9) {
   return { objectClass, score, box: { left: 0, top: 0, right: 1, bottom: area } };
 }
 

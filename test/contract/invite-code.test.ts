@@ -54,3 +54,7 @@ test.each(['', 'ABCD234', 'ABCD23456', 'ABCD-2340', 'See you Saturday', 'https:/
 test('a link to something else is not an invite link', () => {
   expect(parseInviteLink('everyroll://sign-in?code=ABCD2345')).toBeNull();
 });
+
+test('the alphabet has no look-alike characters', () => {
+  expect(INVITE_CODE_ALPHABET).not.toMatch(/[0O1IL]/);
+});

@@ -25,7 +25,7 @@ const guestContent = await createJpeg();
 const guestItem = await uploadProcessedMedia(guest, event, { content: guestContent });
 const hostItem = await uploadProcessedMedia(host, event);
 
-let retainedKeys;
+let retainedKeys: string[];
 
 beforeAll(async () => {
   await uploadImage(host, '/me/avatar');
@@ -39,7 +39,7 @@ beforeAll(async () => {
   retainedKeys = await listRetainedKeys(server, '');
 });
 
-async function listTablesContaining(text) {
+async function listTablesContaining(text: string) {
   const pool = server.context.database.$client;
   const { rows: tables } = await pool.query(
     `select tablename from pg_tables where schemaname = 'public'`,
@@ -50,7 +50,7 @@ async function listTablesContaining(text) {
       `select from "${tablename}" entry where strpos(entry::text, $1) > 0`,
       [text],
     );
-    if (rowCount > 0) tableNames.push(tablename);
+    if (rowCount) tableNames.push(tablename);
   }
   return tableNames;
 }

@@ -1,11 +1,11 @@
 import { confirmEmail as saveConfirmedEmail } from '@everyroll/backend/services/accounts/profile';
 import { authenticateToken } from '@everyroll/backend/services/accounts/sessions';
-import { accountEndpoints } from '@everyroll/contract/accounts';
+import { accountEndpoints, type RecoveryPurpose } from '@everyroll/contract/accounts';
 import { expect, test } from 'vitest';
 
 import { waitForMailedCode } from '../../support/accounts/mailed-codes';
 import { createTestClient } from '../../support/api-client';
-import { createUser } from '../../support/fixtures';
+import { createUser, type TestUser } from '../../support/fixtures';
 import { startSuiteServer } from '../../support/suite-server';
 import { waitUntil } from '../../support/wait-until';
 
@@ -14,29 +14,29 @@ const INVALID_CODE = { status: 422, code: 'invalid_code' };
 const server = await startSuiteServer();
 const client = createTestClient(server.url);
 
-function requestCode({ email }, purpose) {
+function requestCode({ email }: TestUser, purpose: RecoveryPurpose) {
   return client.callEndpoint(accountEndpoints.requestCode, { body: { email, purpose } });
 }
 
-async function receiveSignInCode(user) {
+async function receiveSignInCode(user: TestUser) {
   await requestCode(user, 'sign-in');
   return waitForMailedCode(server, user.email, 'sign in');
 }
 
-function logInWithCode({ email }, code) {
+function logInWithCode({ email }: TestUser, code: string) {
   return client.callEndpoint(accountEndpoints.logInWithCode, { body: { email, code } });
 }
 
-function logIn({ email, password }) {
+function logIn({ email, password }: { email: string; password: string }) {
   return client.callEndpoint(accountEndpoints.logIn, { body: { email, password } });
 }
 
-async function confirmEmail(user) {
+async function confirmEmail(user: TestUser) {
   const code = await waitForMailedCode(server, user.email, 'confirm your e-mail address');
   return user.callEndpoint(accountEndpoints.confirmEmail, { body: { email: user.email, code } });
 }
 
-async function resetPassword(user, password) {
+async function resetPassword(user: TestUser, password: string) {
   await requestCode(user, 'reset-password');
   const code = await waitForMailedCode(server, user.email, 'choose a new password');
   return client.callEndpoint(accountEndpoints.resetPassword, {

@@ -16,7 +16,7 @@ const client = createTestClient(server.url);
 const host = await createUser(server);
 const event = await createEvent(host);
 
-async function signUpAsGuest({ inviteCode }, displayName = 'Aunt May') {
+async function signUpAsGuest({ inviteCode }: { inviteCode: string }, displayName = 'Aunt May') {
   const session = await client.callEndpoint(accountEndpoints.signUpAsGuest, {
     body: { displayName, inviteCode },
   });

@@ -7,13 +7,13 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { createTestClient } from '../../support/api-client';
-import { createUser } from '../../support/fixtures';
+import { createUser, type TestUser } from '../../support/fixtures';
 import { startSuiteServer } from '../../support/suite-server';
 
 const server = await startSuiteServer();
 const client = createTestClient(server.url);
 
-function signUp(fields) {
+function signUp(fields: { email?: string; password?: string; displayName?: string }) {
   const body = {
     email: `${randomUUID()}@example.com`,
     password: 'correct horse',
@@ -23,11 +23,11 @@ function signUp(fields) {
   return client.callEndpoint(accountEndpoints.signUp, { body });
 }
 
-function logIn({ email, password }) {
+function logIn({ email, password }: { email: string; password: string }) {
   return client.callEndpoint(accountEndpoints.logIn, { body: { email, password } });
 }
 
-async function failLogins(user, attemptCount) {
+async function failLogins(user: TestUser, attemptCount: number) {
   await Promise.allSettled(
     Array.from({ length: attemptCount }, () => logIn({ ...user, password: 'incorrect' })),
   );
@@ -96,7 +96,7 @@ test('the database holds an Argon2id hash and no session token', async () => {
     .innerJoin(sessions, eq(sessions.userId, users.id))
     .where(eq(users.id, user.id));
 
-  expect(row.users.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2/);
+  expect(row?.users.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2/);
   expect(JSON.stringify(row)).not.toContain(user.token);
 });
 

@@ -1,9 +1,14 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { platformSignInEndpoints } from '@everyroll/contract/platform-sign-in';
-import { generateKeyPair } from 'jose';
+import {
+  platformSignInEndpoints,
+  type PlatformCredential,
+} from '@everyroll/contract/platform-sign-in';
+import { generateKeyPair, type CryptoKey } from 'jose';
 import { afterAll, expect, test } from 'vitest';
 
+import type { Device } from '@/device/device';
+import type { ApiClient } from '@/services/api/api-client';
 import { listUsableProviders, logInWithProvider } from '@/services/session/platform-login';
 
 import { startIdentityProvider } from '../../support/accounts/identity-provider';
@@ -13,60 +18,59 @@ import { startSuiteServer } from '../../support/suite-server';
 
 const identityProvider = await startIdentityProvider();
 const server = await startSuiteServer({ variables: identityProvider.variables });
-const client = createTestClient(server.url);
+const client = createTestClient(server.url) as unknown as ApiClient;
 afterAll(() => identityProvider.stop());
 
-async function createAppleCredential(claims = {}, signingKey = undefined) {
+async function createAppleCredential(claims = {}, signingKey?: CryptoKey) {
   const verifier = randomUUID() + randomUUID();
   const idToken = await identityProvider.signIdToken(
     { nonce: hash('sha256', verifier), ...claims },
     signingKey,
   );
-  return { provider: 'apple', idToken, verifier };
+  return { provider: 'apple', idToken, verifier } as const;
 }
 
-function logIn(body) {
+function logIn(body: PlatformCredential) {
   return client.callEndpoint(platformSignInEndpoints.logInWithPlatform, { body });
 }
 
 /** Follows redirects as the system browser does, until one leads back to the app. */
-async function openAuthSession(startUrl, returnUrl) {
+async function openAuthSession(startUrl: string, returnUrl: string) {
   let url = startUrl;
   while (!url.startsWith(returnUrl)) {
-    url = (await fetch(url, { redirect: 'manual' })).headers.get('location');
+    url = (await fetch(url, { redirect: 'manual' })).headers.get('location') ?? '';
   }
   return url;
 }
 
-function createDevice(platformSignIn) {
-  const crypto = { createUuid: randomUUID, hashText: async (text) => hash('sha256', text) };
-  return { serverUrl: server.url, crypto, platformSignIn };
+function createDevice(platformSignIn: object) {
+  const crypto = { createUuid: randomUUID, hashText: async (text: string) => hash('sha256', text) };
+  return { serverUrl: server.url, crypto, platformSignIn } as unknown as Device;
 }
 
 test('the app signs in with Apple and keeps the name that Apple gave it', async () => {
   const device = createDevice({
-    requestAppleCredential: async (nonce) => ({
+    requestAppleCredential: async (nonce: string) => ({
       identityToken: await identityProvider.signIdToken({ nonce, email_verified: 'true' }),
       displayName: 'Anna Apple',
     }),
   });
 
-  const { user } = await logInWithProvider(device, client, 'apple');
+  const session = await logInWithProvider(device, client, 'apple');
 
-  expect(user).toMatchObject({ displayName: 'Anna Apple', isEmailConfirmed: true });
+  expect(session?.user).toMatchObject({ displayName: 'Anna Apple', isEmailConfirmed: true });
 });
 
 test("the app signs in through Google's code flow", async () => {
-  const { user } = await logInWithProvider(createDevice({ openAuthSession }), client, 'google');
+  const session = await logInWithProvider(createDevice({ openAuthSession }), client, 'google');
 
-  expect(user.displayName).toBe('Gita Google');
+  expect(session?.user.displayName).toBe('Gita Google');
 });
 
 test('an intercepted authorization code is useless without its verifier', async () => {
   const startUrl = `${server.url}/auth/google/start?verifierHash=${hash('sha256', 'secret')}`;
-  const authorizationCode = new URL(await openAuthSession(startUrl, 'everyroll:')).searchParams.get(
-    'code',
-  );
+  const returnUrl = new URL(await openAuthSession(startUrl, 'everyroll:'));
+  const authorizationCode = returnUrl.searchParams.get('code') ?? undefined;
 
   await expect(
     logIn({ provider: 'google', authorizationCode, verifier: 'x'.repeat(43) }),

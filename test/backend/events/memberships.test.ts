@@ -7,9 +7,11 @@ import { getConsentedRange } from '@everyroll/contract/rules/eligibility';
 import { countBy, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
+import { createTestClient } from '../../support/api-client';
 import {
   fetchEvent,
   fetchInvitePreview,
+  fetchMedia,
   getTestRange,
   leaveEvent,
   removeMember,
@@ -24,6 +26,7 @@ import {
   uploadProcessedMedia,
   type TestUser,
 } from '../../support/fixtures';
+import { deleteMedia } from '../../support/media/requests';
 import { excludeOwnItems } from '../../support/sharing/requests';
 import { startSuiteServer } from '../../support/suite-server';
 import { openLiveSocket } from '../../support/test-socket';
@@ -86,10 +89,13 @@ describe('invites', () => {
 });
 
 describe('joining', () => {
-  test('200 concurrent joins from one address all succeed', async () => {
+  test('200 concurrent sign-ups and joins from one address all succeed', async () => {
     const event = await createEvent(host);
-    const users = await Promise.all(range(200).map(() => insertNameOnlyUser(server)));
-    await Promise.all(users.map((user) => joinByCode(user, event.inviteCode)));
+    const client = createTestClient(server.url);
+    const body = { displayName: 'Guest', inviteCode: event.inviteCode };
+    await Promise.all(
+      range(200).map(() => client.callEndpoint(accountEndpoints.signUpAsGuest, { body })),
+    );
     expect((await fetchEvent(host, event)).memberCount).toBe(201);
   });
 
@@ -159,6 +165,16 @@ describe('removal', () => {
     await removeMember(host, event, guest);
     expect(await socket.waitForFrame('membership.ended')).toMatchObject({ eventId: event.id });
     socket.close();
+  });
+
+  test('a removed member can still delete their own item', async () => {
+    const event = await createJoinedEvent();
+    const item = await uploadProcessedMedia(guest, event);
+    await removeMember(host, event, guest);
+
+    await deleteMedia(guest, item);
+
+    await expect(fetchMedia(host, item)).rejects.toMatchObject({ status: 404 });
   });
 
   test('a removed account cannot join again', async () => {

@@ -1,11 +1,18 @@
 import { createBox } from '@everyroll/backend/integrations/formats/iso-boxes';
 import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
 import { UndecodableMediaError } from '@everyroll/backend/integrations/undecodable-media-error';
+import type { Event } from '@everyroll/contract/events';
 import type { Media } from '@everyroll/contract/media';
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { createEventWithGuest, uploadProcessedMedia } from '../../support/fixtures';
+import { getTestRange, updateEvent } from '../../support/events/requests';
+import {
+  createEvent,
+  createEventWithGuest,
+  joinEvent,
+  uploadProcessedMedia,
+} from '../../support/fixtures';
 import { assembleDng } from '../../support/media/dng-files';
 import { assembleHeic, encodeHeicTiles } from '../../support/media/heic-files';
 import {
@@ -17,7 +24,12 @@ import { replaceMethod } from '../../support/media/method-gates';
 import { downloadFile, listStoredKeys } from '../../support/media/requests';
 import { createPicture } from '../../support/media/test-picture';
 import { createVideo } from '../../support/media/video-files';
+import { downloadFilm, waitUntilReady } from '../../support/recaps/recap-fixtures';
+import { RECAP_SERVER_OPTIONS } from '../../support/recaps/recap-server';
+import { extractArchive } from '../../support/sharing/archives';
+import { createExport } from '../../support/sharing/requests';
 import { startSuiteServer } from '../../support/suite-server';
+import { uploadScoredMedia } from '../../support/tagging/fixtures';
 
 /** Every private value starts with this text, so that it is found wherever it is left. */
 const SECRET = 'PrivateValue';
@@ -38,7 +50,7 @@ const PHOTO_TAGS = [
 ];
 const VIDEO_TAGS = `-metadata location=+48.8500+002.2900/ -metadata title=${SECRET}`;
 
-const server = await startSuiteServer();
+const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 const { host, guest, event } = await createEventWithGuest(server, { timeZone: 'Europe/Paris' });
 const inspector = createTagInspector();
 afterAll(() => inspector.close());
@@ -121,6 +133,50 @@ describe.each(Object.entries(FILE_FACTORIES))('a geotagged %s', (_format, create
 
     expect(expectedFingerprint).toBeDefined();
     expect(await getImageFingerprint(file.item, file.sharedContent)).toEqual(expectedFingerprint);
+  });
+});
+
+describe('an album of a geotagged JPEG, HEIC and MOV has no location in', () => {
+  let publicEvent: Event;
+
+  beforeAll(async () => {
+    const window = getTestRange('09:00', '10:00');
+    publicEvent = await createEvent(host, { startAt: window.startAt, isPublic: true });
+    await joinEvent(guest, publicEvent);
+    for (const content of [jpeg, heic, await addLocationTrack(clip)]) {
+      await uploadScoredMedia(guest, publicEvent, { content, capturedAt: window.startAt });
+    }
+    await updateEvent(host, publicEvent, window);
+  });
+
+  async function downloadArchiveFiles() {
+    const archive = await downloadFile(host, (await createExport(host, publicEvent)).url);
+    return [...(await extractArchive(archive)).values()];
+  }
+
+  async function downloadPageFiles() {
+    const html = String(await downloadFile(host, `/p/${publicEvent.publicSlug}/tiles`));
+    return Promise.all(
+      (html.match(/\/public\/[^"]+/g) ?? []).map((url) => downloadFile(host, url)),
+    );
+  }
+
+  async function downloadRecapFiles() {
+    return [await downloadFilm(host, await waitUntilReady(host, publicEvent))];
+  }
+
+  test.each([
+    ["another member's ZIP", downloadArchiveFiles, 3],
+    ['the files of its public page', downloadPageFiles, 6],
+    ['its recap', downloadRecapFiles, 1],
+  ])('%s', async (_description, downloadFiles, expectedFileCount) => {
+    const files = await downloadFiles();
+
+    expect(files).toHaveLength(expectedFileCount);
+    for (const file of files) {
+      expect(await inspector.listPrivateTags(file)).toEqual([]);
+      expect(file.includes(SECRET)).toBe(false);
+    }
   });
 });
 

@@ -6,11 +6,13 @@ import {
   photoQueue,
   type MediaJobPayload,
 } from '@everyroll/backend/services/media/processing-queues';
+import { getMediaKey } from '@everyroll/backend/services/media/storage-keys';
 import { purgeDueObjects } from '@everyroll/backend/services/storage-deletions';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { deleteEvent, fetchMedia } from '../../support/events/requests';
+import { listRetainedKeys } from '../../support/events/server-state';
 import { createEvent, createEventWithGuest, createJpeg, uploadMedia } from '../../support/fixtures';
 import { replaceMethod, withholdResults } from '../../support/media/method-gates';
 import { deleteMedia, listStoredKeys } from '../../support/media/requests';
@@ -167,6 +169,16 @@ test.each(['item', 'event'])(
     await expect(fetchMedia(host, item)).rejects.toMatchObject({ status: 404 });
   },
 );
+
+test("a deleted item's files, with its shared copy, are gone within a day", async () => {
+  const item = await uploadMedia(guest, event);
+  await runJob(item);
+  await context.storage.writeObject(getMediaKey(item.id, 'clean-original'), Buffer.of(1));
+
+  await deleteMedia(guest, item);
+
+  expect(await listRetainedKeys(server, `media/${item.id}`)).toEqual([]);
+});
 
 test('a tombstone describes nothing of its picture', async () => {
   const item = await uploadMedia(guest, event);

@@ -144,6 +144,18 @@ test('a full disk is a 507', async () => {
   });
 });
 
+test('an upload whose job cannot be queued leaves no item, so its retry is no duplicate', async () => {
+  const asset = { deviceAssetId: 'phone:without-job', content: await createJpeg() };
+  const restoreQueue = replaceMethod(server.context.jobQueue, 'enqueueJob', () =>
+    Promise.reject(new Error('The queue is unavailable')),
+  );
+  await expect(uploadMedia(guest, event, asset)).rejects.toMatchObject({ status: 500 });
+
+  restoreQueue();
+
+  expect(await uploadMedia(guest, event, asset)).toMatchObject({ state: 'processing' });
+});
+
 test('the file of an upload that never commits is purged within a day, and never acknowledged', async () => {
   const keysBefore = await listStoredKeys(server);
   const inspections = withholdResults(server.context.imaging, 'inspectPhoto');

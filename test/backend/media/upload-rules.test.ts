@@ -1,3 +1,4 @@
+import { membershipEndpoints } from '@everyroll/contract/memberships';
 import { expect, test } from 'vitest';
 
 import {
@@ -11,10 +12,12 @@ import {
   createEventWithGuest,
   createJpeg,
   getTestTime,
+  joinEvent,
   uploadMedia,
 } from '../../support/fixtures';
 import { withholdResults } from '../../support/media/method-gates';
 import { deleteMedia, downloadFile } from '../../support/media/requests';
+import { createPicture } from '../../support/media/test-picture';
 import { createVideo } from '../../support/media/video-files';
 import { startSuiteServer } from '../../support/suite-server';
 
@@ -67,6 +70,31 @@ test('time that a host added is closed to auto-send, but open to a manual upload
   await expect(uploadMedia(guest, event, { capturedAt, source: 'manual' })).resolves.toMatchObject({
     capturedAt,
   });
+});
+
+test('time that a host added opens to auto-send once the member accepts it', async () => {
+  const otherEvent = await createEvent(host);
+  await joinEvent(guest, otherEvent);
+  const wideWindow = getTestRange('12:00', '18:00');
+  await updateEvent(host, otherEvent, wideWindow);
+  const capturedAt = getTestTime('13:00');
+
+  await guest.callEndpoint(membershipEndpoints.updateConsent, {
+    params: { id: otherEvent.id },
+    body: wideWindow,
+  });
+
+  expect(await uploadMedia(guest, otherEvent, { capturedAt })).toMatchObject({ capturedAt });
+});
+
+test("the submitted capture time is final, whatever the file's own says", async () => {
+  const content = await createPicture()
+    .withExif({ IFD2: { DateTimeOriginal: '2001:01:01 00:00:00' } })
+    .jpeg()
+    .toBuffer();
+  const capturedAt = getTestTime('14:20');
+
+  expect(await uploadMedia(guest, event, { content, capturedAt })).toMatchObject({ capturedAt });
 });
 
 test('uploads close 7 days after the event', async () => {

@@ -1,5 +1,9 @@
+import { createFilmFormat } from '@everyroll/backend/integrations/film/film-format';
+import { encodeScene } from '@everyroll/backend/integrations/film/scene-encoder';
+import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-directories';
+import type { Media } from '@everyroll/contract/media';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createEventWithGuest, uploadMedia, uploadProcessedMedia } from '../../support/fixtures';
 import {
@@ -38,6 +42,22 @@ function decodeFirstFrame(video: Buffer): Promise<Buffer> {
   return convertWithFfmpeg(video, '-frames:v 1 -c:v png -f image2');
 }
 
+/** Encodes the rendition as a recap does, and resolves to its card in a frame in mid-scene. */
+async function decodeRecapCard(item: Media, poster: Buffer, rendition: Buffer): Promise<Buffer> {
+  const segment = await encodeScene(
+    { type: 'video', beatCount: 2, items: [item], startSec: 0 },
+    createFilmFormat(server.context.settings),
+    {
+      readPreview: async () => poster,
+      withVideoFile: (_mediaId, operation) => withTemporaryFile(rendition, operation),
+    },
+  );
+  return convertWithFfmpeg(
+    segment,
+    '-ss 0.6 -vf crop=iw*0.9:iw*0.6 -frames:v 1 -c:v png -f image2',
+  );
+}
+
 test.each([
   [0, 'red green blue yellow', { width: 192, height: 128 }],
   [90, 'blue red yellow green', { width: 128, height: 192 }],
@@ -57,32 +77,44 @@ test.each([
 );
 
 test.each(['arib-std-b67', 'smpte2084'] as const)(
-  'HEVC with transfer %s becomes H.264 in natural colours',
+  'HEVC with transfer %s becomes H.264 in natural colours, in its poster and recap too',
   async (transfer) => {
     const content = await createVideo({
       container: 'mov',
       encoding: `${createHdrArguments(transfer)} ${HEVC_ARGUMENTS}`,
     });
 
-    const { poster, rendition } = await uploadVideo(content);
+    const { item, poster, rendition } = await uploadVideo(content);
 
     expect((await describeVideo(rendition)).streams).toMatchObject([
       { codec_name: 'h264', pix_fmt: 'yuv420p', color_transfer: 'bt709' },
     ]);
-    expect(await measureColorError(poster)).toBeLessThan(MAX_HDR_COLOR_ERROR);
-    expect(await measureColorError(await decodeFirstFrame(rendition))).toBeLessThan(
-      MAX_HDR_COLOR_ERROR,
-    );
+    const recapCard = await decodeRecapCard(item, poster, rendition);
+    for (const picture of [poster, await decodeFirstFrame(rendition), recapCard]) {
+      expect(await measureColorError(picture)).toBeLessThan(MAX_HDR_COLOR_ERROR);
+    }
   },
 );
 
-test('H.264 with AAC is remuxed, with its index before its data', async () => {
+describe('the rendition of H.264 with AAC', async () => {
   const content = await createVideo({ container: 'mov', hasSound: true });
+  const { item, rendition } = await uploadVideo(content);
 
-  const { rendition } = await uploadVideo(content);
+  test('is remuxed, with its index before its data', async () => {
+    expect(await listContentPacketHashes(rendition)).toEqual(
+      await listContentPacketHashes(content),
+    );
+    expect(rendition.indexOf('moov')).toBeLessThan(rendition.indexOf('mdat'));
+  });
 
-  expect(await listContentPacketHashes(rendition)).toEqual(await listContentPacketHashes(content));
-  expect(rendition.indexOf('moov')).toBeLessThan(rendition.indexOf('mdat'));
+  test('answers range requests', async () => {
+    const response = await host.fetchPath(item.videoUrl ?? '', {
+      headers: { range: 'bytes=10-19' },
+    });
+
+    expect(response.status).toBe(206);
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(rendition.subarray(10, 20));
+  });
 });
 
 test('a live WebM recording of odd size gets a duration and an H.264 and AAC rendition', async () => {
@@ -101,15 +133,6 @@ test('a live WebM recording of odd size gets a duration and an H.264 and AAC ren
     { codec_name: 'h264' },
     { codec_name: 'aac' },
   ]);
-});
-
-test('a rendition answers range requests', async () => {
-  const { item, rendition } = await uploadVideo(await createVideo({ durationSec: 0.2 }));
-
-  const response = await host.fetchPath(item.videoUrl ?? '', { headers: { range: 'bytes=10-19' } });
-
-  expect(response.status).toBe(206);
-  expect(Buffer.from(await response.arrayBuffer())).toEqual(rendition.subarray(10, 20));
 });
 
 test.each([8, 30])(

@@ -17,7 +17,7 @@ const host = await createUser(server, 'Hana Host');
 const event = await createEvent(host, { isPublic: true, timeZone: 'Europe/Paris' });
 const invitePath = `/j/${event.inviteCode}`;
 
-async function fetchHtml(path, headers = {}) {
+async function fetchHtml(path: string, headers = {}) {
   return (await fetchPath(path, { headers })).text();
 }
 
@@ -87,7 +87,8 @@ test('an event that ends at midnight has one date', async () => {
 });
 
 test("a server that runs from sources serves the stylesheet with the app's colours", async () => {
-  const [, stylesheetPath] = /rel="stylesheet" href="([^"]+)"/.exec(await fetchHtml(invitePath));
+  const html = await fetchHtml(invitePath);
+  const stylesheetPath = /rel="stylesheet" href="([^"]+)"/.exec(html)?.[1] ?? '';
 
   const response = await fetchPath(stylesheetPath);
 

@@ -1,3 +1,5 @@
+import type { Event } from '@everyroll/contract/events';
+import type { Media } from '@everyroll/contract/media';
 import { publicAlbumEndpoints } from '@everyroll/contract/public-album';
 import { beforeEach, expect, test } from 'vitest';
 
@@ -23,7 +25,7 @@ const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 const visitor = createTestClient(server.url);
 const host = await createUser(server, 'Hana Host');
 const guest = await createUser(server, 'Gil Guest');
-let event;
+let event: Event;
 
 beforeEach(async () => {
   event = await createEvent(host, { isPublic: true });
@@ -31,7 +33,7 @@ beforeEach(async () => {
 });
 
 function listPublicMedia(query = {}) {
-  const params = { slug: event.publicSlug };
+  const params = { slug: event.publicSlug ?? '' };
   return visitor.callEndpoint(publicAlbumEndpoints.listPublicMedia, { params, query });
 }
 
@@ -40,7 +42,7 @@ async function listFileUrls() {
   return items.flatMap((item) => [item.thumbUrl, item.previewUrl]);
 }
 
-async function fetchText(path) {
+async function fetchText(path: string) {
   return (await visitor.fetchPath(path)).text();
 }
 
@@ -50,7 +52,7 @@ test('the keys of a public item equal the allow-list', async () => {
   const page = await listPublicMedia();
 
   expect(Object.keys(page)).toEqual(['items', 'nextCursor']);
-  expect(Object.keys(page.items[0]).sort()).toEqual([
+  expect(Object.keys(page.items[0] ?? {}).sort()).toEqual([
     'capturedAt',
     'durationSec',
     'height',
@@ -104,7 +106,7 @@ test('switching off ends the page, JSON and files, and switching on does not rev
   }
 });
 
-test.each([
+test.each<[string, (item: Media) => Promise<unknown>]>([
   ['it is deleted', (item) => deleteMedia(guest, item)],
   ['the window no longer holds it', () => updateEvent(host, event, getTestRange('14:45', '18:00'))],
   ['its uploader keeps their items out', () => excludeOwnItems(guest, event)],
@@ -141,7 +143,8 @@ test("a slug does not open another event's item", async () => {
 test("no public file holds a location or its author's name, even for its uploader", async () => {
   const content = await createGeotaggedJpeg();
   await uploadProcessedMedia(guest, event, { content });
-  const downloadFile = async (url) => Buffer.from(await (await guest.fetchPath(url)).arrayBuffer());
+  const downloadFile = async (url: string) =>
+    Buffer.from(await (await guest.fetchPath(url)).arrayBuffer());
 
   const files = [content, ...(await Promise.all((await listFileUrls()).map(downloadFile)))];
 
@@ -167,7 +170,7 @@ test("a page's blocks hold every item once, including one that arrived after it 
   const html = await fetchText(`/p/${event.publicSlug}`);
   await uploadProcessedMedia(guest, event, { capturedAt: getTestTime('14:05') });
 
-  const blockUrls = [...html.matchAll(/data-url="([^"]+)"/g)].map(([, url]) =>
+  const blockUrls = [...html.matchAll(/data-url="([^"]+)"/g)].map(([, url = '']) =>
     url.replaceAll('&amp;', '&'),
   );
   const tileUrls = (await Promise.all(blockUrls.map(fetchText))).join('').match(/href="[^"]+"/g);

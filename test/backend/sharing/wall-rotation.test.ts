@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createRotation } from '../../../backend/page-client/wall/rotation';
 
-function takeUrls(rotation, count) {
+function takeUrls(rotation: ReturnType<typeof createRotation>, count: number) {
   return range(count).map(() => rotation.takeNextUrl());
 }
 

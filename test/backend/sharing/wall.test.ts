@@ -1,3 +1,5 @@
+import type { Event } from '@everyroll/contract/events';
+import type { Media } from '@everyroll/contract/media';
 import { formatInviteCode } from '@everyroll/contract/rules/invite-code';
 import { wallEndpoints } from '@everyroll/contract/wall';
 import { beforeEach, expect, test } from 'vitest';
@@ -26,7 +28,7 @@ const server = await startSuiteServer();
 const visitor = createTestClient(server.url);
 const host = await createUser(server, 'Hana Host');
 const guest = await createUser(server, 'Gil Guest');
-let event, wall;
+let event: Event, wall: { url: string; slug: string };
 
 beforeEach(async () => {
   event = await createEvent(host);
@@ -56,7 +58,7 @@ test('the latest arrival comes first, whenever it was taken', async () => {
   expect((await fetchPlaylist()).photoUrls.map(getLastSegment)).toEqual([second.id, first.id]);
 });
 
-test.each([
+test.each<[string, (item: Media) => Promise<unknown>]>([
   ['it is deleted', (item) => deleteMedia(host, item)],
   ['its uploader keeps their items out', () => excludeOwnItems(guest, event)],
   ['its uploader leaves', () => leaveEvent(guest, event)],
@@ -82,7 +84,7 @@ test('a wall that shows the invite follows a renewed code under the same link', 
 
   const { inviteCode } = await renewInvite(host, event);
 
-  expect((await fetchPlaylist()).invite.code).toBe(formatInviteCode(inviteCode));
+  expect((await fetchPlaylist()).invite?.code).toBe(formatInviteCode(inviteCode));
 });
 
 test('a revoked link stays dead when the wall is started again', async () => {

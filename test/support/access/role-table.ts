@@ -6,7 +6,7 @@ import { getTestRange } from '../events/requests';
 import { TUS_CREATION_HEADERS, UPLOAD_FIELDS } from './resources';
 
 /** `ok` is any status below 400, or an accepted socket. */
-type Outcome = 'ok' | number;
+export type Outcome = 'ok' | number;
 type Outcomes = [
   host: Outcome,
   cohost: Outcome,
@@ -15,7 +15,7 @@ type Outcomes = [
   signedOut: Outcome,
 ];
 
-interface RequestOptions {
+export interface RequestOptions {
   json?: object;
   /** Multipart fields, sent with a JPEG. */
   form?: Record<string, string>;

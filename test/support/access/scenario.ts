@@ -63,6 +63,7 @@ export async function createScenario(server: TestServer) {
 }
 
 type Scenario = Awaited<ReturnType<typeof createScenario>>;
+export type Caller = Scenario[(typeof CALLER_NAMES)[number]];
 type ResourceFactory = (scenario: Scenario, owner: TestUser) => Promise<string> | string;
 
 function createItem({ server, event }: Scenario, owner: TestUser): Promise<string> {
