@@ -1,9 +1,9 @@
+import { SAVED_FILE_PREFIX } from '@everyroll/contract/rules/media-formats';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
 import type { FileStore, LocalFile } from '@/device/files';
 
-import { SAVED_FILE_PREFIX } from './library/asset-origin';
 import { deleteIfPresent, ensureDirectory } from './temporary-files';
 
 /** iOS moves the app's container on an update, so a stored URI must not hold an absolute path. */

@@ -12,11 +12,12 @@ class OffscreenCanvas {
   private color: SolidImage['color'] = {};
 
   constructor(
-    private readonly width: number,
-    private readonly height: number,
+    readonly width: number,
+    readonly height: number,
   ) {}
   getContext() {
     return {
+      canvas: this,
       fillRect() {},
       drawImage: (image: SolidImage) => (this.color = image.color),
       getImageData: (_x: number, _y: number, width: number, height: number) => ({

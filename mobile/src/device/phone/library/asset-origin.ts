@@ -1,10 +1,8 @@
+import { SAVED_FILE_PREFIX } from '@everyroll/contract/rules/media-formats';
 import type { Asset } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
 import type { AssetOrigin } from '@/device/library';
-
-/** Starts the name of every file that this app saves to the library. */
-export const SAVED_FILE_PREFIX = 'Everyroll-';
 
 const OTHER_APP_NAME_PATTERN =
   /^(WhatsApp( .+)?|Telegram( .+)?|Signal|Messenger|Messages|Viber|LINE|WeChat|WeiXin|KakaoTalk|Threema|Discord|Slack|Instagram|Facebook|Threads|Snapchat|TikTok|Twitter|X|Bluesky|Reddit|Pinterest|BeReal\.?)$/i;

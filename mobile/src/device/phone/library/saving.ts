@@ -1,3 +1,4 @@
+import { SAVED_FILE_PREFIX } from '@everyroll/contract/rules/media-formats';
 import { File } from 'expo-file-system';
 import { createAssetAsync } from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
@@ -6,7 +7,6 @@ import type { LocalFile, MediaSaver } from '@/device/files';
 
 import { resolveFile } from '../file-store';
 import { createTemporaryDirectory, deleteIfPresent } from '../temporary-files';
-import { SAVED_FILE_PREFIX } from './asset-origin';
 import { assertGranted, requestLibraryPermission } from './permission';
 
 /** From Android 13, an app adds to the library without any permission. */
