@@ -135,10 +135,14 @@ test('a live WebM recording of odd size gets a duration and an H.264 and AAC ren
   ]);
 });
 
-test.each([8, 30])(
-  'a video of %i seconds is blocked for a frame near its end',
-  async (durationSec) => {
-    const encoding = `-vf fade=out:st=${durationSec - 3}:d=0.2 -pix_fmt yuv420p -g 5 -preset ultrafast`;
+test.each([
+  [8, 5],
+  [30, 5],
+  [30, 1000],
+])(
+  'a video of %i seconds with a key frame interval of %i is blocked for a frame near its end',
+  async (durationSec, keyFrameInterval) => {
+    const encoding = `-vf fade=out:st=${durationSec - 3}:d=0.2 -pix_fmt yuv420p -g ${keyFrameInterval} -preset ultrafast`;
     const content = await createVideo({ encoding, durationSec });
     replaceMethod(server.moderator, 'classifyImage', async (pixels) =>
       pixels.every((value) => value < 10) ? 'blocked' : 'ok',
