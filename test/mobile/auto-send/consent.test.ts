@@ -5,6 +5,8 @@ import { noop } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 
 import type { MediaSaver } from '@/device/files';
+import { hasUnansweredTime } from '@/services/auto-send/consent/consent-state';
+import { toKnownEvent } from '@/services/auto-send/storage/known-events';
 
 import { createMemorySecretStore } from '../../../dev/stand-ins/storage';
 import {
@@ -116,6 +118,18 @@ describe('the consented range', () => {
     await phone.autoSend.acceptWindow(await editWindow(host, event, '14:00', '22:00'));
     await phone.takePhoto({ capturedAt: getTestTime('19:30') });
     expect(await drainAndListStatuses(phone)).toEqual(['unreviewed', 'sent']);
+  });
+
+  test('declined time is not offered again, but time added after it is', async () => {
+    const { phone, host, event } = await createSendingGuest(server);
+    const declinedEvent = await editWindow(host, event, '14:00', '20:00');
+    const widerEvent = await editWindow(host, event, '14:00', '22:00');
+
+    await phone.autoSend.declineWindow(declinedEvent);
+
+    const consent = phone.autoSend.consentStore.getState().events[event.id];
+    expect(consent && hasUnansweredTime(consent, toKnownEvent(declinedEvent))).toBe(false);
+    expect(consent && hasUnansweredTime(consent, toKnownEvent(widerEvent))).toBe(true);
   });
 
   test('a window that was narrowed while the phone was offline is applied before sending', async () => {
