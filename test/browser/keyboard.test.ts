@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { getButton } from '../support/events/forms';
 import { openSmallAlbum } from '../support/gallery/album-phone';
-import { getTiles, openViewer } from '../support/gallery/gallery-page';
+import { getSelectableTiles, getTiles, openViewer } from '../support/gallery/gallery-page';
 import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer();
@@ -51,5 +51,15 @@ test('Escape closes a sheet over the viewer first, and then the viewer', async (
   expect(await getButton(page, 'Close viewer').isVisible()).toBe(true);
 
   await page.keyboard.press('Escape');
+  await expect.poll(() => getTiles(page).count()).toBe(3);
+});
+
+test('Escape ends a selection', async () => {
+  const { page } = await openSmallAlbum(server, { isBrowser: true });
+  await getButton(page, 'Select').click();
+  await getSelectableTiles(page).first().click();
+
+  await page.keyboard.press('Escape');
+
   await expect.poll(() => getTiles(page).count()).toBe(3);
 });

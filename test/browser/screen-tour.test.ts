@@ -1,10 +1,9 @@
-import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
 import { openPage } from '../support/browser/page';
 import { openPhone } from '../support/browser/phone';
-import { createJpeg } from '../support/fixtures';
+import { createJpeg, type TestUser } from '../support/fixtures';
 import { SMALL_FILM_VARIABLES } from '../support/recaps/recap-fixtures';
 import { startSuiteServer } from '../support/suite-server';
 import { visitSettingsScreens, visitSignInScreens } from '../support/tour/account-tours';
@@ -12,9 +11,15 @@ import {
   visitEventHomeScreens,
   visitEventListScreens,
   visitEventMenuScreens,
+  visitRecapScreens,
 } from '../support/tour/event-tours';
 import { findHardCodedText } from '../support/tour/hard-coded-text';
-import { visitGalleryScreens, visitUploadScreens } from '../support/tour/media-tours';
+import {
+  visitConsentScreens,
+  visitGalleryScreens,
+  visitUploadScreens,
+} from '../support/tour/media-tours';
+import { findViolationsInBothThemes } from '../support/tour/themes';
 import { createTourDriver } from '../support/tour/tour-driver';
 import { createTourScenario } from '../support/tour/tour-scenario';
 
@@ -30,48 +35,47 @@ const scenario = await createTourScenario(server, {
   message: 'Καλησπέρα',
   createPhoto: createJpeg,
 });
-const { host } = scenario;
 
-async function findScreenDefects(page: Page): Promise<string[]> {
-  const lightViolations = await findAccessibilityViolations(page);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await waitForRender(page);
-  const darkViolations = await findAccessibilityViolations(page, { runOnly: ['color-contrast'] });
-  await page.emulateMedia({ colorScheme: 'light' });
-  await waitForRender(page);
-  return [...lightViolations, ...darkViolations, ...(await findHardCodedText(page))];
-}
+/** Starting the app costs as much as several screens, so each test visits many with one start. */
+const TOUR_OPTIONS = { timeout: 300_000 };
 
-/** A media query change is delivered in the next frame, and rendered before the one after it. */
-function waitForRender(page: Page) {
-  return page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
+async function startTour(user?: TestUser) {
+  const phone = await openPhone(server, { user, locale: 'el-GR', hasPseudoLocale: true });
+  return createTourDriver(phone, async (screenName) => {
+    expect.soft(await findViolationsInBothThemes(phone.page), screenName).toEqual([]);
+    expect.soft(await findHardCodedText(phone.page), screenName).toEqual([]);
   });
 }
 
-test.each([
-  ['sign-in', visitSignInScreens, undefined],
-  ['settings', visitSettingsScreens, host],
-  ['event list', visitEventListScreens, host],
-  ['event home', visitEventHomeScreens, host],
-  ['event menu', visitEventMenuScreens, host],
-  ['gallery', visitGalleryScreens, host],
-  ['upload', visitUploadScreens, host],
-])(
-  'the %s screens pass axe in light and dark, and have no hard-coded text',
-  async (_groupName, visitScreens, user) => {
-    const phone = await openPhone(server, { user, locale: 'el-GR', hasPseudoLocale: true });
-    const driver = createTourDriver(phone, async (screenName) => {
-      expect.soft(await findScreenDefects(phone.page), screenName).toEqual([]);
-    });
-    await visitScreens(driver, scenario);
+test(
+  'the signed-out screens pass axe in light and dark, and have no hard-coded text',
+  TOUR_OPTIONS,
+  async () => {
+    await visitSignInScreens(await startTour(), scenario);
+  },
+);
+
+test(
+  'the signed-in screens pass axe in light and dark, and have no hard-coded text',
+  TOUR_OPTIONS,
+  async () => {
+    const driver = await startTour(scenario.host);
+    // Each tour starts on the screen where the previous one ends.
+    await visitEventListScreens(driver, scenario);
+    await visitRecapScreens(driver, scenario);
+    await visitConsentScreens(driver, scenario);
+    await visitEventMenuScreens(driver, scenario);
+    await visitEventHomeScreens(driver, scenario);
+    await visitGalleryScreens(driver, scenario);
+    await visitUploadScreens(driver, scenario);
+    await visitSettingsScreens(driver, scenario);
   },
 );
 
 test('text that the pseudo-locale has not marked is reported as hard-coded', async () => {
-  const { page } = await openPhone(server);
-  expect(await findHardCodedText(page)).toContain('Create account');
+  const page = await openPage();
+  await page.setContent('<div id="root"><p>⟦Sign in⟧</p><p aria-label="Close">Save</p></div>');
+  expect(await findHardCodedText(page)).toEqual(['Save', 'Close']);
 });
 
 test('a button without a name is reported by axe', async () => {

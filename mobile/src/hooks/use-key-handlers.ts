@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useStore } from 'zustand';
 
-import { sheetStore } from '@/stores/sheet-store';
-
+import { useIsSheetOpen } from './use-is-sheet-open';
 import { useDevice } from './use-runtime';
 
 /** By key name, such as `Escape` or `ArrowLeft`. */
@@ -20,6 +18,6 @@ export function useKeyHandlers(handlers: KeyHandlers, isEnabled: boolean) {
 
 /** Handles keys while the calling screen is in front and no sheet covers it. */
 export function useScreenKeyHandlers(handlers: KeyHandlers) {
-  const isCovered = useStore(sheetStore, ({ openIds }) => openIds.length > 0);
+  const isCovered = useIsSheetOpen();
   useKeyHandlers(handlers, useIsFocused() && !isCovered);
 }

@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-// Reading the scheme during a render can make Chromium skip its change event, so it is read once.
+// `useColorScheme` reads the scheme in each render, which can make Chromium skip its change event.
 const appearanceStore = createStore(() => ({ isDark: Appearance.getColorScheme() === 'dark' }));
 Appearance.addChangeListener(({ colorScheme }) =>
   appearanceStore.setState({ isDark: colorScheme === 'dark' }),

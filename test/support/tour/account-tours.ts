@@ -18,7 +18,9 @@ export async function visitSignInScreens(driver: TourDriver, scenario: TourScena
   await pressButton('Send code');
   await inspectScreen('Reset password', 'Check your e-mail');
 
-  await phone.restartApp({ url: scenario.inviteUrl });
+  await goBack();
+  await goBack();
+  await phone.openLink(scenario.inviteUrl);
   await inspectScreen('Invite while signed out', 'Hosted by');
 }
 

@@ -24,14 +24,18 @@ export async function visitEventListScreens(driver: TourDriver, scenario: TourSc
 
   await driver.selectTab('Uploads');
   await inspectScreen('Empty uploads', 'Nothing sent yet');
+  await driver.selectTab('Events');
+
+  await phone.setNetwork('airplane');
   await phone.openLink(scenario.inviteUrl);
-  await inspectScreen('Invite preview', 'Hosted by');
+  await inspectScreen('Offline', 'No connection');
+  await phone.setNetwork('wifi');
+  await inspectScreen('Invite to an upcoming event', 'Starts in');
+  await goBack();
 }
 
 export async function visitEventHomeScreens(driver: TourDriver, scenario: TourScenario) {
   const { pressButton, selectTab, closeSheet, inspectScreen } = driver;
-  await driver.openEvent(scenario.liveTitle);
-  await closeSheet();
   await pressButton('Invite');
   await inspectScreen('Invite', 'Copy link');
   await closeSheet();
@@ -49,8 +53,11 @@ export async function visitEventHomeScreens(driver: TourDriver, scenario: TourSc
   await pressButton(scenario.guestName);
   await inspectScreen('Message menu', 'Report to the hosts');
   await closeSheet();
+  await selectTab('Gallery');
+}
 
-  await driver.goBack();
+export async function visitRecapScreens(driver: TourDriver, scenario: TourScenario) {
+  const { pressButton, selectTab, closeSheet, inspectScreen } = driver;
   await driver.openEvent(scenario.endedTitle);
   await closeSheet();
   await selectTab('Recap');
@@ -58,12 +65,12 @@ export async function visitEventHomeScreens(driver: TourDriver, scenario: TourSc
   await pressButton('Play the highlight film');
   await driver.phone.page.getByRole('slider').waitFor();
   await inspectScreen('Recap player', scenario.endedTitle);
+  await pressButton('Close');
+  await driver.goBack();
 }
 
 export async function visitEventMenuScreens(driver: TourDriver, scenario: TourScenario) {
   const { pressButton, selectMenuItem, closeSheet, inspectScreen } = driver;
-  await driver.openEvent(scenario.liveTitle);
-  await closeSheet();
   await pressButton('More');
   await inspectScreen('Event menu', 'Mute alerts');
   await closeSheet();
@@ -82,4 +89,6 @@ export async function visitEventMenuScreens(driver: TourDriver, scenario: TourSc
   await inspectScreen('Members', scenario.guestName);
   await pressButton(scenario.guestName);
   await inspectScreen('Member menu', 'Make co-host');
+  await closeSheet();
+  await driver.goBack();
 }

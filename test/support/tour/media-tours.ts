@@ -5,8 +5,6 @@ import type { TourScenario } from './tour-scenario';
 
 export async function visitGalleryScreens(driver: TourDriver, scenario: TourScenario) {
   const { phone, pressButton, closeSheet, inspectScreen } = driver;
-  await driver.openEvent(scenario.liveTitle);
-  await closeSheet();
   await inspectScreen('Gallery', 'Select');
   await pressButton('Taken by');
   await inspectScreen('Filter', scenario.guestName);
@@ -29,9 +27,10 @@ export async function visitGalleryScreens(driver: TourDriver, scenario: TourScen
   await pressButton('Search');
   await pressButton('Select');
   await inspectScreen('Search and selection', 'Choose photos');
+  await pressButton('Cancel selection');
 }
 
-export async function visitUploadScreens(driver: TourDriver, scenario: TourScenario) {
+export async function visitConsentScreens(driver: TourDriver, scenario: TourScenario) {
   const { phone, pressButton, answerSheet, inspectScreen } = driver;
   const content = await scenario.createPhoto();
   await phone.takePhoto({ content, capturedAt: getTestTime('14:05') });
@@ -40,12 +39,19 @@ export async function visitUploadScreens(driver: TourDriver, scenario: TourScena
   await answerSheet('Continue');
   await inspectScreen('Review', 'Before they go');
   await pressButton('Keep all private');
+  await pressButton('Auto-send on');
+  await inspectScreen('Auto-send', 'See what was sent');
+  await driver.closeSheet();
+}
 
+export async function visitUploadScreens(driver: TourDriver, scenario: TourScenario) {
+  const { phone, pressButton, inspectScreen } = driver;
   await pressButton('Open camera');
   await inspectScreen('Camera', 'Goes to');
   await pressButton('Close camera');
   await pressButton('Add photos');
   await inspectScreen('Add photos', 'Pick as many');
+  const content = await scenario.createPhoto();
   const files = await Promise.all(
     ['14:30', '09:00'].map((time) => createPickableJpeg(time, content)),
   );
@@ -54,10 +60,10 @@ export async function visitUploadScreens(driver: TourDriver, scenario: TourScena
   await pressButton('Clear');
   await driver.goBack();
 
-  await pressButton('Auto-send on');
-  await inspectScreen('Auto-send', 'See what was sent');
-  await answerSheet('See what was sent');
+  await driver.goBack();
+  await driver.selectTab('Uploads');
   await inspectScreen('Uploads', 'Kept private');
   await pressButton('Kept private');
   await inspectScreen('Upload details', 'Send anyway');
+  await driver.closeSheet();
 }

@@ -1,16 +1,14 @@
 import type { InvitePreview } from '@everyroll/contract/invites';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { ScreenSkeleton } from '@/components/ui/Skeleton';
 import { useInvitePreview } from '@/hooks/use-events';
 import { getErrorMessage } from '@/i18n/error-messages';
 import { hasErrorStatus } from '@/services/api/api-error';
-import { RADII, SIZES } from '@/styles/metrics';
 
 interface InviteLoaderProps {
   code: string;
@@ -44,18 +42,5 @@ export function InviteLoader({ code, dismissal, children }: InviteLoaderProps) {
       </ErrorState>
     );
   }
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock style={styles.title} />
-      <SkeletonBlock style={styles.card} />
-      <SkeletonBlock style={styles.button} />
-    </Skeleton>
-  );
+  return <ScreenSkeleton />;
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: 20 },
-  title: { width: 200, height: 38 },
-  card: { height: 300, borderRadius: RADII.hero },
-  button: { height: SIZES.button },
-});

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { BackHeader } from './BackHeader';
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
-import { Spinner } from './Spinner';
+import { ScreenSkeleton } from './Skeleton';
 
 interface LoadingScreenProps {
   query: { error: Error | null; refetch: () => Promise<unknown> };
@@ -13,15 +11,7 @@ interface LoadingScreenProps {
 export function LoadingScreen({ query: { error, refetch } }: LoadingScreenProps) {
   return (
     <Screen header={<BackHeader />}>
-      {error ? (
-        <ErrorState error={error} onRetry={() => void refetch()} />
-      ) : (
-        <View style={styles.spinner}>
-          <Spinner />
-        </View>
-      )}
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <ScreenSkeleton />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useStore } from 'zustand';
 
-import { sheetStore } from '@/stores/sheet-store';
+import { useIsSheetOpen } from '@/hooks/use-is-sheet-open';
 
 /** Shows sheets over `children`. Android has no `aria-modal`, so TalkBack is kept out here. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const isCovered = useStore(sheetStore, ({ openIds }) => openIds.length > 0);
+  const isCovered = useIsSheetOpen();
   return (
     <Portal.Host>
       <View

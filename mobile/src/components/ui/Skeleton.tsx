@@ -51,6 +51,18 @@ export function CardSkeleton({ height, cardCount = 1 }: { height: number; cardCo
   );
 }
 
+/** A title, a card and a button. */
+export function ScreenSkeleton() {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.screen}>
+      <SkeletonBlock style={styles.title} />
+      <SkeletonBlock style={styles.hero} />
+      <SkeletonBlock style={styles.button} />
+    </Skeleton>
+  );
+}
+
 export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
   const styles = useStyles();
   return (
@@ -71,6 +83,10 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
 const useStyles = createStylesHook((colors) => ({
   container: { gap: 12 },
   block: { borderRadius: RADII.card, backgroundColor: colors.placeholder },
+  screen: { gap: 20 },
+  title: { width: 200, height: 38 },
+  hero: { height: 300, borderRadius: RADII.hero },
+  button: { height: SIZES.button },
   row: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 14 },
   icon: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADII.field },
   lines: { flex: 1, gap: 10 },

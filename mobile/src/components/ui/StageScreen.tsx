@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +11,7 @@ import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LightStatusBar } from './LightStatusBar';
 
 interface StageScreenProps {
   title?: string;
@@ -27,12 +26,11 @@ export function StageScreen({ title, actions, footer, children }: StageScreenPro
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const isFocused = useIsFocused();
   const closeScreen = () => navigation.goBack();
   useScreenKeyHandlers({ Escape: closeScreen });
   return (
     <SafeAreaView style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <View style={styles.header}>
         <IconButton
           variant="glassLight"

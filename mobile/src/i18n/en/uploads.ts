@@ -73,12 +73,17 @@ export const uploads = {
     view: 'View in album',
     saveToLibrary: 'Save to my photos',
     delete: 'Delete from album',
+    discard: 'Delete from this phone',
   },
   savedToLibrary: 'Saved to your photos.',
   deletion: {
     title: 'Delete from the album?',
     message: 'It disappears for everyone and is never sent again. Your own library is not changed.',
     onlyCopyMessage: 'It disappears for everyone. It is not in your library, so no copy remains.',
+  },
+  discard: {
+    title: 'Delete from this phone?',
+    message: 'It is in neither the album nor your library, so no copy remains.',
   },
   failure: {
     transient: 'The connection failed before it arrived.',

@@ -65,16 +65,17 @@ export function AlertsScreen() {
 
   return (
     <QueryScreen title={t('title')} query={query}>
-      {(alerts) => (
-        <View>
-          {alerts.length === 0 && (
-            <EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
-          )}
-          {alerts.map((alert) => (
-            <AlertRow key={alert.id} alert={alert} />
-          ))}
-        </View>
-      )}
+      {(alerts) =>
+        alerts.length === 0 ? (
+          <EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+        ) : (
+          <View>
+            {alerts.map((alert) => (
+              <AlertRow key={alert.id} alert={alert} />
+            ))}
+          </View>
+        )
+      }
     </QueryScreen>
   );
 }

@@ -1,13 +1,13 @@
 import type { Event } from '@everyroll/contract/events';
 import type { MediaKind } from '@everyroll/contract/media';
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import type { Camera, CameraHandle } from '@/device/camera';
 import { showErrorToast } from '@/stores/toast-store';
 import { RADII, READABLE_COLUMN, SIZES } from '@/styles/metrics';
@@ -59,7 +59,7 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
 
   return (
     <SafeAreaView style={styles.stage}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <View style={styles.frame}>
         <View style={[StyleSheet.absoluteFill, state.status === 'exposing' && styles.exposing]}>
           {hasPreview && (

@@ -58,7 +58,7 @@ export function CoverDetails({ event }: { event: Event }) {
   const eventId = event.id;
   const summary = useEventSummary(event);
   return (
-    <View style={styles.details}>
+    <View style={[styles.details, isWindowShort && styles.compact]}>
       <CoverScrim />
       <View style={styles.row}>
         <View style={styles.headline}>
@@ -85,6 +85,7 @@ export function CoverDetails({ event }: { event: Event }) {
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: SIZES.margin, paddingTop: 4, paddingBottom: RADII.sheet + 14 },
+  compact: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
   wrapping: { flexWrap: 'wrap' },
   headline: { flex: 1 },

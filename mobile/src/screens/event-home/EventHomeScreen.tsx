@@ -1,12 +1,11 @@
 import type { Event } from '@everyroll/contract/events';
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConsentGate } from '@/components/auto-send/ConsentGate';
 import { EventLoader } from '@/components/events/EventLoader';
+import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { useUnreadMessageCount } from '@/hooks/use-chat';
 import type { ScreenProps } from '@/navigation/root-stack';
 import { ChatTab } from '@/screens/chat/ChatTab';
@@ -30,7 +29,6 @@ interface EventHomeProps {
 function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const cover = useCoverCollapse(tab === 'chat');
   const unreadMessageCount = useUnreadMessageCount(event.id);
   const tabProps = { event, onScrollOffsetChange: cover.handleScrollOffsetChange };
@@ -47,7 +45,7 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.canvas}
     >
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <GestureDetector gesture={cover.dragGesture}>
         <View collapsable={false}>
           <CollapsibleCover event={event} isCollapsed={cover.isCollapsed} onExpand={showCover}>
@@ -62,7 +60,7 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
       </GestureDetector>
       <SafeAreaView edges={['left', 'right']} style={styles.canvas}>
         {!cover.isCollapsed && <EventNotices event={event} />}
-        {tab === 'gallery' && <GalleryTab {...tabProps} />}
+        {tab === 'gallery' && <GalleryTab {...tabProps} onCollapseCover={cover.collapseCover} />}
         {tab === 'subEvents' && (
           <SubEventsTab {...tabProps} onShowGallery={() => onSelectTab('gallery')} />
         )}

@@ -44,10 +44,12 @@ export function useCoverCollapse(isCollapseForced: boolean) {
       if (translationY !== 0) setIsCollapsedByUser(translationY < 0);
     });
 
+  const collapseCover = useCallback(() => setIsCollapsedByUser(true), []);
+
   function expandCover() {
     Keyboard.dismiss();
     setIsCollapsedByUser(false);
   }
 
-  return { isCollapsed, dragGesture, handleScrollOffsetChange, expandCover };
+  return { isCollapsed, dragGesture, handleScrollOffsetChange, collapseCover, expandCover };
 }

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { clearGalleryFilters, hasFilters } from '@/stores/gallery-filter-store';
 
@@ -46,6 +47,7 @@ interface FeedStatusProps {
 
 /** Below the tiles: the loading, empty or error state. */
 export function FeedStatus({ event, feed, width }: FeedStatusProps) {
+  const isWindowShort = useIsWindowShort();
   const { isIncomplete, isEmpty, error, filters } = useStore(
     feed.store,
     useShallow((state) => ({
@@ -56,7 +58,14 @@ export function FeedStatus({ event, feed, width }: FeedStatusProps) {
     })),
   );
   if (!isIncomplete) return isEmpty && <EmptyGallery event={event} filters={filters} />;
-  if (error) return <ErrorState error={error} onRetry={() => void feed.refresh()} />;
+  if (error)
+    return (
+      <ErrorState
+        isInline={isWindowShort || !isEmpty}
+        error={error}
+        onRetry={() => void feed.refresh()}
+      />
+    );
   const { columnCount, tileSize } = getGridMetrics(width);
   return (
     <Skeleton style={styles.skeleton}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useRootNavigation } from '@/navigation/root-stack';
 import type { EventTabProps } from '@/screens/event-home/event-tab-props';
@@ -28,6 +29,7 @@ interface GalleryGridProps extends EventTabProps {
   feed: GalleryFeed;
   selection: Selection;
   width: number;
+  onCollapseCover: () => void;
 }
 
 const getRowKey = (row: GridRow) => row.key;
@@ -46,6 +48,7 @@ export function GalleryGrid({
   selection,
   width,
   onScrollOffsetChange,
+  onCollapseCover,
 }: GalleryGridProps) {
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
@@ -53,8 +56,14 @@ export function GalleryGrid({
   const { columnCount, tileSize } = getGridMetrics(width);
   const rows = useGridRows(feed, columnCount);
   const [initialRowIndex] = useState(() => findAnchorRowIndex(feed, rows));
-  const dragGesture = useDragSelection(listRef, selection, tileSize);
+  const { dragGesture, isDragging } = useDragSelection(listRef, selection, tileSize);
   const pullToRefresh = usePullToRefresh(feed.refresh);
+
+  // In a short window, the cover and the action bar together leave no room for the tiles.
+  const needsMoreHeight = useIsWindowShort() && selection.isActive && !isDragging;
+  useEffect(() => {
+    if (needsMoreHeight) onCollapseCover();
+  }, [needsMoreHeight, onCollapseCover]);
 
   // While the viewer covers the grid, the viewer sets the anchor.
   function updateAnchor() {
@@ -71,7 +80,7 @@ export function GalleryGrid({
     updateAnchor();
     const unloadedHeight = (feed.store.getState().startIndex / columnCount) * tileSize;
     // Folding the cover would move the tiles under a finger that is selecting them.
-    if (!selection.isActive) onScrollOffsetChange(unloadedHeight + offsetY);
+    if (!isDragging) onScrollOffsetChange(unloadedHeight + offsetY);
   }
 
   const revealAnchor = useEffectEvent(() => {
@@ -91,7 +100,8 @@ export function GalleryGrid({
   const renderRow = useCallback(
     ({ item: row }: { item: GridRow }) => {
       if (row.type === 'notices') return <GalleryNotices event={event} feed={feed} />;
-      if (row.type === 'header') return <SectionHeader date={row.date} selection={selection} />;
+      if (row.type === 'header')
+        return <SectionHeader date={row.date} feed={feed} selection={selection} />;
       return (
         <View style={styles.tileRow}>
           {row.items.map((item, columnIndex) => (

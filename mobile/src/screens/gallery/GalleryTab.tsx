@@ -23,7 +23,11 @@ import { SelectionBar } from './SelectionBar';
 import { useFolderFilterSync } from './use-folder-filter-sync';
 import { useSelection, type Selection } from './use-selection';
 
-interface FeedViewProps extends EventTabProps {
+interface GalleryTabProps extends EventTabProps {
+  onCollapseCover: () => void;
+}
+
+interface FeedViewProps extends GalleryTabProps {
   filters: ActiveFilters;
   selection: Selection;
   width: number;
@@ -59,7 +63,7 @@ function FeedView({ filters, ...gridProps }: FeedViewProps) {
   );
 }
 
-export function GalleryTab(props: EventTabProps) {
+export function GalleryTab(props: GalleryTabProps) {
   const { event } = props;
   const insets = useSafeAreaInsets();
   const filters = useStore(galleryFilterStore, (state) => state[event.id] ?? NO_FILTERS);

@@ -16,10 +16,9 @@ import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { RADII, SIZES, SOFT_SHADOW } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
+import { MIN_SCRUBBED_ITEM_COUNT } from './grid-metrics';
 import { useDateFormatter } from './use-date-formatter';
 
-/** A shorter list is quicker to scroll than to scrub. */
-const MIN_ITEM_COUNT = 90;
 const HANDLE_HEIGHT = 52;
 const FLOATING_BUTTONS_HEIGHT = 96;
 const JUMP_INTERVAL_MS = 300;
@@ -48,7 +47,7 @@ export function Scrubber({ feed, timeZone }: { feed: GalleryFeed; timeZone: stri
   );
 
   const total = getTotalCount(state);
-  if (total < MIN_ITEM_COUNT) return null;
+  if (total < MIN_SCRUBBED_ITEM_COUNT) return null;
   const travelDistance = Math.max(1, trackHeight - HANDLE_HEIGHT);
   const anchorIndex = Math.min(total - 1, state.startIndex + getAnchorIndex(state));
   const index = drag?.index ?? anchorIndex;
@@ -126,7 +125,6 @@ export function Scrubber({ feed, timeZone }: { feed: GalleryFeed; timeZone: stri
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // Starts below the first header, whose Select button is on the same edge.
   track: { position: 'absolute', top: 56, right: 0, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 20, pointerEvents: 'box-none' },
   bubble: {

@@ -1,18 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { getTotalCount } from '@/services/gallery/feed-store';
+import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { SIZES } from '@/styles/metrics';
 
+import { MIN_SCRUBBED_ITEM_COUNT } from './grid-metrics';
 import { useDateFormatter } from './use-date-formatter';
 import type { Selection } from './use-selection';
 
-export function SectionHeader({ date, selection }: { date: string | null; selection: Selection }) {
+interface SectionHeaderProps {
+  date: string | null;
+  feed: GalleryFeed;
+  selection: Selection;
+}
+
+export function SectionHeader({ date, feed, selection }: SectionHeaderProps) {
   const { t } = useTranslation('gallery');
   const formatDate = useDateFormatter();
+  const hasScrubber = useStore(
+    feed.store,
+    (state) => getTotalCount(state) >= MIN_SCRUBBED_ITEM_COUNT,
+  );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasScrubber && styles.besideScrubber]}>
       <AppText role="heading" variant="cardTitle" style={styles.title}>
         {date ? formatDate(date) : t('filters.loved')}
       </AppText>
@@ -36,5 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  besideScrubber: { paddingRight: 28 },
   title: { flex: 1 },
 });

@@ -91,7 +91,7 @@ export function useDragSelection(
     return () => clearInterval(timer);
   }, [haptics, listRef, pointer, startPoint, tileSize]);
 
-  return useMemo(
+  const dragGesture = useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
@@ -104,4 +104,5 @@ export function useDragSelection(
         .onFinalize(() => setStartPoint(null)),
     [pointer],
   );
+  return { dragGesture, isDragging: startPoint !== null };
 }

@@ -102,6 +102,7 @@ function MemberList({ event }: { event: Event }) {
             />
           ) : null
         }
+        ListFooterComponentStyle={styles.listFooter}
         renderItem={({ item }) => <MemberRow member={item} onPress={() => selectMember(item)} />}
       />
       <MemberMenu
@@ -126,4 +127,5 @@ export function MembersScreen({ route }: ScreenProps<'Members'>) {
 const styles = StyleSheet.create({
   list: { ...READABLE_COLUMN, flexGrow: 1, paddingHorizontal: SIZES.margin },
   listHeader: { paddingVertical: 12, gap: 16 },
+  listFooter: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import type { Event } from '@everyroll/contract/events';
 import type { ReadyRecap, RecapKind } from '@everyroll/contract/recaps';
+import { SAVED_FILE_PREFIX } from '@everyroll/contract/rules/media-formats';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,8 @@ export interface FilmProps {
 /** The prefix keeps auto-send from taking a saved film for a new video. */
 function createFileName(description: string): string {
   const words = description.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `Everyroll-${[...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('')}.mp4`;
+  const name = [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  return `${SAVED_FILE_PREFIX}${name}.mp4`;
 }
 
 /** `share` is null where the device cannot share files. */

@@ -13,33 +13,34 @@ export function BlockedPeopleScreen() {
   const { query, unblockUser } = useBlocks();
   return (
     <QueryScreen title={t('title')} subtitle={t('subtitle')} query={query}>
-      {(users) => (
-        <View>
-          {users.length === 0 && (
-            <EmptyState
-              icon="account-check-outline"
-              title={t('emptyTitle')}
-              message={t('emptyMessage')}
-            />
-          )}
-          {users.map((user) => (
-            <ListRow
-              key={user.id}
-              title={user.displayName}
-              leading={<Avatar user={user} />}
-              trailing={
-                <Button
-                  isCompact
-                  variant="secondary"
-                  label={t('unblock')}
-                  accessibilityLabel={t('unblockLabel', { name: user.displayName })}
-                  onPress={() => unblockUser(user.id)}
-                />
-              }
-            />
-          ))}
-        </View>
-      )}
+      {(users) =>
+        users.length === 0 ? (
+          <EmptyState
+            icon="account-check-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        ) : (
+          <View>
+            {users.map((user) => (
+              <ListRow
+                key={user.id}
+                title={user.displayName}
+                leading={<Avatar user={user} />}
+                trailing={
+                  <Button
+                    isCompact
+                    variant="secondary"
+                    label={t('unblock')}
+                    accessibilityLabel={t('unblockLabel', { name: user.displayName })}
+                    onPress={() => unblockUser(user.id)}
+                  />
+                }
+              />
+            ))}
+          </View>
+        )
+      }
     </QueryScreen>
   );
 }

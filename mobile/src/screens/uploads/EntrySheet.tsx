@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { useServices } from '@/hooks/use-runtime';
 import { queryKeys } from '@/services/api/query-keys';
 import type { QueueEntry } from '@/services/auto-send/queue/queue-entries';
@@ -42,6 +43,7 @@ export function EntrySheet({ entry, isVisible, onDismiss }: EntrySheetProps) {
   const { t } = useTranslation('uploads');
   const { title, reason, details } = useEntryText(entry);
   const { actions, runAction } = useEntryActions(entry);
+  const isWindowShort = useIsWindowShort();
   const { item, status } = entry;
 
   function selectAction(action: EntryAction) {
@@ -71,7 +73,7 @@ export function EntrySheet({ entry, isVisible, onDismiss }: EntrySheetProps) {
         </>
       }
     >
-      <ItemThumbnail item={item} style={styles.preview} />
+      <ItemThumbnail item={item} style={[styles.preview, { height: isWindowShort ? 140 : 220 }]} />
       <AppText variant="bodySmall" color="textCaption">
         {details}
       </AppText>
@@ -79,4 +81,4 @@ export function EntrySheet({ entry, isVisible, onDismiss }: EntrySheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: 220, borderRadius: RADII.banner } });
+const styles = StyleSheet.create({ preview: { borderRadius: RADII.banner } });

@@ -33,6 +33,7 @@ function getAvailability(entry: QueueEntry, hasLibrary: boolean) {
     saveToLibrary: item.isOnlyCopy && hasLibrary,
     keepPrivate: isQueuedEntry(entry) || status === 'failed' || status === 'paused',
     delete: item.mediaId !== null && status !== 'deleted',
+    discard: item.isOnlyCopy && status === 'deleted',
   };
 }
 
@@ -46,10 +47,10 @@ export function useEntryActions(entry: QueueEntry) {
   const { key } = entry;
   const { eventId, mediaId, isOnlyCopy } = entry.item;
 
-  async function deleteItem() {
+  async function deleteItem(title: string, message: string) {
     const isConfirmed = await confirmAction({
-      title: t('deletion.title'),
-      message: t(isOnlyCopy ? 'deletion.onlyCopyMessage' : 'deletion.message'),
+      title,
+      message,
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
@@ -70,7 +71,12 @@ export function useEntryActions(entry: QueueEntry) {
     view: () => mediaId && navigation.navigate('MediaViewer', { eventId, mediaId }),
     saveToLibrary,
     keepPrivate: () => autoSend.keepItemsPrivate([key]),
-    delete: deleteItem,
+    delete: () =>
+      deleteItem(
+        t('deletion.title'),
+        t(isOnlyCopy ? 'deletion.onlyCopyMessage' : 'deletion.message'),
+      ),
+    discard: () => deleteItem(t('discard.title'), t('discard.message')),
   };
   const { mutate: runAction } = useMutation({
     mutationFn: async (action: EntryAction) => await handlers[action](),

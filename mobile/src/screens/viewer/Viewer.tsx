@@ -1,11 +1,10 @@
 import { canDeleteMedia } from '@everyroll/contract/rules/roles';
-import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { useEvent } from '@/hooks/use-events';
 import { useScreenKeyHandlers } from '@/hooks/use-key-handlers';
 import { useMediaActions } from '@/hooks/use-media-actions';
@@ -34,7 +33,6 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
   const styles = useStyles();
   const { stage: shadeColor } = useColors();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { userId, device } = useServices();
   const actions = useMediaActions();
   const windowSize = useWindowDimensions();
@@ -58,7 +56,7 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
 
   return (
     <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <ViewerPager
         {...position}
         stage={stage}

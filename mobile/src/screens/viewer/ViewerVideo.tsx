@@ -1,16 +1,18 @@
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { BufferingIndicator } from '@/components/ui/BufferingIndicator';
 import { Button } from '@/components/ui/Button';
 import { useAutoplay } from '@/hooks/use-autoplay';
 import { SIZES } from '@/styles/metrics';
+import { createStylesHook } from '@/styles/theme';
 
 function VideoAttempt({ videoPath, onRetry }: { videoPath: string; onRetry: () => void }) {
   const { t } = useTranslation(['gallery', 'common']);
+  const styles = useStyles();
   const { player, hasLoaded, hasFailed } = useAutoplay(videoPath);
 
   if (hasFailed) {
@@ -50,8 +52,14 @@ export function ViewerVideo({ videoPath }: { videoPath: string }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   video: { position: 'absolute', width: '100%', height: '100%' },
-  failure: { position: 'absolute', inset: 0, justifyContent: 'center', padding: SIZES.margin },
+  failure: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    padding: SIZES.margin,
+    backgroundColor: `${colors.stage}80`,
+  },
   banner: { width: '100%', maxWidth: 360, alignSelf: 'center' },
-});
+}));
