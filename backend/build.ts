@@ -6,9 +6,12 @@ import manifest from './package.json' with { type: 'json' };
 import { bundlePageAssets } from './src/pages/asset-bundler';
 import { ASSET_BUNDLE_FILE_NAME } from './src/pages/assets';
 
-// Workspace packages ship TypeScript sources, so they are bundled; the rest load from node_modules.
+/** The server uses a small part of each of these, and loading them whole delays every start. */
+const TREE_SHAKEN_PACKAGES = ['@mdi/js', 'chrono-node', 'date-fns', 'drizzle-orm', 'es-toolkit'];
+
+// Workspace packages ship TypeScript sources, so they are bundled too.
 const externalPackages = Object.keys(manifest.dependencies).filter(
-  (name) => !name.startsWith('@everyroll/'),
+  (name) => !name.startsWith('@everyroll/') && !TREE_SHAKEN_PACKAGES.includes(name),
 );
 
 await rm('dist', { recursive: true, force: true });
