@@ -3,8 +3,10 @@ import { fileURLToPath } from 'node:url';
 
 import { defineConfig } from 'vitest/config';
 
+import { SlowestFirstSequencer } from './test/support/slowest-first-sequencer.ts';
+
 /** Each file starts its own server and database, so files share the imported modules. */
-function createProject(name: string, directories = name, setupFiles: string[] = []) {
+function createProject(name: string, directories: string, setupFiles: string[] = []) {
   return {
     resolve: { alias: { '@/': fileURLToPath(new URL('./mobile/src/', import.meta.url)) } },
     test: {
@@ -26,11 +28,11 @@ export default defineConfig({
     // A test server can open 21 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(availableParallelism() + 1, 4),
     globalSetup: ['test/support/global-setup.ts'],
+    sequence: { sequencer: SlowestFirstSequencer },
+    // Each project has its own workers, so the phone libraries' doubles reach no other test.
     projects: [
-      createProject('node', '{contract,models,backend,mobile}'),
+      createProject('main', '{contract,models,backend,mobile,browser,production}'),
       createProject('phone', 'phone', ['test/support/phone/setup.ts']),
-      createProject('browser'),
-      createProject('production'),
     ],
   },
 });

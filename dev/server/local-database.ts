@@ -44,10 +44,10 @@ export async function hasDatabase(name: string): Promise<boolean> {
 }
 
 /** Creates the database `name` unless it exists, and returns its address. */
-export async function ensureDatabase(name: string): Promise<string> {
+export async function ensureDatabase(name: string, templateName = 'template0'): Promise<string> {
   if (!(await hasDatabase(name))) {
     await runAdminQuery(
-      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
     );
   }
   const databaseUrl = new URL(getServerUrl());

@@ -6,7 +6,8 @@ import { startControlServer } from '../../dev/server/control-server';
 import type { SampleEvent } from '../../dev/server/seed/sample-events';
 import { seedServer } from '../../dev/server/seed/seed';
 import { getConsentSheet } from '../support/auto-send/consent-sheet';
-import { openPage, VIEWPORTS } from '../support/browser/page';
+import { openDevApp } from '../support/browser/dev-app';
+import { VIEWPORTS } from '../support/browser/page';
 import { openEvent } from '../support/events/navigation';
 import { startTestServer } from '../support/test-server';
 
@@ -46,9 +47,8 @@ afterAll(async () => {
 });
 
 async function openSimulator() {
-  const page = await openPage({ viewport: VIEWPORTS.desktop });
-  await page.addInitScript(`window.controlUrl = ${JSON.stringify(controlServer.url)}`);
-  await page.goto(inject('devAppUrl'));
+  const setupScript = `window.controlUrl = ${JSON.stringify(controlServer.url)}`;
+  const page = await openDevApp(setupScript, { viewport: VIEWPORTS.desktop });
   return {
     panel: page.getByRole('complementary', { name: 'Panel' }),
     firstPhone: page.getByTitle('Phone 1').contentFrame(),

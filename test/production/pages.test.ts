@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@everyroll/contract/limits';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { findAccessibilityViolations } from '../support/browser/accessibility';
 import { decodeScreenshot } from '../support/browser/qr-codes';
@@ -210,6 +210,8 @@ describe('an open wall', () => {
   test('stops showing photos during a long network drop, and resumes after it', async () => {
     const { item, page } = await openWallWithPhoto();
     await page.clock.install();
+    // Playwright cannot uninstall the clock, so no other test may get this page.
+    onTestFinished(() => page.close());
     await page.reload();
     await getWallPhoto(page, item).waitFor();
     await page.context().setOffline(true);

@@ -1,11 +1,11 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { updateEvent } from '../support/events/requests';
 import { createEvent, createUser } from '../support/fixtures';
+import { queryDatabase } from '../support/operations/server-state';
 import { startProductionServer } from '../support/production-server';
 import { listMarkers } from '../support/recaps/film-inspection';
 import {
@@ -19,12 +19,9 @@ import { listRecapFiles } from '../support/recaps/recap-server';
 import { createServerEnvironment } from '../support/server-environment';
 import { waitUntil } from '../support/wait-until';
 
-/** The production clock cannot be moved to the time at which an interrupted write is purged. */
-async function expireStorageDeletions(databaseUrl: string) {
-  const pool = new pg.Pool({ connectionString: databaseUrl });
-  await pool.query('update storage_deletions set due_at = now()');
-  await pool.end();
-}
+// The production clock cannot be moved, so these statements move the deadlines instead.
+const EXPIRE_JOB_LEASES = 'update pgboss.job set started_on = started_on - expire_in';
+const EXPIRE_STORAGE_DELETIONS = 'update storage_deletions set due_at = now()';
 
 test('killing the worker mid-build ends in one good film and no leftovers', async () => {
   const environment = await createServerEnvironment();
@@ -51,6 +48,7 @@ test('killing the worker mid-build ends in one good film and no leftovers', asyn
     return isEncoding;
   });
   await server.stop('SIGKILL');
+  await queryDatabase(environment, EXPIRE_JOB_LEASES);
   const restartedServer = await startProductionServer({
     environment,
     variables: { ...variables, PORT: new URL(server.url).port },
@@ -62,7 +60,7 @@ test('killing the worker mid-build ends in one good film and no leftovers', asyn
     'green',
     'cyan',
   ]);
-  await expireStorageDeletions(environment.variables.DATABASE_URL);
+  await queryDatabase(environment, EXPIRE_STORAGE_DELETIONS);
   // The soundtrack, two plates and three photos.
   await expect.poll(() => listRecapFiles(server, event, 'segments')).toHaveLength(6);
   expect(await listWorkDirectories()).toEqual([]);

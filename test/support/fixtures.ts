@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { accountEndpoints } from '@everyroll/contract/accounts';
+import type { Context } from '@everyroll/backend/context';
+import { accountEndpoints, type Session } from '@everyroll/contract/accounts';
 import type { EndpointInput } from '@everyroll/contract/endpoint';
 import { eventEndpoints, type Event } from '@everyroll/contract/events';
 import { mediaEndpoints, type Media } from '@everyroll/contract/media';
@@ -8,6 +9,7 @@ import { membershipEndpoints } from '@everyroll/contract/memberships';
 import type { UploadFields } from '@everyroll/contract/uploads';
 import sharp from 'sharp';
 
+import { insertUser } from './accounts/user-rows';
 import { createTestClient, parseResponse } from './api-client';
 import { waitUntil } from './wait-until';
 
@@ -18,23 +20,39 @@ export function getTestTime(timeOfDay: string): string {
   return new Date(`${TEST_DAY}T${timeOfDay}Z`).toISOString();
 }
 
-export async function createUser(server: { url: string }, displayName = 'Alex Guest') {
+interface FixtureServer {
+  url: string;
+  /** Present if the server runs in this process. */
+  context?: Context;
+}
+
+interface Login {
+  email: string;
+  password: string;
+  session: Session;
+}
+
+function createTestUser(server: FixtureServer, login: Login) {
+  const { token, user } = login.session;
+  const client = createTestClient(server.url, token);
+  return { ...client, ...login, id: user.id, displayName: user.displayName, token };
+}
+
+export type TestUser = ReturnType<typeof createTestUser>;
+
+/** Signs up through the API. */
+export async function createUser(server: FixtureServer, displayName = 'Alex Guest') {
   const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
   const session = await createTestClient(server.url).callEndpoint(accountEndpoints.signUp, {
     body: { ...credentials, displayName },
   });
-  const { token, user } = session;
-  return {
-    ...createTestClient(server.url, token),
-    ...credentials,
-    id: user.id,
-    displayName,
-    token,
-    session,
-  };
+  return createTestUser(server, { ...credentials, session });
 }
 
-export type TestUser = Awaited<ReturnType<typeof createUser>>;
+async function createMember(server: FixtureServer, displayName: string) {
+  if (!server.context) return createUser(server, displayName);
+  return createTestUser(server, await insertUser(server.context, displayName));
+}
 
 type EventFields = Partial<EndpointInput<typeof eventEndpoints.createEvent>['body']>;
 
@@ -58,10 +76,10 @@ export function joinEvent(user: TestUser, event: Event) {
   });
 }
 
-export async function createEventWithGuest(server: { url: string }, fields?: EventFields) {
+export async function createEventWithGuest(server: FixtureServer, fields?: EventFields) {
   const [host, guest] = await Promise.all([
-    createUser(server, 'Hana Host'),
-    createUser(server, 'Gil Guest'),
+    createMember(server, 'Hana Host'),
+    createMember(server, 'Gil Guest'),
   ]);
   const event = await createEvent(host, fields);
   await joinEvent(guest, event);

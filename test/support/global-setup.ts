@@ -5,16 +5,35 @@ import type { TestProject } from 'vitest/node';
 import { serveDevApp } from './browser/dev-app-server';
 import { buildProduction, PROJECT_DIRECTORY } from './production-server';
 
-/** Makes the builds that the selected test files need, concurrently. */
+/** Fewer files than this migrate their own databases sooner than a template is ready. */
+const MIN_FILE_COUNT_FOR_TEMPLATE = 20;
+
+const teardownSteps: (() => unknown)[] = [];
+
+/** Makes what the selected test files share. */
 export async function setup(project: TestProject) {
+  const testPaths = project.vitest.state.getPaths();
+
   function hasTestsIn(directoryName: string): boolean {
     const directory = path.join(PROJECT_DIRECTORY, 'test', directoryName);
-    return project.vitest.state.getPaths().some((testPath) => testPath.startsWith(directory));
+    return testPaths.some((testPath) => testPath.startsWith(directory));
   }
 
-  const [stopDevApp] = await Promise.all([
-    hasTestsIn('browser') ? serveDevApp(project) : undefined,
-    hasTestsIn('production') ? buildProduction() : undefined,
+  async function startDevApp() {
+    teardownSteps.push(await serveDevApp(project));
+  }
+
+  // First, so that a missing PostgreSQL server is reported before the builds.
+  if (hasTestsIn('backend') && testPaths.length >= MIN_FILE_COUNT_FOR_TEMPLATE) {
+    const { createTemplateDatabase } = await import('./template-database');
+    teardownSteps.push(await createTemplateDatabase());
+  }
+  await Promise.all([
+    hasTestsIn('browser') && startDevApp(),
+    hasTestsIn('production') && buildProduction(),
   ]);
-  return stopDevApp;
+}
+
+export async function teardown() {
+  for (const runStep of teardownSteps) await runStep();
 }

@@ -27,7 +27,8 @@ export interface TestServerOptions {
 
 /** Starts the real API and worker in this process, with the clock at 15:00 on the test day. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const environment = options.environment ?? (await createServerEnvironment());
+  const environment =
+    options.environment ?? (await createServerEnvironment(process.env.TEST_TEMPLATE_DATABASE));
   const inbox = await startSmtpInbox();
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;

@@ -66,7 +66,7 @@ export async function serveDevApp(project: TestProject) {
   await exportDevApp();
   const serveFile = serveStatic(OUTPUT_DIRECTORY, { maxAge: '1h' });
   const server = createServer((request, response) => {
-    if (request.url === '/blank') response.writeHead(200, { 'content-type': 'text/html' }).end();
+    if (request.url === '/health') response.writeHead(200, { 'content-type': 'text/html' }).end();
     else serveFile(request, response, () => response.writeHead(404).end());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,36 +1,55 @@
 import type { BrowserContextOptions, Page } from 'playwright-core';
-import { inject } from 'vitest';
 
-import { createPage, monitorPage, VIEWPORTS } from './page';
+import { getBrowser } from './chromium';
 
-/** A page that has run the app keeps its compiled code, which is most of the cost of a start. */
-const idlePages: Page[] = [];
+const ACTION_TIMEOUT_MS = 45_000;
 
-/** Ends the app, and removes its data and the test's routes and network listeners. */
+/**
+ * Idle pages by their context's options. A page that has run the app keeps its compiled code,
+ * which is most of the cost of a start.
+ */
+const idlePagesByOptions = new Map<string, Page[]>();
+
+async function createPage(options: BrowserContextOptions): Promise<Page> {
+  const browser = await getBrowser();
+  const context = await browser.newContext({
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    reducedMotion: 'reduce',
+    ...options,
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  return context.newPage();
+}
+
+/** Ends the app, and removes its data, its history and the test's tabs, routes and listeners. */
 async function resetPage(page: Page) {
-  const origin = inject('devAppUrl');
+  const context = page.context();
+  const { origin } = new URL(page.url());
+  for (const tab of context.pages()) if (tab !== page) await tab.close();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   for (const eventName of ['request', 'response', 'websocket']) page.removeAllListeners(eventName);
-  await page.goto(`${origin}/blank`);
-  const session = await page.context().newCDPSession(page);
+  await context.setOffline(false);
+  // A document of the same origin keeps the renderer process.
+  await page.goto(`${origin}/health`);
+  const session = await context.newCDPSession(page);
   await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  await session.send('Page.resetNavigationHistory');
   await session.detach();
 }
 
-/** Loads the dev app with empty storage, in a page that serves the current test alone. */
-export async function openDevApp(initScript: string, options: BrowserContextOptions) {
-  const { viewport, colorScheme = 'light', ...fixedOptions } = options;
-  const isReusable = Object.keys(fixedOptions).length === 0;
-  const page = (isReusable && idlePages.pop()) || (await createPage(options));
-  const script = await page.addInitScript(initScript);
-  monitorPage(page, async (hasTestFailed) => {
-    if (!isReusable || hasTestFailed || page.isClosed()) return page.context().close();
-    await script.dispose();
+/** Resolves to a page with empty storage that is alone in its context. */
+export async function acquirePage(options: BrowserContextOptions) {
+  const optionsKey = JSON.stringify(options);
+  const idlePages = idlePagesByOptions.get(optionsKey) ?? [];
+  idlePagesByOptions.set(optionsKey, idlePages);
+  const page = idlePages.pop() ?? (await createPage(options));
+
+  async function releasePage() {
+    if (page.isClosed() || !page.url().startsWith('http:')) return page.context().close();
     await resetPage(page);
     idlePages.push(page);
-  });
-  await page.setViewportSize(viewport ?? VIEWPORTS.phone);
-  await page.emulateMedia({ colorScheme });
-  await page.goto(inject('devAppUrl'));
-  return page;
+  }
+
+  return { page, releasePage };
 }

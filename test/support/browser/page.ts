@@ -1,9 +1,7 @@
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 
-import { getBrowser } from './chromium';
-
-const ACTION_TIMEOUT_MS = 45_000;
+import { acquirePage } from './page-pool';
 
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 640 },
@@ -13,21 +11,8 @@ export const VIEWPORTS = {
   desktop: { width: 1440, height: 900 },
 };
 
-export async function createPage(options: BrowserContextOptions): Promise<Page> {
-  const browser = await getBrowser();
-  const context = await browser.newContext({
-    viewport: VIEWPORTS.phone,
-    locale: 'en-US',
-    timezoneId: 'UTC',
-    reducedMotion: 'reduce',
-    ...options,
-  });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  return context.newPage();
-}
-
 /** Fails the current test on an uncaught error in `page`, and calls `releasePage` after it. */
-export function monitorPage(page: Page, releasePage: (hasTestFailed: boolean) => Promise<void>) {
+function monitorPage(page: Page, releasePage: () => Promise<void>) {
   const context = page.context();
   const pageErrors: string[] = [];
   const consoleErrors: string[] = [];
@@ -37,22 +22,34 @@ export function monitorPage(page: Page, releasePage: (hasTestFailed: boolean) =>
   });
 
   onTestFinished(async ({ task }) => {
-    const hasTestFailed = task.result?.state === 'fail';
-    if (hasTestFailed && !page.isClosed()) {
+    if (task.result?.state === 'fail' && !page.isClosed()) {
       const snapshot = await page.locator('body').ariaSnapshot().catch(String);
       console.error(['The page when the test failed:', snapshot, ...consoleErrors].join('\n'));
+      await page.close();
     }
     context.removeAllListeners('weberror').removeAllListeners('console');
-    await releasePage(hasTestFailed);
+    await releasePage();
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   });
 }
 
-/** Opens a page in a new context. It closes after the test, which fails on an uncaught error. */
+/**
+ * Opens a page with empty storage for the current test, which fails on an uncaught error. Later
+ * tests reuse the page unless this one closes it.
+ */
 export async function openPage(options: BrowserContextOptions = {}): Promise<Page> {
-  const page = await createPage(options);
-  monitorPage(page, () => page.context().close());
+  const { viewport, colorScheme = 'light', ...contextOptions } = options;
+  const { page, releasePage } = await acquirePage(contextOptions);
+  monitorPage(page, releasePage);
+  await page.setViewportSize(viewport ?? VIEWPORTS.phone);
+  await page.emulateMedia({ colorScheme });
   return page;
+}
+
+/** Runs `script` in each document that `page` loads during the current test. */
+export async function addTestScript(page: Page, script: string): Promise<void> {
+  const registration = await page.addInitScript(script);
+  onTestFinished(() => registration.dispose());
 }
 
 type FileSelection = string[] | { name: string; mimeType: string; buffer: Buffer }[];

@@ -12,8 +12,8 @@ import {
 } from '../../../dev/stand-ins/phone-state';
 import { createJpeg } from '../fixtures';
 import type { TestServer } from '../test-server';
+import { openDevApp } from './dev-app';
 import { pickFiles } from './page';
-import { openDevApp } from './page-pool';
 
 type Controls = SimulatedPhone['controls'];
 type PhoneServer = Pick<TestServer, 'url' | 'clock'>;

@@ -1,7 +1,7 @@
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 
-import { openPage, VIEWPORTS } from '../browser/page';
+import { addTestScript, openPage, VIEWPORTS } from '../browser/page';
 
 /** Each size has its own theme, so that axe checks both themes. */
 export const DEVICES: [string, BrowserContextOptions][] = [
@@ -17,9 +17,15 @@ export async function openStrictPage(url: string, options?: BrowserContextOption
     const { protocol, origin } = new URL(request.url());
     if (protocol !== 'data:' && origin !== new URL(url).origin) violations.push(request.url());
   });
-  await page.exposeFunction('reportViolation', (text: string) => violations.push(text));
-  await page.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
-    reportViolation(event.violatedDirective + ' ' + event.blockedURI))`);
+  const binding = await page.exposeFunction('reportViolation', (text: string) =>
+    violations.push(text),
+  );
+  onTestFinished(() => binding.dispose());
+  await addTestScript(
+    page,
+    `addEventListener('securitypolicyviolation', (event) =>
+    reportViolation(event.violatedDirective + ' ' + event.blockedURI))`,
+  );
   onTestFinished(() => expect(violations, 'foreign requests and policy violations').toEqual([]));
   await page.goto(url);
   return page;
