@@ -1,11 +1,9 @@
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { resolveBackendPath } from '../paths';
 import type { Settings } from '../settings/settings';
 import { StartupError } from '../startup-error';
 import { DatabaseConnectionError, isDeadlock } from './database-errors';
@@ -19,7 +17,6 @@ export type Executor = PgDatabase<NodePgQueryResultHKT> & { $client: Pick<pg.Poo
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const CONNECTION_TIMEOUT_MS = 30_000;
 const MAX_DEADLOCK_RETRY_COUNT = 3;
-const MIGRATION_LOCK_ID = 1;
 
 export async function connectDatabase(settings: Settings, logger: Logger): Promise<Database> {
   const pool = new pg.Pool({
@@ -80,25 +77,6 @@ export function definePreparedQuery<Query>(prepareQuery: (executor: Executor) =>
     queriesByExecutor.set(executor, query);
     return query;
   };
-}
-
-/** Serializes schema changes among processes that start at the same time. */
-export async function withMigrationLock<T>(
-  database: Database,
-  operation: () => Promise<T>,
-): Promise<T> {
-  const client = await database.$client.connect();
-  try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
-    return await operation();
-  } finally {
-    // Destroying the connection releases its advisory lock.
-    client.release(true);
-  }
-}
-
-export async function runMigrations(database: Database): Promise<void> {
-  await migrate(database, { migrationsFolder: resolveBackendPath('migrations') });
 }
 
 /** Returns the row of a statement that always yields one, such as INSERT … RETURNING. */

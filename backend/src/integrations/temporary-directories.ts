@@ -6,7 +6,7 @@ import { HOUR_MS } from '@everyroll/contract/limits';
 
 const NAME_PREFIX = 'everyroll-work-';
 /** Covers directories whose process id has been reused, as it always is in a container. */
-const MAX_AGE_MS = 12 * HOUR_MS;
+const MAX_IDLE_MS = 12 * HOUR_MS;
 
 /** Gives `operation` an empty private directory, which is removed once it settles. */
 export async function withTemporaryDirectory<T>(
@@ -40,6 +40,15 @@ function isProcessRunning(processId: number): boolean {
   }
 }
 
+/** A long encode appends to one file, which does not change the time of its directory. */
+async function isIdle(directory: string): Promise<boolean> {
+  for (const name of ['.', ...(await readdir(directory).catch(() => []))]) {
+    const stats = await stat(path.join(directory, name)).catch(() => null);
+    if (stats && Date.now() - stats.mtimeMs < MAX_IDLE_MS) return false;
+  }
+  return true;
+}
+
 /** Removes the directories that killed processes of this user left on this machine. */
 export async function removeAbandonedDirectories(): Promise<void> {
   const names = (await readdir(tmpdir())).filter((name) => name.startsWith(NAME_PREFIX));
@@ -48,7 +57,7 @@ export async function removeAbandonedDirectories(): Promise<void> {
     const stats = await stat(directory).catch(() => null);
     if (!stats || stats.uid !== process.getuid?.()) continue;
     const processId = Number.parseInt(name.slice(NAME_PREFIX.length));
-    if (!isProcessRunning(processId) || Date.now() - stats.mtimeMs > MAX_AGE_MS) {
+    if (!isProcessRunning(processId) || (await isIdle(directory))) {
       await rm(directory, { recursive: true, force: true });
     }
   }

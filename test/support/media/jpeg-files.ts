@@ -1,3 +1,4 @@
+import type { Size } from '@everyroll/backend/integrations/imaging/imaging';
 import sharp from 'sharp';
 
 const START_OF_FRAME = Buffer.of(0xff, 0xc0);
@@ -5,11 +6,6 @@ const UNIT_EDGE = 16;
 /** With the standard Huffman tables, a mid-grey coded unit takes exactly this many bytes. */
 const UNIT_BYTES = 4;
 const END_MARKER_BYTES = 2;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /** Changes the size that the header declares, and leaves the coded data as it is. */
 export function setJpegSize(jpeg: Buffer, { width, height }: Size): Buffer {

@@ -14,12 +14,9 @@ import type { Caller } from '../access';
 import { selectViewerItemCount } from '../blocks/album-counts';
 import { NotFoundError } from '../errors';
 import { signPath } from '../signed-links';
+import { getInviteUrl } from './access-codes';
 import { selectFeaturedItems, serializeFeaturedItem } from './featured-items';
 import { serializeMembership } from './memberships';
-
-export function getInviteUrl(context: Context, event: Pick<EventRow, 'inviteCode'>): string {
-  return `${context.settings.PUBLIC_URL}/j/${event.inviteCode}`;
-}
 
 function getCoverUrl(context: Context, caller: Caller, event: EventRow): string | null {
   if (!event.coverImageId) return null;

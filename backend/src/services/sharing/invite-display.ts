@@ -3,7 +3,7 @@ import { formatInviteCode } from '@everyroll/contract/rules/invite-code';
 import QRCode from 'qrcode';
 
 import type { Context } from '../../context';
-import { getInviteUrl } from '../events/event-queries';
+import { getInviteUrl } from '../events/access-codes';
 
 export interface InviteDisplay {
   code: string;
