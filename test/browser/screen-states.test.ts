@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { VIEWPORTS } from '../support/browser/page';
 import { openPhone } from '../support/browser/phone';
 import { getButton } from '../support/events/forms';
 import { openEvent } from '../support/events/navigation';
@@ -78,4 +79,22 @@ test('the viewer names the member by whose tag a photo was found', async () => {
 
   const taggedName = page.getByText(host.displayName).filter({ visible: true });
   await expect.poll(() => taggedName.count()).toBe(1);
+});
+
+test('on a small phone, the cover folds when a long press that started a selection ends', async () => {
+  const { page } = await openSmallAlbum(server, {
+    isBrowser: true,
+    viewport: VIEWPORTS.smallPhone,
+  });
+  // The action bar appears over this point.
+  await getTiles(page)
+    .first()
+    .hover({ position: { x: 20, y: 95 } });
+  await page.mouse.down();
+  await page.getByText('1 selected').waitFor();
+  expect(await getButton(page, 'Show event details').count()).toBe(0);
+
+  await page.mouse.up();
+
+  await expect.poll(() => getButton(page, 'Show event details').count()).toBe(1);
 });

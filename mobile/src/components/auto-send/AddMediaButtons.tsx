@@ -19,7 +19,7 @@ export function AddMediaButtons({ event }: { event: Event }) {
   const navigation = useRootNavigation();
   const { camera } = useDevice();
   const isTextLarge = useIsTextLarge();
-  const isWindowShort = useIsWindowShort();
+  const isCompact = useIsWindowShort() || isTextLarge;
   const areUploadsOpen = useAreUploadsOpen(event);
   const [isReadingDrop, setIsReadingDrop] = useState(false);
   const openAddMedia = () => navigation.navigate('AddMedia', { eventId: event.id });
@@ -35,8 +35,8 @@ export function AddMediaButtons({ event }: { event: Event }) {
     <View style={styles.row}>
       <Button
         variant={camera ? 'inverse' : 'primary'}
-        icon={isTextLarge ? undefined : 'plus'}
-        isCompact={isTextLarge || isWindowShort}
+        icon={isCompact ? undefined : 'plus'}
+        isCompact={isCompact}
         label={t('addMedia')}
         isLoading={isReadingDrop}
         onPress={openAddMedia}
@@ -47,7 +47,7 @@ export function AddMediaButtons({ event }: { event: Event }) {
           <IconButton
             variant="primary"
             icon="camera-outline"
-            size={isWindowShort ? SIZES.touchTarget : SIZES.button}
+            size={isCompact ? SIZES.touchTarget : SIZES.button}
             label={t('openCamera')}
             onPress={() => navigation.navigate('Camera', { eventId: event.id })}
           />

@@ -3,7 +3,7 @@ import type { MediaKind } from '@everyroll/contract/media';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -36,6 +36,8 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
   const { t } = useTranslation('camera');
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const cameraRef = useRef<CameraHandle>(null);
   const { state, takePhoto, startRecording, stopRecording } = useCapture(event, cameraRef);
   const [mode, setMode] = useState<MediaKind>('photo');
@@ -58,7 +60,7 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
   }
 
   return (
-    <SafeAreaView style={styles.stage}>
+    <SafeAreaView style={[styles.stage, isLandscape && styles.landscapeStage]}>
       <LightStatusBar />
       <View style={styles.frame}>
         <View style={[StyleSheet.absoluteFill, state.status === 'exposing' && styles.exposing]}>
@@ -95,13 +97,13 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
           isMuted={mode === 'video' && !hasMicrophone}
         />
       </View>
-      <View style={styles.controls}>
+      <View style={isLandscape ? styles.sideControls : styles.controls}>
         <ModeSwitch
           value={mode}
           isDisabled={isBusy}
           onChange={(nextMode) => void selectMode(nextMode).catch(showErrorToast)}
         />
-        <View style={styles.row}>
+        <View style={isLandscape ? styles.column : styles.row}>
           <LastShotButton eventId={event.id} isDisabled={isBusy} />
           <ShutterButton
             appearance={shutterAppearance}
@@ -124,6 +126,7 @@ export function Viewfinder({ event, camera, onClose, onError }: ViewfinderProps)
 
 const useStyles = createStylesHook((colors) => ({
   stage: { flex: 1, backgroundColor: colors.stage },
+  landscapeStage: { flexDirection: 'row' },
   frame: {
     flex: 1,
     padding: 16,
@@ -133,5 +136,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   exposing: { opacity: 0.5 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  column: {
+    flex: 1,
+    maxHeight: 400,
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
+  sideControls: { padding: 12, justifyContent: 'center' },
   controls: { ...READABLE_COLUMN, paddingHorizontal: 32, paddingVertical: 14, gap: 14 },
 }));

@@ -13,9 +13,14 @@ const MIN_EXPANDED_WINDOW_HEIGHT = 520;
 /** Collapses the cover on a scroll or drag, under the keyboard, and while `isCollapseForced`. */
 export function useCoverCollapse(isCollapseForced: boolean) {
   const { height, fontScale } = useWindowDimensions();
-  const [isCollapsedByUser, setIsCollapsedByUser] = useState(
-    height / fontScale < MIN_EXPANDED_WINDOW_HEIGHT,
-  );
+  const fitsWindow = height / fontScale >= MIN_EXPANDED_WINDOW_HEIGHT;
+  const [didFitWindow, setDidFitWindow] = useState(fitsWindow);
+  const [isCollapsedByUser, setIsCollapsedByUser] = useState(!fitsWindow);
+  // Turning the phone changes whether the cover fits.
+  if (fitsWindow !== didFitWindow) {
+    setDidFitWindow(fitsWindow);
+    if (!fitsWindow) setIsCollapsedByUser(true);
+  }
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const isCollapsed = isCollapsedByUser || isCollapseForced || isKeyboardVisible;
   const previousOffsetY = useRef(0);

@@ -2,7 +2,7 @@ import type { Event } from '@everyroll/contract/events';
 import type { GalleryFilters } from '@everyroll/contract/gallery';
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,6 +13,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { clearGalleryFilters, hasFilters } from '@/stores/gallery-filter-store';
+import { SIZES } from '@/styles/metrics';
 
 import { getGridMetrics, TILE_GAP } from './grid-metrics';
 
@@ -58,14 +59,17 @@ export function FeedStatus({ event, feed, width }: FeedStatusProps) {
     })),
   );
   if (!isIncomplete) return isEmpty && <EmptyGallery event={event} filters={filters} />;
-  if (error)
+  if (error) {
     return (
-      <ErrorState
-        isInline={isWindowShort || !isEmpty}
-        error={error}
-        onRetry={() => void feed.refresh()}
-      />
+      <View style={styles.error}>
+        <ErrorState
+          isInline={isWindowShort || !isEmpty}
+          error={error}
+          onRetry={() => void feed.refresh()}
+        />
+      </View>
     );
+  }
   const { columnCount, tileSize } = getGridMetrics(width);
   return (
     <Skeleton style={styles.skeleton}>
@@ -80,6 +84,7 @@ export function FeedStatus({ event, feed, width }: FeedStatusProps) {
 }
 
 const styles = StyleSheet.create({
+  error: { paddingHorizontal: SIZES.margin },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   block: { flexGrow: 1, borderRadius: 0 },
 });

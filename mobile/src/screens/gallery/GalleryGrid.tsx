@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useRootNavigation } from '@/navigation/root-stack';
 import type { EventTabProps } from '@/screens/event-home/event-tab-props';
@@ -29,7 +28,6 @@ interface GalleryGridProps extends EventTabProps {
   feed: GalleryFeed;
   selection: Selection;
   width: number;
-  onCollapseCover: () => void;
 }
 
 const getRowKey = (row: GridRow) => row.key;
@@ -48,7 +46,6 @@ export function GalleryGrid({
   selection,
   width,
   onScrollOffsetChange,
-  onCollapseCover,
 }: GalleryGridProps) {
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
@@ -56,14 +53,8 @@ export function GalleryGrid({
   const { columnCount, tileSize } = getGridMetrics(width);
   const rows = useGridRows(feed, columnCount);
   const [initialRowIndex] = useState(() => findAnchorRowIndex(feed, rows));
-  const { dragGesture, isDragging } = useDragSelection(listRef, selection, tileSize);
+  const dragGesture = useDragSelection(listRef, selection, tileSize);
   const pullToRefresh = usePullToRefresh(feed.refresh);
-
-  // In a short window, the cover and the action bar together leave no room for the tiles.
-  const needsMoreHeight = useIsWindowShort() && selection.isActive && !isDragging;
-  useEffect(() => {
-    if (needsMoreHeight) onCollapseCover();
-  }, [needsMoreHeight, onCollapseCover]);
 
   // While the viewer covers the grid, the viewer sets the anchor.
   function updateAnchor() {
@@ -80,7 +71,7 @@ export function GalleryGrid({
     updateAnchor();
     const unloadedHeight = (feed.store.getState().startIndex / columnCount) * tileSize;
     // Folding the cover would move the tiles under a finger that is selecting them.
-    if (!isDragging) onScrollOffsetChange(unloadedHeight + offsetY);
+    if (!selection.isDragging) onScrollOffsetChange(unloadedHeight + offsetY);
   }
 
   const revealAnchor = useEffectEvent(() => {

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { AddMediaButtons } from '@/components/auto-send/AddMediaButtons';
 import { Button } from '@/components/ui/Button';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { useServices } from '@/hooks/use-runtime';
 import type { EventTabProps } from '@/screens/event-home/event-tab-props';
 import {
@@ -27,7 +28,7 @@ interface GalleryTabProps extends EventTabProps {
   onCollapseCover: () => void;
 }
 
-interface FeedViewProps extends GalleryTabProps {
+interface FeedViewProps extends EventTabProps {
   filters: ActiveFilters;
   selection: Selection;
   width: number;
@@ -63,7 +64,7 @@ function FeedView({ filters, ...gridProps }: FeedViewProps) {
   );
 }
 
-export function GalleryTab(props: GalleryTabProps) {
+export function GalleryTab({ onCollapseCover, ...props }: GalleryTabProps) {
   const { event } = props;
   const insets = useSafeAreaInsets();
   const filters = useStore(galleryFilterStore, (state) => state[event.id] ?? NO_FILTERS);
@@ -73,6 +74,12 @@ export function GalleryTab(props: GalleryTabProps) {
   // The server dates items in the event's zone, so a new zone needs a new feed too.
   const feedKey = JSON.stringify([filters.values, event.timeZone]);
 
+  // In a short window, the cover and the action bar together leave no room for the tiles.
+  const needsMoreHeight = useIsWindowShort() && selection.isActive && !selection.isDragging;
+  useEffect(() => {
+    if (needsMoreHeight) onCollapseCover();
+  }, [needsMoreHeight, onCollapseCover]);
+
   return (
     <View style={styles.fill}>
       {(event.mediaCount > 0 || hasFilters(filters.values)) && (
@@ -81,7 +88,7 @@ export function GalleryTab(props: GalleryTabProps) {
       <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <FeedView key={feedKey} {...props} filters={filters} selection={selection} width={width} />
       </View>
-      <View style={styles.bottomOverlay}>
+      <View style={[styles.bottomOverlay, selection.isDragging && styles.inert]}>
         {selection.isActive ? (
           <SelectionBar event={event} selection={selection} folderId={filters.values.folder} />
         ) : (
@@ -104,6 +111,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   newItemsButton: { position: 'absolute', top: 8, alignSelf: 'center', boxShadow: SOFT_SHADOW },
   bottomOverlay: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  // In a browser, a bar that appears under the pointer would take the rest of the drag.
+  inert: { pointerEvents: 'none' },
   // The buttons stay mounted, because they also receive dropped files.
   hidden: { display: 'none' },
   addButtons: { alignSelf: 'flex-end', marginRight: SIZES.margin },

@@ -67,7 +67,7 @@ export function useDragSelection(
     const list = listRef.current;
     const firstItem = list && startPoint && findItemAtPoint(list, startPoint, tileSize);
     if (!firstItem) return;
-    const { items, ids, setItems } = getSelection();
+    const { items, ids, setItems, setIsDragging } = getSelection();
     const combineItems = ids.has(firstItem.id)
       ? differenceBy<Media, Media>
       : unionBy<Media, string>;
@@ -82,16 +82,20 @@ export function useDragSelection(
       setItems(combineItems(items, draggedItems, ({ id }) => id));
     };
 
+    setIsDragging(true);
     extendSelection(firstItem);
     const timer = setInterval(() => {
       const point = pointer.get();
       if (Math.abs(point.y - startPoint.y) > MIN_DRAG_DISTANCE) scrollNearEdge(list, point.y);
       extendSelection(findItemAtPoint(list, point, tileSize));
     }, FRAME_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      setIsDragging(false);
+    };
   }, [haptics, listRef, pointer, startPoint, tileSize]);
 
-  const dragGesture = useMemo(
+  return useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
@@ -104,5 +108,4 @@ export function useDragSelection(
         .onFinalize(() => setStartPoint(null)),
     [pointer],
   );
-  return { dragGesture, isDragging: startPoint !== null };
 }

@@ -13,6 +13,7 @@ const getId = (item: Media) => item.id;
 export function useSelection() {
   // Null outside selection mode.
   const [selectedItems, setItems] = useState<Media[] | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const isActive = selectedItems !== null;
 
   useMediaRemovals((removedIds) =>
@@ -34,6 +35,7 @@ export function useSelection() {
     () => ({
       setItems: (items: Media[]) => setItems(items),
       toggleItem: (item: GalleryItem) => setItems((items) => xorBy(items ?? [], [item], getId)),
+      setIsDragging,
       startSelection: () => setItems([]),
       endSelection: () => setItems(null),
     }),
@@ -42,8 +44,8 @@ export function useSelection() {
 
   return useMemo(() => {
     const items = selectedItems ?? [];
-    return { ...actions, isActive, items, ids: new Set(items.map(getId)) };
-  }, [actions, isActive, selectedItems]);
+    return { ...actions, isActive, isDragging, items, ids: new Set(items.map(getId)) };
+  }, [actions, isActive, isDragging, selectedItems]);
 }
 
 export type Selection = ReturnType<typeof useSelection>;

@@ -29,7 +29,7 @@ function BlockedItemReview({ eventId, mediaId }: { eventId: string; mediaId: str
 }
 
 function getButtonVariant(action: EntryAction, index: number) {
-  if (action === 'delete') return 'danger';
+  if (action === 'delete' || action === 'discard') return 'danger';
   return index === 0 && action !== 'keepPrivate' ? 'primary' : 'secondary';
 }
 

@@ -22,6 +22,8 @@ import { ViewerTopBar } from './ViewerTopBar';
 const BAR_PADDING = 12;
 /** How far a bar's gradient reaches past the bar. */
 const SHADE_OVERHANG = 88;
+/** On a lower stage, as on a phone in landscape, a video takes the bottom bar's space. */
+const MIN_CAPTIONED_VIDEO_STAGE_HEIGHT = 480;
 
 interface ViewerProps extends ViewerPosition {
   counter?: { position: number; total: number };
@@ -47,6 +49,7 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
   const canDelete = canDeleteMedia({ userId, role: event?.membership.role ?? null }, item);
   const itemProps = { item, timeZone, isInAlbum };
   const topBarHeight = insets.top + SIZES.touchTarget + 2 * BAR_PADDING;
+  const hasBottomBar = item.kind === 'photo' || stage.height >= MIN_CAPTIONED_VIDEO_STAGE_HEIGHT;
 
   useScreenKeyHandlers({
     Escape: onClose,
@@ -61,7 +64,7 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
         {...position}
         stage={stage}
         timeZone={timeZone}
-        barHeights={{ top: topBarHeight, bottom: bottomBarHeight }}
+        barHeights={{ top: topBarHeight, bottom: hasBottomBar ? bottomBarHeight : insets.bottom }}
         onTap={() => setAreBarsHidden(!areBarsHidden)}
         onDismiss={onClose}
       />
@@ -84,7 +87,11 @@ export function Viewer({ counter, onClose, ...position }: ViewerProps) {
           {/* The key closes this item's sheets if it is deleted and the next one takes its place. */}
           <View
             key={item.id}
-            style={[styles.bar, { paddingBottom: insets.bottom + SIZES.margin }]}
+            style={[
+              styles.bar,
+              { paddingBottom: insets.bottom + SIZES.margin },
+              !hasBottomBar && styles.hidden,
+            ]}
             onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
           >
             <LinearGradient
@@ -109,6 +116,8 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'box-none',
   },
   bar: { paddingHorizontal: SIZES.margin, gap: 10, pointerEvents: 'box-none' },
+  // The bar stays mounted, so that its open sheets stay open.
+  hidden: { display: 'none' },
   shade: { position: 'absolute', left: 0, right: 0, opacity: 0.65, pointerEvents: 'none' },
   topShade: { top: 0, bottom: -SHADE_OVERHANG },
   bottomShade: { top: -SHADE_OVERHANG, bottom: 0 },
