@@ -8,17 +8,18 @@ import { expect, test } from 'vitest';
 import { openPhone } from '../support/browser/phone';
 import { openEvent } from '../support/events/navigation';
 import { createJpeg, getTestTime, type TestUser } from '../support/fixtures';
+import { withholdResults } from '../support/media/method-gates';
+import { tagItems, uploadMarkedPhoto, waitUntilReady } from '../support/recaps/recap-fixtures';
 import {
-  SMALL_FILM_VARIABLES,
-  tagItems,
-  uploadMarkedPhoto,
-  waitUntilReady,
-} from '../support/recaps/recap-fixtures';
-import { advanceClock, createMarkedEvent, waitUntilFailed } from '../support/recaps/recap-server';
+  advanceClock,
+  createMarkedEvent,
+  RECAP_SERVER_OPTIONS,
+  waitUntilFailed,
+} from '../support/recaps/recap-server';
 import { startSuiteServer } from '../support/suite-server';
 import { uploadScoredMedia } from '../support/tagging/fixtures';
 
-const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
+const server = await startSuiteServer(RECAP_SERVER_OPTIONS);
 
 async function openRecapTab(user: TestUser) {
   const phone = await openPhone(server, { user });
@@ -110,6 +111,16 @@ test('the play button appears on the cover once the film is ready, and plays it'
   await playButton.click();
 
   await expect.poll(async () => (await readVideoState(page)).positionSec).toBeGreaterThan(0);
+});
+
+test('a film that is being made shows its progress', async () => {
+  withholdResults(server.context.filmEncoder, 'encodeScene');
+  const { guest } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+
+  const { page } = await openRecapTab(guest);
+
+  await expect.poll(() => page.getByRole('progressbar', { name: 'Progress of' }).count()).toBe(1);
 });
 
 test('a host retries a failed film', async () => {

@@ -2,7 +2,6 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { checkExpectedObjects } from '@everyroll/backend/services/storage-check/expected-objects';
-import type { CheckedBatch } from '@everyroll/backend/services/storage-check/storage-problem';
 import { checkStoredObjects } from '@everyroll/backend/services/storage-check/stored-objects';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
@@ -11,14 +10,15 @@ import { createEvent, createEventWithGuest, uploadProcessedMedia } from '../supp
 import { seedAlbum } from '../support/gallery/album-seeder';
 import { deleteMedia, listStoredKeys } from '../support/media/requests';
 import { runStorageCheck } from '../support/operations/server-state';
+import { listProblems } from '../support/operations/storage-problems';
 import { storeEveryKindOfFile } from '../support/operations/stored-album';
-import { SMALL_FILM_VARIABLES } from '../support/recaps/recap-fixtures';
+import { RECAP_SERVER_OPTIONS } from '../support/recaps/recap-server';
 import { startTestServer } from '../support/test-server';
 
 /** Late enough that no recap is built during the tests. */
 const LATE_END = { endAt: '2030-06-17T00:00:00Z' };
 
-const server = await startTestServer({ variables: SMALL_FILM_VARIABLES });
+const server = await startTestServer(RECAP_SERVER_OPTIONS);
 afterAll(() => server.stop());
 const { database, storage } = server.context;
 const { host } = await storeEveryKindOfFile(server);
@@ -41,12 +41,6 @@ async function prepareFileChange(key: string): Promise<string> {
 async function addObject(key: string) {
   await storage.writeObject(key, Buffer.from('content'));
   onTestFinished(() => storage.deleteObjects(key));
-}
-
-async function listProblems(batches: AsyncIterable<CheckedBatch>) {
-  const problems = [];
-  for await (const batch of batches) problems.push(...batch.problems);
-  return problems;
 }
 
 test('the command exits with 0 beside a running server whose storage is intact', async () => {

@@ -11,7 +11,7 @@ import type { Device } from '@/device/device';
 import type { ApiClient } from '@/services/api/api-client';
 import { listUsableProviders, logInWithProvider } from '@/services/session/platform-login';
 
-import { startIdentityProvider } from '../../support/accounts/identity-provider';
+import { openAuthSession, startIdentityProvider } from '../../support/accounts/identity-provider';
 import { createTestClient } from '../../support/api-client';
 import { createUser } from '../../support/fixtures';
 import { startSuiteServer } from '../../support/suite-server';
@@ -34,27 +34,13 @@ function logIn(body: PlatformCredential) {
   return client.callEndpoint(platformSignInEndpoints.logInWithPlatform, { body });
 }
 
-/** Follows redirects as the system browser does, until one leads back to the app. */
-async function openAuthSession(startUrl: string, returnUrl: string) {
-  let url = startUrl;
-  while (!url.startsWith(returnUrl)) {
-    url = (await fetch(url, { redirect: 'manual' })).headers.get('location') ?? '';
-  }
-  return url;
-}
-
 function createDevice(platformSignIn: object) {
   const crypto = { createUuid: randomUUID, hashText: async (text: string) => hash('sha256', text) };
   return { serverUrl: server.url, crypto, platformSignIn } as unknown as Device;
 }
 
 test('the app signs in with Apple and keeps the name that Apple gave it', async () => {
-  const device = createDevice({
-    requestAppleCredential: async (nonce: string) => ({
-      identityToken: await identityProvider.signIdToken({ nonce, email_verified: 'true' }),
-      displayName: 'Anna Apple',
-    }),
-  });
+  const device = createDevice({ requestAppleCredential: identityProvider.requestAppleCredential });
 
   const session = await logInWithProvider(device, client, 'apple');
 

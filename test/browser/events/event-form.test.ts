@@ -74,6 +74,7 @@ test('a host on a laptop sets the cover, time zone and access', async () => {
   await page.getByRole('textbox', { name: 'Search by city' }).fill('são paulo');
   await page.getByRole('button', { name: 'Sao Paulo' }).click();
   await page.getByRole('switch', { name: 'Join with just a name' }).click();
+  await page.getByRole('switch', { name: 'Public album' }).click();
   const cover = { name: 'cover.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() };
   await pickFiles([cover], () => page.getByRole('button', { name: 'Add a cover' }).click());
   await getButton(page, 'Change cover').waitFor();
@@ -87,6 +88,7 @@ test('a host on a laptop sets the cover, time zone and access', async () => {
         ...getTestRange('17:00', '21:00'),
         timeZone: 'America/Sao_Paulo',
         allowsNameOnlyGuests: false,
+        isPublic: true,
         coverUrl: expect.stringContaining('/covers/'),
       },
     ]);

@@ -11,6 +11,7 @@ import {
   getTestRange,
   removeMember,
   updateEvent,
+  updateMemberRole,
 } from '../../support/events/requests';
 import { createEventWithGuest, getTestTime, uploadProcessedMedia } from '../../support/fixtures';
 import { confirmDeletion, getTiles } from '../../support/gallery/gallery-page';
@@ -94,6 +95,18 @@ test('a host promotes a member, then removes them and renews the invite', async 
   await expect
     .poll(async () => (await fetchEvent(host, event)).inviteCode)
     .not.toBe(event.inviteCode);
+});
+
+test("a co-host's menu can edit the event, but not delete it", async () => {
+  const { host, guest, event } = await createEventWithGuest(server);
+  await updateMemberRole(host, event, guest, 'cohost');
+  const { page } = await openPhone(server, { user: guest });
+  await openEvent(page);
+
+  await getButton(page, 'More').click();
+
+  await getButton(page, 'Edit event').waitFor();
+  expect(await getButton(page, 'Delete event').count()).toBe(0);
 });
 
 test('a guest blocks and unblocks another member', async () => {

@@ -75,6 +75,19 @@ export async function startIdentityProvider() {
       GOOGLE_CLIENT_SECRET: CLIENT_SECRET,
     },
     signIdToken,
+    requestAppleCredential: async (nonce: string) => ({
+      identityToken: await signIdToken({ nonce, email_verified: 'true' }),
+      displayName: 'Anna Apple',
+    }),
     stop: () => app.close(),
   };
+}
+
+/** Follows redirects as the system browser does, until one leads back to the app. */
+export async function openAuthSession(startUrl: string, returnUrl: string) {
+  let url = startUrl;
+  while (!url.startsWith(returnUrl)) {
+    url = (await fetch(url, { redirect: 'manual' })).headers.get('location') ?? '';
+  }
+  return url;
 }

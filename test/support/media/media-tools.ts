@@ -4,8 +4,6 @@ import { withTemporaryFile } from '@everyroll/backend/integrations/temporary-dir
 import { execa } from 'execa';
 import { ExifTool } from 'exiftool-vendored';
 
-export { withTemporaryFile as withFile };
-
 /** Runs ffmpeg on `content`. Both argument lists are split at spaces. */
 export function convertWithFfmpeg(
   content: Uint8Array,
