@@ -105,6 +105,32 @@ test.each([
   expect(await sharp(preview).metadata()).toMatchObject(expectedSize);
 });
 
+test('a 12 MP JPEG, which is decoded at half size, keeps its orientation and colours', async () => {
+  const content = await createPicture()
+    .resize(3024, 4032, { fit: 'fill', kernel: 'nearest' })
+    .rotate(270)
+    .withMetadata({ orientation: 6, icc: 'p3' })
+    .jpeg()
+    .toBuffer();
+
+  const { preview } = await withTemporaryFile(content, renderPhoto);
+
+  expect(await sharp(preview).metadata()).toMatchObject({ width: 1200, height: 1600 });
+  expect(await measureColorError(preview)).toBeLessThan(MAX_COLOR_ERROR);
+});
+
+test.each([
+  { width: 3199, height: 9 },
+  { width: 3201, height: 9 },
+  { width: 4799, height: 9 },
+  { width: 4000, height: 1 },
+  { width: 12_000, height: 2 },
+])('the preview of a $width by $height JPEG is 1,600 pixels wide', async (size) => {
+  const { preview } = await withTemporaryFile(await createJpeg(size), renderPhoto);
+
+  expect(await sharp(preview).metadata()).toMatchObject({ width: 1600 });
+});
+
 test('a PQ AVIF is tone mapped to natural colours', async () => {
   const content = await convertWithFfmpeg(
     png,

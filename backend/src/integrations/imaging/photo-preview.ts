@@ -45,11 +45,24 @@ async function encodeHeifPreview(source: PhotoSource, options: PreviewOptions): 
   return source.metadata.icc ? attachIccProfile(jpeg, source.metadata.icc) : jpeg;
 }
 
+/**
+ * sharp decodes a JPEG at half size only from a threefold reduction, which a phone's 12 MP just
+ * miss. libvips takes loader options as a suffix of the path.
+ */
+function getDecoderPath({ filePath, metadata }: PhotoSource, maxEdge: number): string {
+  const { format, width, height } = metadata;
+  const reduction = Math.min(Math.floor(Math.max(width, height) / maxEdge), width, height);
+  return format === 'jpeg' && reduction === 2 ? `${filePath}[shrink=2]` : filePath;
+}
+
 function resizePhoto(source: PhotoSource, options: PreviewOptions, failOn: SharpOptions['failOn']) {
   const { space, icc, orientation = 1 } = source.metadata;
   // Not autoOrient: a DNG's preview does not carry the orientation that applies to it.
   const { angle = 0, isMirrored = false } = ORIENTATION_TRANSFORMS[orientation - 1] ?? {};
-  const pipeline = sharp(source.filePath, { ...source.inputOptions, failOn })
+  const pipeline = sharp(getDecoderPath(source, options.maxEdge), {
+    ...source.inputOptions,
+    failOn,
+  })
     .resize(options.maxEdge, options.maxEdge, {
       fit: 'inside',
       withoutEnlargement: true,
