@@ -82,6 +82,18 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['{contract,mobile,web}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="date-fns"]',
+          message: 'Import from date-fns/<function>, or Metro bundles the whole library.',
+        },
+      ],
+    },
+  },
   restrictImports(PRODUCT_FILES, []),
   restrictImports(
     ['mobile/src/**/*.{ts,tsx}'],

@@ -2,7 +2,7 @@ import { DateTimeInput } from '@everyroll/web/device/DateTimeInput';
 import { openMediaDialog, subscribeToFileDrops } from '@everyroll/web/media/file-selection';
 import { detectMediaKind } from '@everyroll/web/media/media-kind';
 import { useMutation } from '@tanstack/react-query';
-import { isSameMinute } from 'date-fns';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { useEffect, useState } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';

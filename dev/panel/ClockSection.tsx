@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@everyroll/contract/limits';
 import { DateTimeInput } from '@everyroll/web/device/DateTimeInput';
 import { getBrowserLocale } from '@everyroll/web/device/system';
-import { startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState } from 'react';
 
 import { usePolledValue } from '../phone/use-polled-value';

@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { isValid, parse } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 const EXIF_TIME_FORMAT = 'yyyy:MM:dd HH:mm:ss';
 const UTC_OFFSET_PATTERN = /^[+-]\d\d:\d\d$/;

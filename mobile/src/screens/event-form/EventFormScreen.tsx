@@ -1,6 +1,7 @@
 import { eventFormSchema, type Event, type EventFields } from '@everyroll/contract/events';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addHours, roundToNearestMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';

@@ -1,7 +1,7 @@
 import type { Event } from '@everyroll/contract/events';
 import { getEventStatus } from '@everyroll/contract/rules/event-window';
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { groupBy } from 'es-toolkit';
 
 import { Section } from '@/components/ui/Section';

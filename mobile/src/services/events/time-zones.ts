@@ -1,6 +1,6 @@
 import { TZDate, tz } from '@date-fns/tz';
 import { rawTimeZones } from '@vvo/tzdb';
-import { transpose } from 'date-fns';
+import { transpose } from 'date-fns/transpose';
 import { once, sortBy } from 'es-toolkit';
 
 import { matchesQuery } from './text-search';
