@@ -1,8 +1,8 @@
 import path from 'node:path';
 
 import { execa } from 'execa';
-import getPort from 'get-port';
 
+import { findFreePort } from './free-port';
 import { createServerEnvironment, type ServerEnvironment } from './server-environment';
 import { startSmtpInbox } from './smtp-inbox';
 import { waitUntil } from './wait-until';
@@ -32,7 +32,7 @@ export interface ProductionServerOptions {
 export async function startProductionServer(options: ProductionServerOptions = {}) {
   const environment = options.environment ?? (await createServerEnvironment());
   const inbox = await startSmtpInbox();
-  const port = options.variables?.PORT ?? String(await getPort({ host: '127.0.0.1' }));
+  const port = options.variables?.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const isWorker = options.variables?.PROCESS_ROLE === 'worker';
   const subprocess = execa(process.execPath, [options.entryPath ?? 'backend/dist/main.js'], {

@@ -7,11 +7,11 @@ import { startServer } from '@everyroll/backend/server';
 import { parseSettings } from '@everyroll/backend/settings/settings';
 import { sweeps } from '@everyroll/backend/tasks/tasks';
 import { asyncNoop } from 'es-toolkit';
-import getPort from 'get-port';
 
 import { createAdjustableClock } from '../../dev/server/adjustable-clock';
 import { createFakeModerator, createFakeTagger } from './fake-engines';
 import { getTestTime } from './fixtures';
+import { findFreePort } from './free-port';
 import { createServerEnvironment, type ServerEnvironment } from './server-environment';
 import { startSmtpInbox } from './smtp-inbox';
 
@@ -30,7 +30,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const environment =
     options.environment ?? (await createServerEnvironment(process.env.TEST_TEMPLATE_DATABASE));
   const inbox = await startSmtpInbox();
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const settings = parseSettings({
     ...environment.variables,

@@ -1,12 +1,12 @@
 import { scheduleStorageDeletion } from '@everyroll/backend/services/storage-deletions';
 import { MINUTE_MS } from '@everyroll/contract/limits';
-import getPort from 'get-port';
 import { expect, test } from 'vitest';
 
 import { createEventWithGuest, uploadMedia } from '../../support/fixtures';
+import { findFreePort } from '../../support/free-port';
 import { startSuiteServer } from '../../support/suite-server';
 
-const metricsPort = await getPort({ host: '127.0.0.1' });
+const metricsPort = await findFreePort();
 // Without a worker, jobs and purges stay waiting.
 const server = await startSuiteServer({
   variables: { PROCESS_ROLE: 'api', METRICS_PORT: String(metricsPort) },

@@ -30,9 +30,12 @@ export async function openSmallAlbum(server: TestServer, options?: PhoneOptions)
 export async function openLargeAlbum(server: TestServer) {
   const host = await createUser(server);
   const event = await createEvent(host);
-  await seedAlbum(server.environment.variables.DATABASE_URL, event, { itemCount: 1500 });
+  const itemCount = 1500;
+  await seedAlbum(server.environment.variables.DATABASE_URL, event, { itemCount });
   const { page } = await openPhone(server, { user: host });
   await openEvent(page);
+  // Until the album's count arrives, the scrubber spans only the first page.
+  await page.locator(`[role=slider][aria-valuemax="${itemCount}"]`).waitFor();
   return { page, host, event };
 }
 
