@@ -48,7 +48,10 @@ export const eventSchema = z.object({
   featuredPhoto: featuredItemSchema.nullable(),
   status: z.enum(EVENT_STATUSES),
   recapStatus: z.enum(RECAP_STATUSES),
+  /** The items that the caller sees. */
   mediaCount: z.int(),
+  /** Also counts the items of people whom the caller has blocked. */
+  totalMediaCount: z.int(),
   memberCount: z.int(),
   /** The caller's own membership. */
   membership: membershipSchema,

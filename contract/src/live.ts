@@ -30,13 +30,14 @@ export type EventResource =
 export type LiveUpdate =
   /** The first frame of a connection: every later change will be delivered. */
   | { type: 'ready' }
-  /** Items entered or left the `visible` state. Those of blocked people are not added or counted. */
+  /** Items entered or left the `visible` state. Only `totalMediaCount` counts blocked people's. */
   | {
       type: 'album.changed';
       eventId: string;
       addedIds: string[];
       removedIds: string[];
       mediaCount: number;
+      totalMediaCount: number;
     }
   /** Too many items changed to list them; refetch the album. */
   | { type: 'album.reset'; eventId: string }

@@ -35,6 +35,15 @@ test("the event's item count leaves out the person's media for the blocker only"
   expect(events.map(({ mediaCount }) => mediaCount)).toEqual([2, 1]);
 });
 
+test("the event's total item count includes the person's media", async () => {
+  const socket = await openLiveSocket(guest);
+  await uploadProcessedMedia(host, event);
+
+  const expectedCounts = { mediaCount: 0, totalMediaCount: 1 };
+  expect(await socket.waitForFrame('album.changed')).toMatchObject(expectedCounts);
+  expect(await fetchEvent(guest, event)).toMatchObject(expectedCounts);
+});
+
 test("live updates neither add nor count the person's media from the block on", async () => {
   const socket = await openLiveSocket(host);
   const listAlbumUpdates = () => socket.frames.filter(({ type }) => type === 'album.changed');

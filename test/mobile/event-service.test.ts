@@ -12,6 +12,7 @@ const DELETION: LiveUpdate = {
   addedIds: [],
   removedIds: ['deleted'],
   mediaCount: 1,
+  totalMediaCount: 1,
 };
 
 function startService() {

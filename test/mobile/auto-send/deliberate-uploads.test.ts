@@ -1,3 +1,4 @@
+import { eventEndpoints } from '@everyroll/contract/events';
 import { DAY_MS, HOUR_MS } from '@everyroll/contract/limits';
 import { mediaEndpoints } from '@everyroll/contract/media';
 import { describe, expect, test } from 'vitest';
@@ -75,7 +76,13 @@ describe('the only copy of a sent camera shot', () => {
     const shot = await createFile(phone, '15:30');
     await phone.autoSend.addCameraShot(event, shot, shot.capturedAt);
     await expect.poll(() => phone.listEntries()[0]?.status).toBe('visible');
-    return { phone, host, id: String(phone.listEntries()[0]?.item.mediaId) };
+    return { phone, host, event, id: String(phone.listEntries()[0]?.item.mediaId) };
+  }
+
+  async function expireReceipt(phone: HeadlessPhone) {
+    phone.advanceTime(68 * DAY_MS);
+    await phone.restartApp();
+    await phone.drainQueue();
   }
 
   test('stays on the phone when a host deletes the item, also after the receipt expires', async () => {
@@ -83,17 +90,34 @@ describe('the only copy of a sent camera shot', () => {
 
     await host.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } });
     await expect.poll(() => listStatuses(phone)).toEqual(['deleted']);
-    phone.advanceTime(68 * DAY_MS);
-    await phone.restartApp();
+    await expireReceipt(phone);
+
+    expect(phone.device.files.countAppFiles()).toBe(1);
+  });
+
+  test('stays on the phone when the event is deleted, also after the receipt expires', async () => {
+    const { phone, host, event } = await sendOnlyCopy();
+
+    await host.callEndpoint(eventEndpoints.deleteEvent, { params: { id: event.id } });
+    await expireReceipt(phone);
+
+    expect(phone.device.files.countAppFiles()).toBe(1);
+  });
+
+  test('stays on the phone when its owner deletes the item in the gallery', async () => {
+    const { phone, id } = await sendOnlyCopy();
+
+    await phone.getServices().gallery.deleteItem(id);
+    await expect.poll(() => listStatuses(phone)).toEqual(['deleted']);
     await phone.drainQueue();
 
     expect(phone.device.files.countAppFiles()).toBe(1);
   });
 
-  test('is deleted when its owner deletes the item in the gallery', async () => {
+  test('is deleted when its owner deletes the item in the receipt', async () => {
     const { phone, id } = await sendOnlyCopy();
 
-    await phone.getServices().gallery.deleteItem(id);
+    await phone.autoSend.deleteSentItem(id);
 
     await expect.poll(phone.device.files.countAppFiles).toBe(0);
   });

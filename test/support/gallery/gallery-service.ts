@@ -1,6 +1,5 @@
 import type { LiveUpdate } from '@everyroll/contract/live';
 import type { GalleryFilters } from '@everyroll/contract/gallery';
-import { mediaEndpoints } from '@everyroll/contract/media';
 import { QueryClient } from '@tanstack/react-query';
 import { asyncNoop } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
@@ -36,9 +35,7 @@ export function startTestGallery(user: TestUser) {
       },
     },
   };
-  const service = startGalleryService(scope as unknown as AccountScope, (id) =>
-    user.callEndpoint(mediaEndpoints.deleteMedia, { params: { id } }),
-  );
+  const service = startGalleryService(scope as unknown as AccountScope);
   onTestFinished(service.stop);
 
   async function openFeed(event: { id: string }, filters: GalleryFilters = {}) {
@@ -62,6 +59,7 @@ export function startTestGallery(user: TestUser) {
       type: 'album.changed',
       eventId,
       mediaCount: 0,
+      totalMediaCount: 0,
       addedIds: [],
       removedIds: [],
       ...change,

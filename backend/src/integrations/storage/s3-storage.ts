@@ -12,7 +12,6 @@ import { readFileChunks, type ByteRange, type Storage } from './storage';
 // The quotes in the ETags of a full page exceed the parser's limit on entities.
 const xmlParser = new XMLParser({
   processEntities: false,
-
   parseTagValue: false,
   isArray: (name) => name === 'Contents',
 });

@@ -43,6 +43,7 @@ export async function listEvents(
       photo: { id: featured.id, thumbhash: featured.thumbhash },
       hasWall: sql<boolean>`exists (select from ${walls} where ${walls.eventId} = ${events.id})`,
       mediaCount: selectViewerItemCount(context.database, caller.userId),
+      totalMediaCount: albums.visibleCount,
       memberCount: sql<number>`(select count(*)::int from ${memberships} member where member.event_id = ${events.id})`,
     })
     .from(memberships)

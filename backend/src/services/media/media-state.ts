@@ -33,11 +33,12 @@ async function recordAlbumChange(
     .where(eq(albums.eventId, eventId))
     .returning()
     .then(getSingleRow);
+  const counts = { mediaCount: visibleCount, totalMediaCount: visibleCount };
   await publishToEvent(
     transaction,
     transitions.length > MAX_ANNOUNCED_ID_COUNT
       ? { type: 'album.reset', eventId }
-      : { type: 'album.changed', eventId, addedIds, removedIds, mediaCount: visibleCount },
+      : { type: 'album.changed', eventId, addedIds, removedIds, ...counts },
   );
 }
 

@@ -43,6 +43,6 @@ export function useEventExit(event: Event) {
   return {
     leaveEvent: () => void confirmExit('leave', leaveMessage),
     deleteEvent: () =>
-      void confirmExit('deletion', t('deletion.message', { count: event.mediaCount })),
+      void confirmExit('deletion', t('deletion.message', { count: event.totalMediaCount })),
   };
 }

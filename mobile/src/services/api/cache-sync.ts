@@ -35,7 +35,10 @@ export function applyLiveUpdate(queryClient: QueryClient, update: LiveUpdate) {
       invalidateKey(queryKeys.alerts);
       break;
     case 'album.changed':
-      updateCachedEvent(queryClient, update.eventId, { mediaCount: update.mediaCount });
+      updateCachedEvent(queryClient, update.eventId, {
+        mediaCount: update.mediaCount,
+        totalMediaCount: update.totalMediaCount,
+      });
       break;
     case 'album.reset':
     case 'membership.started':

@@ -3,6 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { pick, throttle } from 'es-toolkit';
 
 import { NetworkError } from '@/services/api/api-error';
+import { deleteMedia } from '@/services/api/media-deletion';
 import { queryKeys } from '@/services/api/query-keys';
 import type { AccountScope } from '@/services/session/account-scope';
 import { galleryFilterStore, hasFilters } from '@/stores/gallery-filter-store';
@@ -31,11 +32,8 @@ function logEvictionFailure(error: unknown) {
 }
 
 /** Keeps the gallery's caches in step with live updates, whether or not a gallery is on screen. */
-export function startGalleryService(
-  scope: AccountScope,
-  deleteMedia: (mediaId: string) => Promise<void>,
-) {
-  const { queryClient } = scope;
+export function startGalleryService(scope: AccountScope) {
+  const { api, queryClient } = scope;
   const cache = createGalleryCache(scope);
   const stopController = new AbortController();
   const invalidateKey = (queryKey: QueryKey) => void queryClient.invalidateQueries({ queryKey });
@@ -88,7 +86,7 @@ export function startGalleryService(
   });
 
   async function deleteItem(mediaId: string): Promise<void> {
-    await deleteMedia(mediaId);
+    await deleteMedia(api, mediaId);
     removeOwnItems(queryClient, new Set([mediaId]));
     cache.evictItems([mediaId]).catch(logEvictionFailure);
   }

@@ -50,7 +50,7 @@ async function startFeatures(scope: AccountScope) {
       autoSend,
       events: registerService(startEventService(scope)),
       offlineEventSync: registerService(startOfflineEventSync(scope)),
-      gallery: registerService(startGalleryService(scope, autoSend.deleteSentItem)),
+      gallery: registerService(startGalleryService(scope)),
       chat: registerService(await startChatService(scope)),
       alerts: registerService(await startAlertService(scope)),
       faces: registerService(await startFaceService(scope, autoSend)),

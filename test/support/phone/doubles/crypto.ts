@@ -1,9 +1,12 @@
 // A double of expo-crypto. It has the argument types of the Android module, which are the strictest.
 import { createHash, getRandomValues, randomBytes, subtle } from 'node:crypto';
 
+import { Platform } from './react-native';
+
 export { randomUUID } from 'node:crypto';
 
 const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
 
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
 
@@ -28,9 +31,11 @@ export const AESEncryptionKey = {
 export const AESSealedData = {
   fromCombined(combined: unknown) {
     if (!(combined instanceof Uint8Array)) throw new Error('combined must be a ByteArray');
-    return combined;
+    return { combined, combinedSize: combined.length, ivSize: NONCE_BYTES, tagSize: TAG_BYTES };
   },
 };
+
+type SealedData = ReturnType<typeof AESSealedData.fromCombined>;
 
 export async function aesEncryptAsync(plaintext: Uint8Array, { cryptoKey }: Key) {
   const iv = getRandomValues(new Uint8Array(NONCE_BYTES));
@@ -39,9 +44,11 @@ export async function aesEncryptAsync(plaintext: Uint8Array, { cryptoKey }: Key)
   return { combined: async (encoding: BufferEncoding) => bytes.toString(encoding) };
 }
 
-export async function aesDecryptAsync(sealedData: Uint8Array, { cryptoKey }: Key) {
-  const algorithm = { name: 'AES-GCM', iv: sealedData.subarray(0, NONCE_BYTES) };
-  return new Uint8Array(
-    await subtle.decrypt(algorithm, cryptoKey, sealedData.subarray(NONCE_BYTES)),
-  );
+/** On Android it pads the plaintext, like the module does before Android 10. */
+export async function aesDecryptAsync({ combined }: SealedData, { cryptoKey }: Key) {
+  const algorithm = { name: 'AES-GCM', iv: combined.subarray(0, NONCE_BYTES) };
+  const plaintext = await subtle.decrypt(algorithm, cryptoKey, combined.subarray(NONCE_BYTES));
+  const output = new Uint8Array(plaintext.byteLength + (Platform.OS === 'android' ? TAG_BYTES : 0));
+  output.set(new Uint8Array(plaintext));
+  return output;
 }

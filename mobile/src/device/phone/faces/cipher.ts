@@ -15,9 +15,9 @@ export const aesCipher: Cipher = {
   async decryptBytes(key, ciphertext) {
     // The types allow Base64 here, but the Android module accepts only bytes.
     const bytes = Uint8Array.from(atob(ciphertext), (character) => character.charCodeAt(0));
-    return aesDecryptAsync(
-      AESSealedData.fromCombined(bytes),
-      await AESEncryptionKey.import(key, 'hex'),
-    );
+    const sealedData = AESSealedData.fromCombined(bytes);
+    const output = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key, 'hex'));
+    // The module returns its whole output buffer, which before Android 10 is longer by the tag size.
+    return output.subarray(0, sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize);
   },
 };

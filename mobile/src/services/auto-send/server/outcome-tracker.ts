@@ -89,7 +89,7 @@ export function startOutcomeTracker(context: AutoSendContext) {
     return checkTask.requestRun();
   }
 
-  /** A camera shot's only copy goes with it. A deletion by someone else keeps that copy. */
+  /** Also deletes a camera shot's only copy, so the caller must have warned of that. */
   async function deleteSentItem(mediaId: string) {
     await deleteMedia(api, mediaId);
     await recordOutcome(mediaId, 'deleted');

@@ -9,7 +9,7 @@ import { getItemKey, type UploadItem } from './upload-item';
 
 const RECEIPT_RETENTION_MS = 60 * DAY_MS;
 
-/** Drops the records of events whose uploads closed long ago, unless a shot exists nowhere else. */
+/** Drops the records of events whose uploads closed long ago, unless one holds a shot's only copy. */
 export async function removeExpiredEvents(context: AutoSendContext): Promise<void> {
   const { device, ledger, consentStore, eventStore } = context;
   const expiredIds = new Set(
@@ -18,8 +18,8 @@ export async function removeExpiredEvents(context: AutoSendContext): Promise<voi
       .map(({ id }) => id),
   );
   for (const item of ledger.listItems()) {
-    const isOnServer = item.state === 'done' && item.outcome !== 'deleted';
-    if (item.isOnlyCopy && !isOnServer) expiredIds.delete(item.eventId);
+    // Even a sent one: no outcome tells that its event was deleted, or that its owner left.
+    if (item.isOnlyCopy) expiredIds.delete(item.eventId);
   }
   if (expiredIds.size === 0) return;
 
