@@ -6,7 +6,7 @@ import { openPhone } from '../support/browser/phone';
 import { getButton } from '../support/events/forms';
 import { openEvent } from '../support/events/navigation';
 import { createEvent, createEventWithGuest, createUser, joinEvent } from '../support/fixtures';
-import { openSmallAlbum } from '../support/gallery/album-phone';
+import { dragBy, openSmallAlbum } from '../support/gallery/album-phone';
 import { getTiles, openViewer, selectFilter } from '../support/gallery/gallery-page';
 import { SMALL_FILM_VARIABLES, tagItems } from '../support/recaps/recap-fixtures';
 import { advanceClock, createMarkedEvent } from '../support/recaps/recap-server';
@@ -14,7 +14,14 @@ import { startSuiteServer } from '../support/suite-server';
 
 const server = await startSuiteServer({ variables: SMALL_FILM_VARIABLES });
 
-test('a film that is still loading closes with Escape, without an uncaught error', async () => {
+async function openPublicAlbum(viewport: { width: number; height: number }) {
+  const { guest } = await createEventWithGuest(server, { isPublic: true });
+  const { page } = await openPhone(server, { user: guest, isBrowser: true, viewport });
+  await openEvent(page);
+  return page;
+}
+
+test('a film that is still loading closes after a press on Play, without an uncaught error', async () => {
   const { guest } = await createMarkedEvent(server, ['red']);
   await advanceClock(server, '20:00');
   const { page } = await openPhone(server, { user: guest, isBrowser: true });
@@ -22,10 +29,34 @@ test('a film that is still loading closes with Escape, without an uncaught error
   await openEvent(page);
   await getButton(page, 'Watch the recap').click();
   await page.getByRole('slider').waitFor();
+  await page.getByRole('button', { name: 'Play', exact: true }).click({ force: true });
 
   await page.keyboard.press('Escape');
 
   await expect.poll(() => page.locator('video').count()).toBe(0);
+});
+
+test('a guest is told that the album is public in a window that is too short for the cover', async () => {
+  const page = await openPublicAlbum({ width: 844, height: 390 });
+
+  await expect.poll(() => page.getByText('This album is public').count()).toBe(1);
+});
+
+test('dragging a notice upwards collapses the cover', async () => {
+  const page = await openPublicAlbum(VIEWPORTS.smallPhone);
+
+  await dragBy(page, page.getByText('This album is public'), { y: -120 });
+
+  await expect.poll(() => getButton(page, 'Show event details').count()).toBe(1);
+});
+
+test('the consent sheet of a public album says who can see the photos', async () => {
+  const { guest, event } = await createEventWithGuest(server, { isPublic: true });
+  const { page } = await openPhone(server, { user: guest });
+
+  await page.getByRole('button', { name: event.title }).click();
+
+  expect(await page.getByRole('dialog').innerText()).toContain('Anyone with its link can see them');
 });
 
 test('a host who made an album public while alone is not told about it when guests join', async () => {

@@ -80,7 +80,7 @@
 
 .wall h1 {
   padding-bottom: 0.15em;
-  font-size: max(1.25rem, 2.4vmax);
+  font-size: max(0.875rem, min(2.4vmax, 4vw));
 }
 
 .wall-invite {

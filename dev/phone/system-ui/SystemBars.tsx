@@ -29,6 +29,7 @@ function isOverMedia(): boolean {
     .some(
       (element) =>
         element instanceof HTMLImageElement ||
+        getComputedStyle(element).backgroundImage !== 'none' ||
         getComputedStyle(element).backgroundColor === 'rgb(0, 0, 0)',
     );
 }

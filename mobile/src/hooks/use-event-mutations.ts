@@ -36,6 +36,7 @@ export function useInviteRenewal(eventId: string) {
       ...question,
       confirmLabel: t('invite.renewConfirm'),
       cancelLabel: t('invite.renewCancel'),
+      isDestructive: true,
     });
     if (isConfirmed) renewal.mutate();
   };

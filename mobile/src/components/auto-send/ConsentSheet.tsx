@@ -28,6 +28,11 @@ interface ConsentSheetProps {
   onDismiss: () => void;
 }
 
+function getMessageKey({ isPublic, hasWall }: Event) {
+  if (isPublic) return 'consent.publicMessage';
+  return hasWall ? 'consent.wallMessage' : 'consent.message';
+}
+
 export function ConsentSheet(props: ConsentSheetProps) {
   const { event, isVisible, isSaving, isEnabledAtFirst, onAnswer, onDismiss } = props;
   const { t } = useTranslation('autoSend');
@@ -44,7 +49,7 @@ export function ConsentSheet(props: ConsentSheetProps) {
       isVisible={isVisible}
       onDismiss={onDismiss}
       title={t('consent.title')}
-      message={t('consent.message')}
+      message={t(getMessageKey(event))}
       footer={
         <>
           <Button

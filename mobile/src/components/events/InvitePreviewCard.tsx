@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 
 import { CoverCard } from './CoverCard';
 
@@ -18,10 +19,19 @@ export function InvitePreviewCard({ preview, minHeight = 280 }: InvitePreviewCar
     <CoverCard event={preview} minHeight={minHeight}>
       <Avatar user={{ displayName: preview.hostName, avatarUrl: null }} size={40} />
       <View style={styles.text}>
-        <AppText variant="label" color="onMedia" numberOfLines={2}>
+        <AppText
+          variant="label"
+          color="onMedia"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {t('join.hostedBy', { name: preview.hostName })}
         </AppText>
-        <AppText variant="bodySmall" color="onMediaSecondary">
+        <AppText
+          variant="bodySmall"
+          color="onMediaSecondary"
+          maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+        >
           {t('memberCount', { count: preview.memberCount })}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFaceStatus } from '@/hooks/use-faces';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useServices } from '@/hooks/use-runtime';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { showErrorToast } from '@/stores/toast-store';
@@ -33,12 +34,13 @@ export function PhotosOfYouBanner({ eventId, hasPhotos, onShowPhotos }: PhotosOf
   const progress = useStore(faces.progressStore, ({ albums }) =>
     albums.find((album) => album.eventId === eventId),
   );
+  const icon = !useIsTextLarge() && <Icon name="face-recognition" color="accentText" />;
 
   if (progress && progress.pendingCount >= MIN_ANNOUNCED_PENDING_COUNT) {
     return (
       <View style={styles.banner}>
         <View style={styles.content}>
-          <Icon name="face-recognition" color="accentText" />
+          {icon}
           <View style={styles.text}>
             <AppText variant="label">{t(`progress.${progress.status}`)}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -63,7 +65,7 @@ export function PhotosOfYouBanner({ eventId, hasPhotos, onShowPhotos }: PhotosOf
   return (
     <View style={styles.banner}>
       <Touchable onPress={() => navigation.navigate('FaceEnrollment')} style={styles.content}>
-        <Icon name="face-recognition" color="accentText" />
+        {icon}
         <AppText variant="label" color="accentText" style={styles.text}>
           {t('invitation.title')}
         </AppText>

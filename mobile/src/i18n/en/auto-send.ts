@@ -8,6 +8,10 @@ export const autoSend = {
   consent: {
     title: 'Let the album fill itself',
     message: 'Photos and videos you take at this event go to its album by themselves.',
+    publicMessage:
+      'Photos and videos you take at this event go to its public album by themselves. Anyone with its link can see them.',
+    wallMessage:
+      'Photos and videos you take at this event go to its album by themselves. A live wall shows the photos.',
     rangeMessage: 'The rest of your camera roll never leaves this phone.',
     startedMessage:
       'The rest of your camera roll never leaves this phone. You review earlier shots first.',

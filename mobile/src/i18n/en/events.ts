@@ -171,7 +171,7 @@ export const events = {
     namePlaceholder: 'Ceremony',
     hint: 'The event runs {{range}}.',
     delete: 'Delete sub-event',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Its photos and videos stay in the album.',
   },
 };

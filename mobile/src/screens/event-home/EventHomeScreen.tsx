@@ -56,10 +56,13 @@ function EventHome({ event, tab, onSelectTab }: EventHomeProps) {
             unreadMessageCount={unreadMessageCount}
             onSelect={onSelectTab}
           />
+          {/* Notices can leave the tab no height to scroll, so dragging them collapses the cover too. */}
+          <SafeAreaView edges={['left', 'right']} style={cover.areNoticesHidden && styles.hidden}>
+            <EventNotices event={event} />
+          </SafeAreaView>
         </View>
       </GestureDetector>
       <SafeAreaView edges={['left', 'right']} style={styles.canvas}>
-        {!cover.isCollapsed && <EventNotices event={event} />}
         {tab === 'gallery' && <GalleryTab {...tabProps} onCollapseCover={cover.collapseCover} />}
         {tab === 'subEvents' && (
           <SubEventsTab {...tabProps} onShowGallery={() => onSelectTab('gallery')} />
@@ -91,4 +94,6 @@ export function EventHomeScreen({ route, navigation }: ScreenProps<'EventHome'>)
 
 const useStyles = createStylesHook((colors) => ({
   canvas: { flex: 1, backgroundColor: colors.canvas },
+  // In a browser, unmounting the view under the pointer would leave the drag unfinished.
+  hidden: { display: 'none' },
 }));

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PendingUploadsNote } from '@/components/auto-send/PendingUploadsNote';
 import { CoverModerationBanner } from '@/components/events/CoverModerationBanner';
 import { Banner } from '@/components/ui/Banner';
+import { useIsWindowShort } from '@/hooks/use-is-window-short';
 import { useRootNavigation } from '@/navigation/root-stack';
 import { READABLE_COLUMN, SIZES } from '@/styles/metrics';
 
@@ -16,6 +17,7 @@ import { usePublicNotice } from './use-public-notice';
 export function EventNotices({ event }: { event: Event }) {
   const { t } = useTranslation('events');
   const navigation = useRootNavigation();
+  const isWindowShort = useIsWindowShort();
   const publicNotice = usePublicNotice(event);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { icon, textKey } = getExposure(event);
@@ -33,7 +35,7 @@ export function EventNotices({ event }: { event: Event }) {
           tone="accent"
           icon={icon}
           title={t(`${textKey}.title`)}
-          message={t(`${textKey}.prompt`)}
+          message={isWindowShort ? undefined : t(`${textKey}.prompt`)}
           onPress={() => setIsSheetVisible(true)}
         />
       )}

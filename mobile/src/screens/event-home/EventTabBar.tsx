@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CountBadge } from '@/components/ui/CountBadge';
@@ -12,6 +13,9 @@ import { MAX_OVERLAY_FONT_SCALE } from '@/styles/typography';
 export const EVENT_TABS = ['gallery', 'subEvents', 'chat', 'recap'] as const;
 export type EventTab = (typeof EVENT_TABS)[number];
 
+/** The window width that the four labels fill at the default text size. */
+const UNSCALED_BAR_WIDTH = 320;
+
 interface EventTabBarProps {
   selectedTab: EventTab;
   unreadMessageCount: number;
@@ -22,6 +26,8 @@ export function EventTabBar({ selectedTab, unreadMessageCount, onSelect }: Event
   const { t } = useTranslation('events');
   const styles = useStyles();
   const { haptics } = useDevice();
+  const { width } = useWindowDimensions();
+  const maxFontScale = clamp(width / UNSCALED_BAR_WIDTH, 1, MAX_OVERLAY_FONT_SCALE);
 
   function selectTab(tab: EventTab) {
     haptics?.playFeedback('selection');
@@ -48,7 +54,7 @@ export function EventTabBar({ selectedTab, unreadMessageCount, onSelect }: Event
                 variant="label"
                 color={isSelected ? 'accentText' : 'textSecondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {label}
               </AppText>

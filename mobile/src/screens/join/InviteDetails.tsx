@@ -61,10 +61,11 @@ export function InviteDetails({ preview }: { preview: InvitePreview }) {
       <PageTitle title={t('join.invitedTitle')} />
       <InvitePreviewCard preview={preview} minHeight={clamp(height * 0.44, 240, 460)} />
       <ErrorBanner error={join.error} />
-      {isEmailRequired && (
-        <Button variant="inverse" label={t('join.addEmail')} onPress={openEmailForm} />
+      {isEmailRequired ? (
+        <Button label={t('join.addEmail')} onPress={openEmailForm} />
+      ) : (
+        <Button label={t('join.join')} isLoading={join.isPending} onPress={join.mutate} />
       )}
-      <Button label={t('join.join')} isLoading={join.isPending} onPress={join.mutate} />
       <AppText variant="bodySmall" color="textSecondary" isCentered>
         {t('join.privacy')}
       </AppText>

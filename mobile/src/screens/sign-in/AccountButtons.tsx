@@ -23,23 +23,14 @@ export function AccountButtons() {
   const signIn = useSignIn((api, provider: IdentityProvider) =>
     logInWithProvider(device, api, provider),
   );
+  const hasAppleButton = providers.includes('apple');
   return (
     <View style={styles.buttons}>
       <ErrorBanner error={signIn.error} />
-      <Button
-        variant="inverse"
-        label={t('welcome.createAccount')}
-        onPress={() => navigation.navigate('SignUp')}
-      />
-      <Button
-        variant="secondary"
-        label={t('welcome.signIn')}
-        onPress={() => navigation.navigate('SignIn')}
-      />
       {providers.map((provider) => (
         <Button
           key={provider}
-          // Apple's guidelines allow only a black or white button.
+          // Apple's guidelines allow only a black or white button, so it is the main one.
           variant={provider === 'apple' ? 'inverse' : 'secondary'}
           icon={provider}
           label={t(`welcome.${provider}`)}
@@ -47,6 +38,16 @@ export function AccountButtons() {
           onPress={() => signIn.mutate(provider)}
         />
       ))}
+      <Button
+        variant={hasAppleButton ? 'secondary' : 'inverse'}
+        label={t('welcome.createAccount')}
+        onPress={() => navigation.navigate('SignUp')}
+      />
+      <Button
+        variant={hasAppleButton ? 'text' : 'secondary'}
+        label={t('welcome.signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </View>
   );
 }

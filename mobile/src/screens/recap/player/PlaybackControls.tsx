@@ -21,6 +21,7 @@ export function PlaybackControls({ playback }: { playback: Playback }) {
         variant="glassLight"
         icon={mainAction}
         label={t(`player.${mainAction}`)}
+        isDisabled={!playback.hasLoaded}
         onPress={playback.togglePlayback}
       />
       <Scrubber

@@ -37,9 +37,11 @@ export function usePlayback(videoPath: string, durationSec: number) {
   }
 
   function togglePlayback() {
+    // `useAutoplay` starts the film once it has loaded.
+    if (!hasLoaded) return;
     if (hasEnded) seekTo(0);
-    if (!isPlaying) player.play();
-    else if (hasLoaded) player.pause();
+    if (isPlaying) player.pause();
+    else player.play();
   }
 
   const toggleSound = () => updatePlayer(player, { muted: !isMuted });
