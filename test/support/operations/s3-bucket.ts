@@ -32,6 +32,8 @@ export async function createBucket() {
     serverVariables: { ...s3Variables, S3_URL: url.href },
     /** Defines an rclone remote, and the BUCKET of the documented commands. */
     rcloneVariables: {
+      // Debian's rclone 1.60 cannot start with this variable, which a store without TLS does not need.
+      AWS_CA_BUNDLE: undefined,
       BUCKET: `store:${url.pathname.slice(1)}`,
       RCLONE_CONFIG: devNull,
       RCLONE_CONFIG_STORE_TYPE: 's3',
