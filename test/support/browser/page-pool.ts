@@ -44,9 +44,12 @@ export async function acquirePage(options: BrowserContextOptions) {
   const idlePages = idlePagesByOptions.get(optionsKey) ?? [];
   idlePagesByOptions.set(optionsKey, idlePages);
   const page = idlePages.pop() ?? (await createPage(options));
+  const initialUrl = page.url();
 
   async function releasePage() {
-    if (page.isClosed() || !page.url().startsWith('http:')) return page.context().close();
+    // The reset needs the page's server, and that of an earlier test may have stopped.
+    const hasRunningServer = page.url() !== initialUrl && page.url().startsWith('http:');
+    if (page.isClosed() || !hasRunningServer) return page.context().close();
     await resetPage(page);
     idlePages.push(page);
   }
