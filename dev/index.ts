@@ -1,3 +1,4 @@
+import { ignoreCancelledPlayback } from '@everyroll/web/media/playback-errors';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
@@ -26,6 +27,7 @@ function findPhoneSetup(): PhoneSetup | undefined {
 
 async function showPhone(setup: PhoneSetup) {
   document.body.classList.add('phone');
+  ignoreCancelledPlayback();
   if (setup.hasPseudoLocale) enablePseudoLocale();
   const phone = await startPhone(setup);
   await new Promise<void>((onReady) => {

@@ -10,6 +10,7 @@ import { BrowserApp } from './src/BrowserApp';
 import { createBrowserDevice } from './src/device/browser-device';
 import { createLinking } from './src/linking';
 import { subscribeToFileDrops } from './src/media/file-selection';
+import { ignoreCancelledPlayback } from './src/media/playback-errors';
 import { requestTabLock } from './src/tab-lock';
 
 const runtime = createRuntime(
@@ -20,5 +21,6 @@ const tabLock = requestTabLock();
 
 // A file dropped on a screen that takes none must not replace the app and end its uploads.
 subscribeToFileDrops(noop);
+ignoreCancelledPlayback();
 
 registerRootComponent(() => createElement(BrowserApp, { runtime, linking, tabLock }));

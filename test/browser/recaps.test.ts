@@ -35,6 +35,17 @@ function readVideoState(page: Page) {
   }));
 }
 
+/** Runs in the page. Videos load only once they are played, and the first `play()` does nothing. */
+function restrictMediaPlayback() {
+  const { prototype } = HTMLMediaElement;
+  const { play, setAttribute } = prototype;
+  prototype.setAttribute = function (name, value) {
+    this.preload = 'none';
+    setAttribute.call(this, name, value);
+  };
+  prototype.play = async () => void (prototype.play = play);
+}
+
 test('acceptance check 11: two hours after an event with 20 photos, the recap is ready and plays', async () => {
   const { guest, event } = await createMarkedEvent(server, []);
   await Promise.all(
@@ -109,6 +120,18 @@ test('the play button appears on the cover once the film is ready, and plays it'
 
   await advanceClock(server, '20:00');
   await playButton.click();
+
+  await expect.poll(async () => (await readVideoState(page)).positionSec).toBeGreaterThan(0);
+});
+
+test('Play starts the film in a browser that neither preloads nor autoplays', async () => {
+  const { guest } = await createMarkedEvent(server, ['red']);
+  await advanceClock(server, '20:00');
+  const { page } = await openRecapTab(guest);
+  await page.evaluate(restrictMediaPlayback);
+  await page.getByRole('button', { name: 'Play the highlight film' }).click();
+
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
 
   await expect.poll(async () => (await readVideoState(page)).positionSec).toBeGreaterThan(0);
 });

@@ -21,15 +21,14 @@ async function openPublicAlbum(viewport: { width: number; height: number }) {
   return page;
 }
 
-test('a film that is still loading closes after a press on Play, without an uncaught error', async () => {
+test('a film that is still loading closes with Escape, without an uncaught error', async () => {
   const { guest } = await createMarkedEvent(server, ['red']);
   await advanceClock(server, '20:00');
   const { page } = await openPhone(server, { user: guest, isBrowser: true });
   await page.route('**/recaps/films/*', noop);
   await openEvent(page);
   await getButton(page, 'Watch the recap').click();
-  await page.getByRole('slider').waitFor();
-  await page.getByRole('button', { name: 'Play', exact: true }).click({ force: true });
+  await getButton(page, 'Pause').waitFor();
 
   await page.keyboard.press('Escape');
 

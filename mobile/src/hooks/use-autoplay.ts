@@ -16,14 +16,11 @@ export function useAutoplay(initialPath: string) {
   const [hasLoaded, setHasLoaded] = useState(false);
   if (status === 'readyToPlay' && !hasLoaded) setHasLoaded(true);
 
-  // A browser rejects a `play()` that ends before the video loads, and expo-video does not catch it.
+  // Does not wait for `readyToPlay`, because a browser may load nothing until `play()` is called.
   useEffect(() => {
-    if (!hasLoaded) return;
     if (isFocused) player.play();
     else player.pause();
-  }, [hasLoaded, isFocused, player]);
+  }, [isFocused, player]);
 
-  const hasFailed = status === 'error';
-  const isBuffering = status === 'loading' || (!hasLoaded && !hasFailed);
-  return { player, hasLoaded, hasFailed, isBuffering };
+  return { player, hasLoaded, hasFailed: status === 'error', isBuffering: status === 'loading' };
 }

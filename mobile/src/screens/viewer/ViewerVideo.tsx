@@ -13,7 +13,8 @@ import { createStylesHook } from '@/styles/theme';
 function VideoAttempt({ videoPath, onRetry }: { videoPath: string; onRetry: () => void }) {
   const { t } = useTranslation(['gallery', 'common']);
   const styles = useStyles();
-  const { player, hasLoaded, hasFailed } = useAutoplay(videoPath);
+  const { player, hasLoaded, hasFailed, isBuffering } = useAutoplay(videoPath);
+  const isStarting = isBuffering && !hasLoaded;
 
   if (hasFailed) {
     return (
@@ -30,12 +31,12 @@ function VideoAttempt({ videoPath, onRetry }: { videoPath: string; onRetry: () =
     <>
       <VideoView
         player={player}
-        nativeControls={hasLoaded}
+        nativeControls={!isStarting}
         playsInline
         contentFit="contain"
         style={styles.video}
       />
-      {!hasLoaded && <BufferingIndicator />}
+      {isStarting && <BufferingIndicator />}
     </>
   );
 }

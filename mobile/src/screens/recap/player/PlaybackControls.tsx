@@ -21,7 +21,6 @@ export function PlaybackControls({ playback }: { playback: Playback }) {
         variant="glassLight"
         icon={mainAction}
         label={t(`player.${mainAction}`)}
-        isDisabled={!playback.hasLoaded}
         onPress={playback.togglePlayback}
       />
       <Scrubber

@@ -17,7 +17,7 @@ function updatePlayer(
 /** The state and controls of the film at `videoPath`. */
 export function usePlayback(videoPath: string, durationSec: number) {
   const autoplay = useAutoplay(videoPath);
-  const { player, hasLoaded } = autoplay;
+  const { player } = autoplay;
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { muted: isMuted } = useEvent(player, 'mutedChange', { muted: player.muted });
   const [positionSec, setPositionSec] = useState(0);
@@ -37,8 +37,6 @@ export function usePlayback(videoPath: string, durationSec: number) {
   }
 
   function togglePlayback() {
-    // `useAutoplay` starts the film once it has loaded.
-    if (!hasLoaded) return;
     if (hasEnded) seekTo(0);
     if (isPlaying) player.pause();
     else player.play();
