@@ -213,6 +213,14 @@ describe('a title', () => {
   test('without a visible character leaves its line out', async () => {
     expect((await composePlate(createPlate('\u200B'), format)).layers).toHaveLength(2);
   });
+
+  test('without a visible character is recognized while other titles are drawn', async () => {
+    const widths = await Promise.all(
+      range(400).map((index) => measureText(index % 2 ? 'x' : '\u200B')),
+    );
+
+    expect(widths.filter((width) => width === 0)).toHaveLength(200);
+  });
 });
 
 describe('the soundtrack', () => {

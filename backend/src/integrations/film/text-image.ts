@@ -64,12 +64,13 @@ export async function renderText(
   style: TextStyle,
   bounds: Size,
 ): Promise<TextImage | null> {
-  try {
-    const drawing = await drawFittedText(text, style, bounds);
-    const { data, info } = await drawing.png().toBuffer({ resolveWithObject: true });
-    return { image: data, width: info.width, height: info.height };
-  } catch (error) {
-    if (error instanceof Error && error.message.includes('no text to render')) return null;
-    throw error;
-  }
+  const drawing = await drawFittedText(text, style, bounds).catch(async () => {
+    // A concurrent pipeline can clear libvips's error message, so the cause is tested instead:
+    // only the lack of a visible glyph is cured by adding one.
+    await drawFittedText(`${text}x`, style, bounds);
+    return null;
+  });
+  if (!drawing) return null;
+  const { data, info } = await drawing.png().toBuffer({ resolveWithObject: true });
+  return { image: data, width: info.width, height: info.height };
 }
