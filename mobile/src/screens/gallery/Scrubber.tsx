@@ -16,7 +16,7 @@ import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { RADII, SIZES, SOFT_SHADOW } from '@/styles/metrics';
 import { createStylesHook } from '@/styles/theme';
 
-import { MIN_SCRUBBED_ITEM_COUNT } from './grid-metrics';
+import { isScrubberVisible } from './scrubber-visibility';
 import { useDateFormatter } from './use-date-formatter';
 
 const HANDLE_HEIGHT = 52;
@@ -46,8 +46,8 @@ export function Scrubber({ feed, timeZone }: { feed: GalleryFeed; timeZone: stri
     [feed],
   );
 
+  if (!isScrubberVisible(state)) return null;
   const total = getTotalCount(state);
-  if (total < MIN_SCRUBBED_ITEM_COUNT) return null;
   const travelDistance = Math.max(1, trackHeight - HANDLE_HEIGHT);
   const anchorIndex = Math.min(total - 1, state.startIndex + getAnchorIndex(state));
   const index = drag?.index ?? anchorIndex;

@@ -4,11 +4,10 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { getTotalCount } from '@/services/gallery/feed-store';
 import type { GalleryFeed } from '@/services/gallery/gallery-feed';
 import { SIZES } from '@/styles/metrics';
 
-import { MIN_SCRUBBED_ITEM_COUNT } from './grid-metrics';
+import { isScrubberVisible } from './scrubber-visibility';
 import { useDateFormatter } from './use-date-formatter';
 import type { Selection } from './use-selection';
 
@@ -21,10 +20,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ date, feed, selection }: SectionHeaderProps) {
   const { t } = useTranslation('gallery');
   const formatDate = useDateFormatter();
-  const hasScrubber = useStore(
-    feed.store,
-    (state) => getTotalCount(state) >= MIN_SCRUBBED_ITEM_COUNT,
-  );
+  const hasScrubber = useStore(feed.store, isScrubberVisible);
   return (
     <View style={[styles.header, hasScrubber && styles.besideScrubber]}>
       <AppText role="heading" variant="cardTitle" style={styles.title}>

@@ -1,7 +1,5 @@
 export const TILE_GAP = 2;
 export const LONG_PRESS_DURATION_MS = 350;
-/** A shorter list is quicker to scroll than to scrub. */
-export const MIN_SCRUBBED_ITEM_COUNT = 90;
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_COLUMN_COUNT = 10;
