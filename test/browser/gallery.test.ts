@@ -2,6 +2,7 @@ import { mediaEndpoints } from '@everyroll/contract/media';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 
+import { pressButton } from '../support/auto-send/screens';
 import { findAccessibilityViolations } from '../support/browser/accessibility';
 import { VIEWPORTS } from '../support/browser/page';
 import { openEvent, selectEventMenuItem } from '../support/events/navigation';
@@ -136,36 +137,35 @@ test('a browser downloads a selection as one ZIP', async () => {
 
 test('a folder is created from a selection, renamed, emptied and deleted', async () => {
   const { page } = await openSmallAlbum(server);
-  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  await clickButton('Select');
+  await pressButton(page, 'Select');
   await getSelectableTiles(page).first().click();
-  await clickButton('Add to folder');
-  await clickButton('New folder');
+  await pressButton(page, 'Add to folder');
+  await pressButton(page, 'New folder');
   await page.getByRole('textbox', { name: 'Folder name' }).fill('Best');
-  await clickButton('Create folder');
+  await pressButton(page, 'Create folder');
   await page.getByText('Added 1 to the folder').waitFor();
 
   await selectEventMenuItem(page, 'Folders');
   await page.getByText('1 photo · Gil Guest').waitFor();
   expect(await findAccessibilityViolations(page)).toEqual([]);
-  await clickButton('Options for Best');
-  await clickButton('Rename folder');
+  await pressButton(page, 'Options for Best');
+  await pressButton(page, 'Rename folder');
   await page.getByRole('textbox', { name: 'Folder name' }).fill('Prints');
-  await clickButton('Save');
+  await pressButton(page, 'Save');
   await page.getByRole('button', { name: /^Prints/ }).click();
 
   await expect.poll(() => getTiles(page).count()).toBe(1);
-  await clickButton('Select');
+  await pressButton(page, 'Select');
   await getSelectableTiles(page).first().click();
-  await clickButton('Remove from folder');
+  await pressButton(page, 'Remove from folder');
   await page.getByRole('heading', { name: 'Nothing matches' }).waitFor();
 
   await selectEventMenuItem(page, 'Folders');
-  await clickButton('Options for Prints');
-  await clickButton('Delete folder');
+  await pressButton(page, 'Options for Prints');
+  await pressButton(page, 'Delete folder');
   await confirmDeletion(page);
   await page.getByRole('heading', { name: 'No folders yet' }).waitFor();
-  await clickButton('Back');
+  await pressButton(page, 'Back');
   await expect.poll(() => getTiles(page).count()).toBe(3);
 });
 
